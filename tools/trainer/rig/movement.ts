@@ -1,0 +1,42 @@
+import type { Props } from './props';
+
+export const FRAMES_PER_SECOND = 30;
+
+export type HighlightArea =
+  | 'shoulders'
+  | 'chest'
+  | 'upperBack'
+  | 'lowerBack'
+  | 'abdomen'
+  | 'obliques'
+  | 'hipFlexors'
+  | 'outerHips'
+  | 'glutes'
+  | 'quadriceps'
+  | 'hamstrings'
+  | 'innerThighs'
+  | 'calves'
+  | 'shins';
+
+export type Framing = 'fullBody' | 'upperBody' | 'headAndShoulders' | 'hands' | 'lowerBody' | 'lowerLegs';
+
+export interface Camera {
+  /** Degrees about +Y: 0 views from +Z (the front), 90 from +X (the figure's left), -90 from its right. */
+  azimuth: number;
+  /** Degrees above the horizontal. */
+  elevation: number;
+  /** Defaults to `fullBody`. */
+  framing?: Framing;
+}
+
+export interface Movement {
+  /** Seconds; a whole number of frames. */
+  duration: number;
+  /** Time of the thumbnail's pose. */
+  posterTime: number;
+  /** Seconds, on whole frames. The pose is identical at both ends, so the player can repeat the range. */
+  hold?: { start: number; end: number };
+  camera: Camera;
+  highlights: readonly HighlightArea[];
+  props: Props;
+}
