@@ -1,0 +1,10 @@
+// Metro resolves an imported asset to its numeric id.
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.wav' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,4 @@
+export interface AppConfiguration {
+  appVersion: string;
+  videoBaseUrl: string;
+}

@@ -1,0 +1,5 @@
+export type HapticPattern = 'light' | 'strong' | 'success';
+
+export interface Haptics {
+  vibrate: (pattern: HapticPattern) => void;
+}

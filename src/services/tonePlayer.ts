@@ -1,0 +1,5 @@
+export type Tone = 'tick' | 'start' | 'switch' | 'rest' | 'finish';
+
+export interface TonePlayer {
+  play: (tone: Tone) => void;
+}

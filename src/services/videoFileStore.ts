@@ -1,0 +1,3 @@
+export interface VideoFileStore {
+  getUri: (fileName: string) => string;
+}
