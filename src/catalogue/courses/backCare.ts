@@ -50,13 +50,13 @@ export const BACK_CARE_COURSES: readonly CourseDefinition[] = [
     timesOfDay: ['morning', 'afternoon', 'evening'],
     coverExerciseId: 'bent-knee-fall-out',
     steps: [
-      createStep('shoulder-roll', 30, 5),
+      createStep('arm-sweep-breathing', 45, 5),
       createStep('pelvic-floor-hold', 60, 5),
       createStep('pelvic-floor-quick-squeeze', 30, 20),
       createStep('pelvic-tilt', 45, 5),
-      createStep('abdominal-brace', 50, 5),
-      createStep('bent-knee-fall-out', 50, 5),
-      createStep('belly-breathing', 50, 0),
+      createStep('abdominal-brace', 45, 5),
+      createStep('bent-knee-fall-out', 45, 5),
+      createStep('knee-roll', 45, 0),
     ],
   },
   {

@@ -33,12 +33,11 @@ export const KNEE_CARE_COURSES: readonly CourseDefinition[] = [
     timesOfDay: ['morning', 'afternoon', 'evening'],
     coverExerciseId: 'mini-squat',
     steps: [
-      createStep('march-in-place', 40, 10),
-      createStep('mini-squat', 35, 10),
-      createStep('standing-side-leg-lift', 50, 5),
-      createStep('heel-raise', 35, 5),
-      createStep('standing-hip-extension', 55, 5),
-      createStep('wall-calf-stretch', 50, 0),
+      createStep('march-in-place', 45, 10),
+      createStep('mini-squat', 40, 10),
+      createStep('standing-side-leg-lift', 60, 5),
+      createStep('standing-hip-extension', 65, 5),
+      createStep('wall-calf-stretch', 60, 0),
     ],
   },
   {
