@@ -56,7 +56,7 @@ export const balance: ExerciseTextById = {
       'Stand side-on with one hand on the wall.',
       'Place your right foot directly in front of your left, heel touching toes.',
       'Look ahead and hold for 10 seconds.',
-      'Step back to hip-width, and repeat.',
+      'Step your feet hip-width apart, and repeat.',
       'Change sides, putting your left foot in front.',
     ],
     formTips: ['Share your weight between both feet.', 'Stand tall and let your ankles make small corrections.'],
@@ -274,7 +274,7 @@ export const balance: ExerciseTextById = {
       'Stand side-on with your right hand on the wall and your right knee soft.',
       'Tip forward from your hips over 3 seconds as your left leg rises behind you.',
       'Stop before your body is level with the floor, then return to upright.',
-      'Repeat, then turn around and change legs.',
+      'Repeat, then face the other way and change legs.',
     ],
     formTips: [
       'Move your body and back leg as one line.',

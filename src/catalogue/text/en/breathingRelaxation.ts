@@ -17,6 +17,7 @@ export const breathingRelaxation: ExerciseTextById = {
     cautions: [
       'If you feel light-headed, return to your normal breathing.',
       'After 16 weeks of pregnancy, breathe this way sitting up or on your side.',
+      'After a hip replacement, lie on a firm bed or stay seated.',
     ],
     smallerVersion: 'Just notice your hand moving, without changing your breath.',
   },
@@ -62,6 +63,7 @@ export const breathingRelaxation: ExerciseTextById = {
     cautions: [
       'Leave out any part that is injured or tends to cramp.',
       'After 16 weeks of pregnancy, lie on your side for this.',
+      'After a hip replacement, lie on a firm bed or stay seated.',
     ],
     smallerVersion: 'Tighten and release only your hands.',
   },
@@ -81,6 +83,7 @@ export const breathingRelaxation: ExerciseTextById = {
     cautions: [
       'If focusing on your body makes you anxious, open your eyes and look around the room.',
       'After 16 weeks of pregnancy, rest on your side with a pillow between your knees.',
+      'After a hip replacement, rest on a bed, and ask your care team before lying on your side.',
     ],
     smallerVersion: 'Notice only your feet and hands for a few breaths.',
   },
@@ -183,7 +186,7 @@ export const breathingRelaxation: ExerciseTextById = {
     aliases: ['viparita karani', 'legs on the wall'],
     steps: [
       'Sit side-on near a wall, then lie back and turn so that your hips face it.',
-      'With a small gap behind your buttocks, raise one leg at a time onto the wall.',
+      'With your buttocks a little way from the wall, raise one leg at a time onto it.',
       'Rest with your knees soft and your arms loose, breathing slowly.',
       'Bend your knees and roll onto your side before sitting up.',
     ],

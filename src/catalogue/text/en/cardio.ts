@@ -147,7 +147,7 @@ export const cardio: ExerciseTextById = {
     formTips: ['Land quietly on soft knees.', 'Keep the jumps low and your breathing regular.'],
     cautions: [
       'Do not jump with osteoporosis, a joint replacement, in pregnancy or within 3 months of giving birth.',
-      'Step instead if your knees or back hurt or you leak urine; keep sore shoulders low.',
+      'Step instead if your knees or back hurt or you leak urine; if your shoulders hurt, raise your arms less.',
       'Wear supportive shoes on a clear, non-slip floor, with a wall nearby.',
     ],
     smallerVersion: 'Step one foot out at a time instead of jumping.',

@@ -57,6 +57,7 @@ export const coreStability: ExerciseTextById = {
     cautions: [
       'After giving birth, ease off and seek advice if you notice tummy bulging, pelvic heaviness or wound pain.',
       'After 16 weeks of pregnancy, practise sitting or lying on your side.',
+      'After a hip replacement, lie on a firm bed or stay seated.',
     ],
     smallerVersion: 'Firm your tummy for just one out-breath.',
   },
@@ -109,6 +110,7 @@ export const coreStability: ExerciseTextById = {
     cautions: [
       'Kneel on a folded towel, and stop if kneeling is painful.',
       'For sore wrists, rest on your fists or forearms.',
+      'After a hip or knee replacement, ask your care team before going onto all fours.',
     ],
     smallerVersion: 'Slide your foot only halfway back.',
   },
@@ -218,7 +220,7 @@ export const coreStability: ExerciseTextById = {
     cautions: [
       'Keep your leg higher if your back arches or aches; stop if pain spreads down a leg.',
       'Shorten the arm movement if your shoulder hurts.',
-      'Skip this after 16 weeks of pregnancy, or if your tummy bulges after giving birth.',
+      'Skip this with a hip replacement, after 16 weeks of pregnancy or if your tummy bulges after giving birth.',
     ],
     smallerVersion: 'Rest your arms and tap one heel down with your knee bent.',
   },
@@ -292,6 +294,7 @@ export const coreStability: ExerciseTextById = {
     cautions: [
       'Come down if your wrists, shoulders or knees hurt, and keep padding under your knees.',
       'During or after pregnancy, stop for pelvic heaviness, leaking or a bulging tummy.',
+      'After a hip or knee replacement, ask your care team before going onto all fours.',
     ],
     smallerVersion: 'Press into your hands and toes without lifting your knees.',
   },

@@ -254,6 +254,7 @@ export const mobility: ExerciseTextById = {
     cautions: [
       'Rock less if your back is sore, and stop if pain spreads down a leg.',
       'After 16 weeks of pregnancy, do this sitting rather than lying on your back.',
+      'After a hip replacement, use a firm bed instead of the floor.',
     ],
     smallerVersion: 'Press your lower back lightly towards the mat and release, without arching.',
   },
@@ -388,7 +389,7 @@ export const mobility: ExerciseTextById = {
     ],
     formTips: ['Turn from your ribs and keep your hips still.', 'Breathe in to open and out to reach under.'],
     cautions: [
-      'With osteoporosis, skip this twist; stop if back pain spreads down a leg.',
+      'With osteoporosis or a hip replacement, skip this twist; stop if back pain spreads down a leg.',
       'Cushion your knees, and come off your hand if the wrist hurts.',
       'Reach lower if either shoulder is painful.',
     ],
@@ -477,7 +478,7 @@ export const mobility: ExerciseTextById = {
       'Bend your knees generously, and allow about 10 seconds for each round.',
     ],
     cautions: [
-      'Skip this with glaucoma or osteoporosis, and stop if you feel dizzy.',
+      'Skip this with glaucoma, osteoporosis, a hip replacement or in pregnancy; stop if you feel dizzy.',
       'If your wrists or shoulders hurt, walk out less far.',
       'Stop if your back hurts, pain spreads down a leg or, after giving birth, your tummy bulges.',
     ],

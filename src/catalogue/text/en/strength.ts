@@ -80,6 +80,7 @@ export const strength: ExerciseTextById = {
     cautions: [
       'If pressing hurts your knee, put a small rolled towel under it and use less effort.',
       'After 16 weeks of pregnancy, do this sitting up with your back supported.',
+      'After a hip replacement, use a firm bed instead of the floor.',
     ],
     smallerVersion: 'Tighten at half effort for just 2 seconds.',
   },
@@ -96,6 +97,7 @@ export const strength: ExerciseTextById = {
     cautions: [
       'If straightening fully hurts your knee, stop just short of straight.',
       'After 16 weeks of pregnancy, lean back on pillows rather than lying flat.',
+      'After a hip replacement, use a firm bed instead of the floor.',
     ],
     smallerVersion: 'Use a thinner roll and hold for only 2 seconds.',
   },
@@ -286,6 +288,7 @@ export const strength: ExerciseTextById = {
     cautions: [
       'Stay lower if your back pinches, and stop if pain spreads down a leg.',
       'After 16 weeks of pregnancy, keep time on your back short and roll over if you feel faint.',
+      'After a hip replacement, ask your care team before lifting your hips or using the floor.',
     ],
     smallerVersion: 'Lift your hips just clear of the mat.',
   },
@@ -501,6 +504,7 @@ export const strength: ExerciseTextById = {
     cautions: [
       'Lift less if a shoulder pinches, and stop if your neck hurts or you feel dizzy or tingly.',
       'In pregnancy, squeeze your shoulder blades while sitting instead.',
+      'After a hip replacement, ask your care team before lying face down on the floor.',
     ],
     smallerVersion: 'Leave your hands on the mat and move only your shoulder blades.',
   },
@@ -594,6 +598,7 @@ export const strength: ExerciseTextById = {
     cautions: [
       'Use both feet if your back aches or your thigh cramps; stop if pain spreads down a leg.',
       'Skip this after 16 weeks of pregnancy; after giving birth, stop if your tummy bulges.',
+      'After a hip replacement, ask your care team before lifting your hips or using the floor.',
     ],
     smallerVersion: 'Keep the toes of your free foot on the mat and lift less high.',
   },

@@ -304,7 +304,7 @@ export const stretching: ExerciseTextById = {
       'Never press the knee down, and uncross it if it hurts.',
       'With osteoporosis or back pain, stay upright; stop if pain spreads down a leg.',
     ],
-    smallerVersion: 'Straighten your lower leg and cross at the shins instead.',
+    smallerVersion: 'Stretch your supporting leg forward and rest your ankle on its shin instead.',
   },
   'lying-figure-four': {
     name: 'Lying Figure-Four Stretch',
