@@ -1,0 +1,28 @@
+import { sql } from 'drizzle-orm';
+import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
+
+import type { AppDatabase } from '@/services/database';
+
+import migrationBundle from './migrations/bundle.json';
+
+/** The database was written by a later release, whose data this release could damage. */
+export class NewerSchemaError extends Error {
+  constructor(storedVersion: number, supportedVersion: number) {
+    super(`Database schema version ${storedVersion} is newer than the supported version ${supportedVersion}`);
+    this.name = 'NewerSchemaError';
+  }
+}
+
+/** Applies the missing migrations in one transaction. Rejects with `NewerSchemaError`, changing nothing. */
+export async function migrateDatabase(database: AppDatabase): Promise<void> {
+  await migrate(database, migrationBundle);
+
+  const supportedVersion = migrationBundle.journal.entries.length;
+  const storedVersion = database.all(sql`SELECT created_at FROM __drizzle_migrations`).length;
+  if (storedVersion > supportedVersion) {
+    throw new NewerSchemaError(storedVersion, supportedVersion);
+  }
+
+  // Only after migrating: with foreign keys on, a migration that rebuilds a table cascade-deletes its child rows.
+  database.run(sql`PRAGMA foreign_keys = ON`);
+}

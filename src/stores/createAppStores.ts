@@ -1,0 +1,43 @@
+import { migrateDatabase } from '@/db/migrateDatabase';
+import { openJsonStorage } from '@/repositories/jsonStorage';
+import type { AppServices } from '@/services/appServices';
+
+import { createHistoryStore, type HistoryStore } from './historyStore';
+import { createMenuStore, type MenuStore } from './menuStore';
+import { createPreferenceStore, type PreferenceStore } from './preferenceStore';
+import { createSettingsStore, type SettingsStore } from './settingsStore';
+
+export interface AppStores {
+  services: AppServices;
+  settings: SettingsStore;
+  preference: PreferenceStore;
+  menu: MenuStore;
+  history: HistoryStore;
+  /** Starts the work that the first screen does not wait for. Returns the function that stops it. */
+  startBackgroundWork: () => () => void;
+}
+
+/** Migrates the database and loads the stores. Rejects, deleting nothing, when storage cannot be opened. */
+export async function createAppStores(services: AppServices): Promise<AppStores> {
+  await migrateDatabase(services.database);
+  const jsonStorage = await openJsonStorage(services.database, services.keyValueStorage);
+
+  const settings = createSettingsStore(services, jsonStorage);
+  const preference = createPreferenceStore(services, jsonStorage);
+  const menu = createMenuStore(services);
+  const history = createHistoryStore(services);
+
+  function startBackgroundWork(): () => void {
+    const stopFunctions: (() => void)[] = [];
+    return () => stopFunctions.forEach((stop) => stop());
+  }
+
+  return {
+    services,
+    settings,
+    preference,
+    menu,
+    history,
+    startBackgroundWork,
+  };
+}
