@@ -2,6 +2,7 @@ import { migrateDatabase } from '@/db/migrateDatabase';
 import { openJsonStorage } from '@/repositories/jsonStorage';
 import type { AppServices } from '@/services/appServices';
 
+import { createDownloadStore, type DownloadStore } from './downloadStore';
 import { createHistoryStore, type HistoryStore } from './historyStore';
 import { createMenuStore, type MenuStore } from './menuStore';
 import { createPreferenceStore, type PreferenceStore } from './preferenceStore';
@@ -13,6 +14,7 @@ export interface AppStores {
   preference: PreferenceStore;
   menu: MenuStore;
   history: HistoryStore;
+  download: DownloadStore;
   /** Starts the work that the first screen does not wait for. Returns the function that stops it. */
   startBackgroundWork: () => () => void;
 }
@@ -26,9 +28,10 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
   const preference = createPreferenceStore(services, jsonStorage);
   const menu = createMenuStore(services);
   const history = createHistoryStore(services);
+  const download = await createDownloadStore(services, settings);
 
   function startBackgroundWork(): () => void {
-    const stopFunctions: (() => void)[] = [];
+    const stopFunctions: (() => void)[] = [download.getState().startDownloads()];
     return () => stopFunctions.forEach((stop) => stop());
   }
 
@@ -38,6 +41,7 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
     preference,
     menu,
     history,
+    download,
     startBackgroundWork,
   };
 }

@@ -5,6 +5,7 @@ import type { BlockRules } from '@/domain/blocking';
 import type { AppServices } from '@/services/appServices';
 
 import type { AppStores } from './createAppStores';
+import type { DownloadState } from './downloadStore';
 import type { HistoryState } from './historyStore';
 import type { MenuState } from './menuStore';
 import type { PreferenceState } from './preferenceStore';
@@ -40,6 +41,10 @@ export function useMenuStore<Selection>(selector: (state: MenuState) => Selectio
 
 export function useHistoryStore<Selection>(selector: (state: HistoryState) => Selection): Selection {
   return useStore(useAppStores().history, selector);
+}
+
+export function useDownloadStore<Selection>(selector: (state: DownloadState) => Selection): Selection {
+  return useStore(useAppStores().download, selector);
 }
 
 export function useBlockRules(): BlockRules {
