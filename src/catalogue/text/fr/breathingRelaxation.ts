@@ -1,0 +1,3 @@
+import type { ExerciseTextById } from '../../catalogueText';
+
+export const breathingRelaxation: ExerciseTextById = {};

@@ -1,0 +1,3 @@
+import type { CourseTextById } from '../../catalogueText';
+
+export const courses: CourseTextById = {};

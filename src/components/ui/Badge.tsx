@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { RADIUS, SPACING } from '@/theme/metrics';
+
+import type { ControlVariant } from './controlColors';
+import { Icon } from './Icon';
+import type { IconName } from './iconGlyphs';
+import { Text } from './Text';
+import { useControlColors } from './useControlColors';
+
+interface BadgeProps {
+  label: string;
+  icon?: IconName;
+  variant?: Extract<ControlVariant, 'secondary' | 'tonal' | 'warning' | 'dangerTonal' | 'onPicture'>;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Badge({ label, icon, variant = 'secondary', style }: BadgeProps): ReactElement {
+  const { backgroundColor, contentColor } = useControlColors(variant);
+  const color = variant === 'secondary' ? 'textSecondary' : contentColor;
+  return (
+    <View style={[styles.badge, { backgroundColor }, style]}>
+      {icon && <Icon name={icon} size={13} color={color} />}
+      <Text variant="badge" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 3,
+    borderRadius: RADIUS.tile,
+  },
+  label: { flexShrink: 1 },
+});

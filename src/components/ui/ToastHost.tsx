@@ -1,0 +1,84 @@
+import { useEffect, useId, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
+import { createStyles, DARK_THEME, ThemeContext } from '@/theme/theme';
+
+import { Button } from './Button';
+import { Text } from './Text';
+import { useToastStore, type Toast } from './toast';
+
+const TOAST_DURATION_MS = 6000;
+/** Clears the tab bar, a pinned footer and the player's controls. */
+const BOTTOM_OFFSET = 112;
+
+function ToastBar({ toast }: { toast: Toast }): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const hideToast = useToastStore((state) => state.hideToast);
+  const { message, action } = toast;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast, hideToast]);
+
+  return (
+    <View style={[styles.container, { bottom: bottom + BOTTOM_OFFSET }]}>
+      <View style={styles.bar}>
+        <Text style={styles.message}>{message}</Text>
+        {action && (
+          <Button
+            variant="link"
+            size="small"
+            label={action.label}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function ToastHost(): ReactElement | null {
+  const hostId = useId();
+  const addHost = useToastStore((state) => state.addHost);
+  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+  useEffect(() => addHost(hostId), [addHost, hostId]);
+  return (
+    toast && (
+      <ThemeContext value={DARK_THEME}>
+        <ToastBar toast={toast} />
+      </ThemeContext>
+    )
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.raised,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.3)',
+  },
+  message: { flex: 1, paddingVertical: 14 },
+}));

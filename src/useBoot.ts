@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+
+import { FALLBACK_LANGUAGE, selectDefaultLanguage, type Language } from '@/domain/language';
+import type { AppServices } from '@/services/appServices';
+import { createAppStores, type AppStores } from '@/stores/createAppStores';
+import { loadFonts } from '@/theme/fonts';
+
+type BootState =
+  | { status: 'loading' }
+  | { status: 'ready'; stores: AppStores }
+  | { status: 'failed'; error: unknown; language: Language };
+
+async function openStores(createServices: () => Promise<AppServices>): Promise<BootState> {
+  let language = FALLBACK_LANGUAGE;
+  try {
+    const services = await createServices();
+    language = selectDefaultLanguage(services.deviceLocale.languageCodes);
+    return { status: 'ready', stores: await createAppStores(services) };
+  } catch (error) {
+    return { status: 'failed', error, language };
+  }
+}
+
+/** Loads the fonts and opens the stores. A font that fails to load leaves the system face, and boot continues. */
+export function useBoot(createServices: () => Promise<AppServices>): { bootState: BootState; retryBoot: () => void } {
+  const [bootState, setBootState] = useState<BootState>({ status: 'loading' });
+  const [attemptCount, setAttemptCount] = useState(1);
+
+  useEffect(() => {
+    const fontsSettled = Promise.allSettled([loadFonts()]);
+    void Promise.all([openStores(createServices), fontsSettled]).then(([result]) => setBootState(result));
+  }, [createServices, attemptCount]);
+
+  const retryBoot = (): void => {
+    setBootState({ status: 'loading' });
+    setAttemptCount(attemptCount + 1);
+  };
+  return { bootState, retryBoot };
+}
