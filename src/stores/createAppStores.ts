@@ -5,6 +5,7 @@ import type { AppServices } from '@/services/appServices';
 import { createDownloadStore, type DownloadStore } from './downloadStore';
 import { createHistoryStore, type HistoryStore } from './historyStore';
 import { createMenuStore, type MenuStore } from './menuStore';
+import { createPlayerStore, type PlayerStore } from './playerStore';
 import { createPreferenceStore, type PreferenceStore } from './preferenceStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 
@@ -15,6 +16,7 @@ export interface AppStores {
   menu: MenuStore;
   history: HistoryStore;
   download: DownloadStore;
+  player: PlayerStore;
   /** Starts the work that the first screen does not wait for. Returns the function that stops it. */
   startBackgroundWork: () => () => void;
 }
@@ -29,9 +31,10 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
   const menu = createMenuStore(services);
   const history = createHistoryStore(services);
   const download = await createDownloadStore(services, settings);
+  const player = await createPlayerStore(services, { settings, preference, history, download });
 
   function startBackgroundWork(): () => void {
-    const stopFunctions: (() => void)[] = [download.getState().startDownloads()];
+    const stopFunctions: (() => void)[] = [download.getState().startDownloads(), player.getState().startMonitoring()];
     return () => stopFunctions.forEach((stop) => stop());
   }
 
@@ -42,6 +45,7 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
     menu,
     history,
     download,
+    player,
     startBackgroundWork,
   };
 }

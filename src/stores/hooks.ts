@@ -8,6 +8,7 @@ import type { AppStores } from './createAppStores';
 import type { DownloadState } from './downloadStore';
 import type { HistoryState } from './historyStore';
 import type { MenuState } from './menuStore';
+import type { PlayerStoreState } from './playerStore';
 import type { PreferenceState } from './preferenceStore';
 import type { SettingsState } from './settingsStore';
 
@@ -45,6 +46,10 @@ export function useHistoryStore<Selection>(selector: (state: HistoryState) => Se
 
 export function useDownloadStore<Selection>(selector: (state: DownloadState) => Selection): Selection {
   return useStore(useAppStores().download, selector);
+}
+
+export function usePlayerStore<Selection>(selector: (state: PlayerStoreState) => Selection): Selection {
+  return useStore(useAppStores().player, selector);
 }
 
 export function useBlockRules(): BlockRules {

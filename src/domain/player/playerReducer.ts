@@ -30,6 +30,7 @@ export function createPlayerState(progress: RunProgress, options: PlayerOptions,
     updatedAtMs: nowMs,
     pauseReason: null,
     posture: 'standing',
+    interruptedStepIndex: null,
   };
   return playStepAfterCountdown(idleState, Math.max(START_COUNTDOWN_MS, calculatePreparationMs(idleState)));
 }
@@ -61,12 +62,15 @@ function setBlocked(state: PlayerState, exerciseId: string, isBlocked: boolean):
 
 function blockExercise(state: PlayerState, exerciseId: string): PlayerState {
   const blockedState = setBlocked(state, exerciseId, true);
-  return getStep(blockedState).isBlocked ? goToNextStep(blockedState) : blockedState;
+  if (!getStep(blockedState).isBlocked) return blockedState;
+  return goToNextStep({ ...blockedState, interruptedStepIndex: state.stepIndex });
 }
 
-function undoBlock(state: PlayerState, stepIndex: number): PlayerState {
-  const step = state.steps[stepIndex];
-  return step?.isBlocked ? goToStep(setBlocked(state, step.exercise.id, false), stepIndex) : state;
+function unblockExercise(state: PlayerState, exerciseId: string): PlayerState {
+  const unblockedState = setBlocked(state, exerciseId, false);
+  const stepIndex = state.interruptedStepIndex;
+  if (stepIndex === null || state.steps[stepIndex]?.exercise.id !== exerciseId) return unblockedState;
+  return goToStep({ ...unblockedState, interruptedStepIndex: null }, stepIndex);
 }
 
 function applyEvent(state: PlayerState, event: PlayerEvent): PlayerState {
@@ -91,8 +95,8 @@ function applyEvent(state: PlayerState, event: PlayerEvent): PlayerState {
       return replaceExercise(state, event.exercise);
     case 'block':
       return blockExercise(state, event.exerciseId);
-    case 'undoBlock':
-      return undoBlock(state, event.stepIndex);
+    case 'unblock':
+      return unblockExercise(state, event.exerciseId);
     case 'setOptions':
       return { ...state, options: event.options };
   }

@@ -47,6 +47,8 @@ export interface PlayerState extends RunProgress {
   pauseReason: PauseReason | null;
   /** The posture of the last movement that was played. */
   posture: Posture;
+  /** The step that the latest block interrupted. Undoing that block returns to it. */
+  interruptedStepIndex: number | null;
   options: PlayerOptions;
 }
 
@@ -61,7 +63,7 @@ export type PlayerEvent =
   | { type: 'extendRest' }
   | { type: 'replaceExercise'; exercise: Exercise }
   | { type: 'block'; exerciseId: string }
-  | { type: 'undoBlock'; stepIndex: number }
+  | { type: 'unblock'; exerciseId: string }
   | { type: 'setOptions'; options: PlayerOptions };
 
 export function getStep({ steps, stepIndex }: Pick<RunProgress, 'steps' | 'stepIndex'>): PlayerStep {

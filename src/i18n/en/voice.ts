@@ -1,1 +1,25 @@
-export const voice = {};
+export const voice = {
+  getReady: 'Get ready: %{name}.',
+  rest: 'Rest. Next: %{name}.',
+  start: 'Begin.',
+  startNamed: '%{name}. Begin.',
+  switchSides: 'Switch sides.',
+  resume: 'Carry on.',
+  finish: "That's the end. Nicely done.",
+  posture: {
+    standing: 'Stand tall.',
+    seated: 'Sit on a chair.',
+    'floor-seated': 'Sit on the floor.',
+    kneeling: 'Kneel on the floor.',
+    quadruped: 'Come onto your hands and knees.',
+    supine: 'Lie on your back.',
+    'side-lying': 'Lie on your side.',
+    prone: 'Lie on your front.',
+  },
+  support: {
+    chair: 'Use a firm chair.',
+    wall: 'Stay by a wall.',
+    desk: 'Use a steady desk or table.',
+    towel: 'Have a towel ready.',
+  },
+};
