@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import type { ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite';
 import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
 
 import type { AppDatabase } from '@/services/database';
@@ -15,7 +16,8 @@ export class NewerSchemaError extends Error {
 
 /** Applies the missing migrations in one transaction. Rejects with `NewerSchemaError`, changing nothing. */
 export async function migrateDatabase(database: AppDatabase): Promise<void> {
-  await migrate(database, migrationBundle);
+  // The migrator is typed for Expo's driver, but calls only what all synchronous drivers share.
+  await migrate(database as ExpoSQLiteDatabase, migrationBundle);
 
   const supportedVersion = migrationBundle.journal.entries.length;
   const storedVersion = database.all(sql`SELECT created_at FROM __drizzle_migrations`).length;

@@ -1,1 +1,11 @@
-export const blocked = {};
+export const blocked = {
+  exercisesTitle: 'Blocked exercises',
+  emptyTitle: 'Nothing blocked',
+  emptyMessage: 'If an exercise does not suit you, tap Block on its page and it will stay out of your way.',
+  onlyAvoided: 'No exercise is blocked on its own. The movements you avoid still apply.',
+  unblockExercise: 'Unblock %{name}',
+  avoidTitle: 'Avoid a kind of movement',
+  avoidMessage:
+    'Every exercise with that movement is treated as blocked: hidden in Search and skipped in courses and menus.',
+  availableCount: '%{available} of %{total} exercises available',
+};

@@ -1,1 +1,106 @@
-export const settings = {};
+export const settings = {
+  language: 'Language',
+  sections: {
+    downloads: 'Video downloads',
+    sound: 'Sound and pace',
+    blocking: 'Movements to avoid',
+    data: 'My data',
+  },
+  skipBlocked: {
+    title: 'Skip blocked steps',
+    description: 'In courses. Your own menus always skip them.',
+  },
+  backup: {
+    export: 'Export a backup',
+    exportDescription: 'One file to keep, or to move to a new phone',
+    exportFailed: 'The backup could not be exported. Check your free space and try again.',
+    import: 'Import a backup',
+    importDescription: 'See what it holds before anything changes',
+    summaryTitle: 'Restore this backup?',
+    exportedOn: 'Exported on %{date}',
+    favourites: 'Favourites',
+    menus: 'Menus',
+    sessions: 'Workouts in history',
+    blocked: 'Blocked exercises',
+    replaceWarning: 'This replaces the favourites, menus, history, blocked list and settings now on this phone.',
+    confirm: 'Replace my data',
+    restoring: 'Restoring…',
+    restored: 'Backup restored',
+    errorTitle: 'This file cannot be imported',
+    unchanged: 'Your data has not changed.',
+    chooseAnother: 'Choose another file',
+    errors: {
+      tooLarge: 'The file is larger than %{megabytes} MB, the limit for a backup.',
+      unreadable: 'The file could not be read as text. If it is in cloud storage, download it first.',
+      wrongEncoding: 'The file is not UTF-8 text. Use the original backup, or save it again as UTF-8.',
+      truncated: 'The file is cut short or damaged. Copy or export it again.',
+      foreign: 'This is not a Yururi backup. Look for a file whose name starts with “yururi-backup”.',
+      newer: 'A newer version of Yururi made this backup. Update the app, then import it again.',
+      invalidValue: 'A value in the backup is missing or not valid: %{path}',
+    },
+    menuErrors: {
+      emptyName: 'A menu in the backup has no name.',
+      nameTooLong: 'The menu name “%{name}” is longer than %{max} characters.',
+      duplicateName: 'More than one menu is named “%{name}”.',
+      tooManyItems: 'The menu “%{name}” has more than %{max} exercises.',
+      invalidSeconds: 'Each exercise in the menu “%{name}” must last %{min} to %{max} whole seconds.',
+      invalidRestSeconds: 'Each rest in the menu “%{name}” must last %{min} to %{max} whole seconds.',
+    },
+  },
+  reset: {
+    title: 'Reset my data',
+    confirmTitle: 'Reset your data?',
+    confirmMessage:
+      'This deletes your favourites, menus, history, blocked list, settings and downloaded videos. It cannot be undone. To keep a copy, export a backup first.',
+    confirm: 'Delete everything',
+    done: 'Your data has been reset',
+  },
+  about: {
+    title: 'About',
+    description: 'Safety, privacy and licences',
+    subtitle: 'Home exercise guide',
+    version: 'Version %{version}',
+    exercises: 'Exercises',
+    videos: 'Videos',
+    courses: 'Courses',
+    safety: 'Move safely',
+    notTreatment:
+      'Yururi offers general exercise, not treatment. Its exercises, courses and translations were written by an AI model and have not been clinically reviewed.',
+    emergency: {
+      title: 'Stop and get medical help now',
+      chest: 'Chest pain, dizziness or severe breathlessness',
+      nerves: 'Back pain with numbness around the genitals or buttocks, or with new bladder or bowel trouble',
+      legs: 'Back pain with pain, weakness or numbness in both legs, or after a serious accident',
+    },
+    seeDoctor: {
+      title: 'Stop and see a doctor soon',
+      joints: 'Joint or muscle pain that persists. Slight soreness the next day is normal.',
+      back: 'Back pain with fever, or that is worse lying down and disturbs your sleep',
+      knee: 'A knee that is injured, hot, red or swollen, or will not take your weight',
+    },
+    askFirst: {
+      title: 'Ask a doctor before you start',
+      conditions: 'With new unexplained symptoms, an irregular heartbeat, a blood clot or a painful hernia',
+      recovery: 'After a recent fall, recent eye surgery or a hip replacement',
+      bonesAndEyes: 'With osteoporosis or glaucoma, as some movements will not suit you',
+      pregnancy:
+        'In pregnancy, as no course is designed for it. After birth, keep to low impact for at least 3 months.',
+    },
+    everyday:
+      'Rest when you are unwell, and keep breathing as you move. If you have been inactive for long, have someone with you the first time you try balance work.',
+    privacy: {
+      title: 'Privacy',
+      localTitle: 'No account, no tracking',
+      local: 'Your favourites, menus, history and settings are stored on this phone. Yururi uploads none of them.',
+      videosTitle: 'Online only for videos',
+      videos: 'As with any download, the video server sees your IP address and which files you request.',
+      backupsTitle: 'Backups',
+      backups:
+        'An exported backup is not encrypted and goes only where you send it. On iPhone and iPad, your iCloud or computer backup can also include your data.',
+    },
+  },
+  licences: {
+    title: 'Licences',
+    introduction: 'Yururi is built with these fonts and open-source libraries. Tap one to read its licence.',
+  },
+};

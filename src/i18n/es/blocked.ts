@@ -1,3 +1,13 @@
 import type { Messages } from '../messages';
 
-export const blocked: Messages['blocked'] = {};
+export const blocked: Messages['blocked'] = {
+  exercisesTitle: 'Ejercicios bloqueados',
+  emptyTitle: 'No hay nada bloqueado',
+  emptyMessage: 'Si un ejercicio no te va bien, toca Bloquear en su página y dejará de aparecer.',
+  onlyAvoided: 'No has bloqueado ejercicios sueltos. Los movimientos que evitas siguen aplicándose.',
+  unblockExercise: 'Desbloquear %{name}',
+  avoidTitle: 'Evitar un tipo de movimiento',
+  avoidMessage:
+    'Todo ejercicio con ese movimiento cuenta como bloqueado: se oculta al buscar y se salta en rutinas y planes.',
+  availableCount: 'Ejercicios disponibles: %{available} de %{total}',
+};

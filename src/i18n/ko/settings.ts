@@ -1,3 +1,107 @@
 import type { Messages } from '../messages';
 
-export const settings: Messages['settings'] = {};
+export const settings: Messages['settings'] = {
+  language: '언어',
+  sections: {
+    downloads: '동영상 다운로드',
+    sound: '소리와 속도',
+    blocking: '피하고 싶은 동작',
+    data: '내 데이터',
+  },
+  skipBlocked: {
+    title: '차단한 단계 건너뛰기',
+    description: '코스에 적용돼요. 내 루틴에서는 항상 건너뛰어요.',
+  },
+  backup: {
+    export: '백업 내보내기',
+    exportDescription: '보관하거나 새 휴대폰으로 옮길 파일을 만들어요',
+    exportFailed: '백업을 내보내지 못했어요. 저장 공간을 확인하고 다시 시도해 주세요.',
+    import: '백업 가져오기',
+    importDescription: '내용을 확인한 뒤 복원할 수 있어요',
+    summaryTitle: '이 백업을 복원할까요?',
+    exportedOn: '%{date}에 내보냄',
+    favourites: '즐겨찾기',
+    menus: '루틴',
+    sessions: '운동 기록',
+    blocked: '차단한 운동',
+    replaceWarning: '이 휴대폰의 즐겨찾기, 루틴, 기록, 차단 목록, 설정이 모두 교체돼요.',
+    confirm: '내 데이터 교체',
+    restoring: '복원 중…',
+    restored: '백업을 복원했어요',
+    errorTitle: '이 파일은 가져올 수 없어요',
+    unchanged: '데이터는 바뀌지 않았어요.',
+    chooseAnother: '다른 파일 선택',
+    errors: {
+      tooLarge: '파일이 백업 크기 한도인 %{megabytes}MB를 넘어요.',
+      unreadable: '파일을 텍스트로 읽지 못했어요. 클라우드에 있다면 먼저 다운로드해 주세요.',
+      wrongEncoding: 'UTF-8 텍스트 파일이 아니에요. 원본 백업을 쓰거나 UTF-8로 다시 저장해 주세요.',
+      truncated: '파일이 중간에 잘렸거나 손상됐어요. 다시 복사하거나 내보내 주세요.',
+      foreign: 'Yururi 백업 파일이 아니에요. 이름이 ‘yururi-backup’으로 시작하는 파일을 찾아 주세요.',
+      newer: '더 새로운 버전의 Yururi에서 만든 백업이에요. 앱을 업데이트한 뒤 가져와 주세요.',
+      invalidValue: '백업에 빠졌거나 올바르지 않은 값이 있어요: %{path}',
+    },
+    menuErrors: {
+      emptyName: '백업에 이름이 없는 루틴이 있어요.',
+      nameTooLong: '루틴 이름이 %{max}자를 넘어요: ‘%{name}’',
+      duplicateName: '이름이 같은 루틴이 여러 개 있어요: ‘%{name}’',
+      tooManyItems: '‘%{name}’ 루틴의 운동이 %{max}개를 넘어요.',
+      invalidSeconds: '‘%{name}’ 루틴의 운동 시간은 %{min}~%{max}초 사이의 정수여야 해요.',
+      invalidRestSeconds: '‘%{name}’ 루틴의 휴식 시간은 %{min}~%{max}초 사이의 정수여야 해요.',
+    },
+  },
+  reset: {
+    title: '내 데이터 초기화',
+    confirmTitle: '데이터를 초기화할까요?',
+    confirmMessage:
+      '즐겨찾기, 루틴, 기록, 차단 목록, 설정, 다운로드한 동영상을 삭제해요. 되돌릴 수 없으니 남겨 두려면 먼저 백업을 내보내 주세요.',
+    confirm: '모두 삭제',
+    done: '데이터를 초기화했어요',
+  },
+  about: {
+    title: '앱 정보',
+    description: '안전, 개인정보, 라이선스',
+    subtitle: '홈 트레이닝 가이드',
+    version: '버전 %{version}',
+    exercises: '운동',
+    videos: '동영상',
+    courses: '코스',
+    safety: '안전하게 운동하기',
+    notTreatment:
+      'Yururi는 치료가 아닌 일반적인 운동을 안내해요. 운동, 코스, 번역은 AI 모델이 작성했으며 의료 전문가의 검토를 받지 않았어요.',
+    emergency: {
+      title: '즉시 멈추고 진료를 받으세요',
+      chest: '가슴 통증, 어지럼증, 심한 호흡 곤란',
+      nerves: '생식기나 엉덩이 주변의 감각 저하, 또는 새로 생긴 배뇨·배변 문제를 동반한 허리 통증',
+      legs: '양쪽 다리의 통증·힘 빠짐·저림을 동반하거나 큰 사고 뒤에 생긴 허리 통증',
+    },
+    seeDoctor: {
+      title: '멈추고 빠른 시일 안에 진료를 받으세요',
+      joints: '관절이나 근육 통증이 계속될 때(다음 날 가벼운 근육통은 정상이에요)',
+      back: '열이 나거나, 누우면 심해져 잠을 방해하는 허리 통증',
+      knee: '무릎을 다쳤거나, 열감·붉어짐·부기가 있거나, 체중을 실을 수 없을 때',
+    },
+    askFirst: {
+      title: '시작하기 전에 의사와 상담하세요',
+      conditions: '원인 모를 새 증상, 부정맥, 혈전, 통증이 있는 탈장이 있을 때',
+      recovery: '최근 넘어졌거나, 최근 눈 수술을 받았거나, 인공 고관절 수술을 받았을 때',
+      bonesAndEyes: '골다공증이나 녹내장이 있을 때(맞지 않는 동작이 있어요)',
+      pregnancy: '임신 중일 때(임신부를 위한 코스는 없어요). 출산 후 최소 3개월은 충격이 적은 운동만 하세요.',
+    },
+    everyday:
+      '몸이 좋지 않은 날은 쉬고, 운동 중에는 숨을 참지 마세요. 오래 운동을 쉬었다면 처음 균형 운동을 할 때 누군가와 함께하세요.',
+    privacy: {
+      title: '개인정보',
+      localTitle: '계정도 추적도 없어요',
+      local: '즐겨찾기, 루틴, 기록, 설정은 이 휴대폰에 저장되며 Yururi는 이를 업로드하지 않아요.',
+      videosTitle: '동영상을 받을 때만 연결해요',
+      videos: '다른 다운로드와 마찬가지로 동영상 서버는 IP 주소와 요청한 파일을 알 수 있어요.',
+      backupsTitle: '백업',
+      backups:
+        '내보낸 백업은 암호화되지 않으며 직접 선택한 곳으로만 전송돼요. iPhone과 iPad에서는 iCloud나 컴퓨터 백업에도 데이터가 포함될 수 있어요.',
+    },
+  },
+  licences: {
+    title: '라이선스',
+    introduction: 'Yururi는 다음 글꼴과 오픈 소스 라이브러리를 사용해요. 탭하면 라이선스를 볼 수 있어요.',
+  },
+};
