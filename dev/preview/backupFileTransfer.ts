@@ -1,0 +1,25 @@
+import type { BackupFileTransfer, PickedFile } from '@/services/backupFileTransfer';
+
+function downloadFile(fileName: string, text: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+  return Promise.resolve();
+}
+
+function pickFile(): Promise<PickedFile | null> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.oncancel = () => resolve(null);
+    input.onchange = () => {
+      const file = input.files?.[0];
+      resolve(file ? { sizeBytes: file.size, readText: () => file.text() } : null);
+    };
+    input.click();
+  });
+}
+
+export const browserBackupFileTransfer: BackupFileTransfer = { shareFile: downloadFile, pickFile };

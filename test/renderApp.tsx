@@ -1,0 +1,48 @@
+import { act, render, userEvent } from '@testing-library/react-native';
+import { createApp } from '@/App';
+import type { Language } from '@/domain/language';
+import { getTranslator } from '@/i18n/translator';
+import * as appStoresModule from '@/stores/createAppStores';
+import { createTestServices, type TestServices } from './createTestServices';
+
+/** A Wednesday morning in the local time zone. */
+const DEFAULT_TIME = new Date(2027, 0, 13, 8, 0);
+
+interface RenderAppOptions {
+  /** The services of an earlier render, to relaunch the app on the same storage. */
+  services?: TestServices;
+  /** The device language. It has no effect together with `services`. */
+  language?: Language;
+  time?: Date;
+  /** Runs before the first render. */
+  prepare?: (stores: appStoresModule.AppStores) => unknown;
+}
+
+afterEach(() => {
+  jest.clearAllTimers();
+});
+
+/** Advances the fake timers, then commits the renders that they caused. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Launches the whole app under fake timers. The returned `stores` are the ones that the screens use. */
+export async function renderApp(options: RenderAppOptions = {}) {
+  const { language = 'en', time = options.services ? new Date() : DEFAULT_TIME, prepare } = options;
+  jest.useFakeTimers({ now: time, doNotFake: ['nextTick', 'queueMicrotask'] });
+
+  const services =
+    options.services ?? (await createTestServices({ deviceLocale: { languageCodes: [language], firstWeekday: 1 } }));
+  const stores = await appStoresModule.createAppStores(services);
+  await prepare?.(stores);
+  jest.spyOn(appStoresModule, 'createAppStores').mockResolvedValueOnce(stores);
+
+  const App = createApp(async () => services);
+  const { unmount } = render(<App />);
+  await advanceTime(0);
+
+  const { t } = getTranslator(stores.settings.getState().settings.language);
+  const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
+  return { services, stores, t, user, unmount };
+}
