@@ -1,1 +1,37 @@
-export const courses = {};
+export const courses = {
+  allThemes: 'All themes',
+  themeFilter: 'Theme',
+  durationFilter: 'Duration',
+  durationBand: '%{min}–%{max} min',
+  count: {
+    one: '%{count} course',
+    other: '%{count} courses',
+  },
+  emptyTitle: 'No courses match',
+  emptyMessage: 'This theme has no course of that length. Try another duration.',
+  clearFilters: 'Clear filters',
+  playCourse: 'Play course',
+  noEquipment: 'No equipment',
+  stepsTitle: 'Steps',
+  thenRest: 'Then rest %{duration}',
+  noRest: 'No rest after',
+  lastStep: 'Last step',
+  bothSides: 'Both sides',
+  timeWithRest: '%{duration} + %{rest} rest',
+  insteadOf: 'Instead of %{name}',
+  skipBlocked: 'Skip blocked steps',
+  blockedCount: {
+    one: '%{count} step is on your blocked list',
+    other: '%{count} steps are on your blocked list',
+  },
+  replaceBlocked: 'Use easier alternatives',
+  replaceableCount: {
+    one: '%{count} step can be replaced instead of skipped',
+    other: '%{count} steps can be replaced instead of skipped',
+  },
+  openBlockedList: 'Open Blocked list',
+  cautionCount: {
+    one: '%{count} exercise to take care with',
+    other: '%{count} exercises to take care with',
+  },
+};

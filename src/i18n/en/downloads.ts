@@ -1,1 +1,31 @@
-export const downloads = {};
+export const downloads = {
+  notDownloaded: 'Video not downloaded — connect to download.',
+  waitingForWifi: 'Waiting for Wi-Fi to download.',
+  useMobileData: 'Use mobile data once (%{size})',
+  lowStorage: 'Downloads stopped because storage is low. Clear the video cache in Settings or free up some space.',
+  downloadingVideo: 'Downloading video · %{percent}%',
+  progress: 'Download progress',
+  downloaded: 'Videos downloaded',
+  downloadingSize: 'Downloading %{size} · %{percent}%',
+  remainingSize: '%{size} to download',
+  title: 'Video downloads',
+  downloadAll: 'Download all',
+  downloadingAll: 'Downloading all',
+  paused: 'Download paused',
+  cancelDownloadAll: 'Cancel download',
+  allDownloaded: 'All videos downloaded',
+  videoCount: {
+    one: '%{count} video',
+    other: '%{count} videos',
+  },
+  readyCount: '%{readyCount} of %{videoCount} videos',
+  wifiOnly: 'Wi-Fi only',
+  wifiOnlyDescription: 'Videos wait for Wi-Fi instead of using mobile data',
+  cacheSize: 'Cache size',
+  clearCache: 'Clear cache',
+  clearTitle: 'Clear the video cache?',
+  clearMessage:
+    'This frees %{size} and stops all downloads. A video downloads again when you open its course or exercise.',
+  clearConfirm: 'Clear',
+  cacheCleared: 'Video cache cleared',
+};

@@ -1,3 +1,32 @@
 import type { Messages } from '../messages';
 
-export const downloads: Messages['downloads'] = {};
+export const downloads: Messages['downloads'] = {
+  notDownloaded: '영상이 아직 없어요. 인터넷에 연결하면 다운로드할 수 있어요.',
+  waitingForWifi: 'Wi-Fi에 연결되면 다운로드해요.',
+  useMobileData: '이번만 모바일 데이터 사용(%{size})',
+  lowStorage: '저장 공간이 부족해 다운로드를 멈췄어요. 설정에서 영상 캐시를 삭제하거나 공간을 확보해 주세요.',
+  downloadingVideo: '영상 다운로드 중 · %{percent}%',
+  progress: '다운로드 진행률',
+  downloaded: '영상 다운로드 완료',
+  downloadingSize: '%{size} 다운로드 중 · %{percent}%',
+  remainingSize: '다운로드할 용량 %{size}',
+  title: '영상 다운로드',
+  downloadAll: '모두 다운로드',
+  downloadingAll: '모두 다운로드 중',
+  paused: '다운로드 일시 중지',
+  cancelDownloadAll: '다운로드 취소',
+  allDownloaded: '모든 영상 다운로드 완료',
+  videoCount: {
+    one: '영상 %{count}개',
+    other: '영상 %{count}개',
+  },
+  readyCount: '%{videoCount}개 중 %{readyCount}개',
+  wifiOnly: 'Wi-Fi에서만',
+  wifiOnlyDescription: '모바일 데이터로는 다운로드하지 않아요',
+  cacheSize: '캐시 크기',
+  clearCache: '캐시 삭제',
+  clearTitle: '영상 캐시를 삭제할까요?',
+  clearMessage: '%{size}를 비우고 모든 다운로드를 멈춰요. 코스나 운동을 열면 영상을 다시 다운로드해요.',
+  clearConfirm: '삭제',
+  cacheCleared: '영상 캐시를 삭제했어요',
+};

@@ -1,3 +1,32 @@
 import type { Messages } from '../messages';
 
-export const downloads: Messages['downloads'] = {};
+export const downloads: Messages['downloads'] = {
+  notDownloaded: '视频尚未下载，联网后即可下载。',
+  waitingForWifi: '连接 Wi-Fi 后开始下载。',
+  useMobileData: '本次使用移动数据（%{size}）',
+  lowStorage: '存储空间不足，下载已停止。请在设置中清除视频缓存，或腾出一些空间。',
+  downloadingVideo: '正在下载视频 · %{percent}%',
+  progress: '下载进度',
+  downloaded: '视频已下载',
+  downloadingSize: '正在下载 %{size} · %{percent}%',
+  remainingSize: '待下载 %{size}',
+  title: '视频下载',
+  downloadAll: '全部下载',
+  downloadingAll: '正在全部下载',
+  paused: '下载已暂停',
+  cancelDownloadAll: '取消下载',
+  allDownloaded: '所有视频均已下载',
+  videoCount: {
+    one: '%{count}个视频',
+    other: '%{count}个视频',
+  },
+  readyCount: '已下载%{readyCount}个，共%{videoCount}个',
+  wifiOnly: '仅使用 Wi-Fi',
+  wifiOnlyDescription: '不使用移动数据下载视频',
+  cacheSize: '缓存大小',
+  clearCache: '清除缓存',
+  clearTitle: '要清除视频缓存吗？',
+  clearMessage: '将释放 %{size} 并停止所有下载。再次打开课程或动作时，会重新下载相应视频。',
+  clearConfirm: '清除',
+  cacheCleared: '视频缓存已清除',
+};
