@@ -1,3 +1,4 @@
+import type { Keyframe, Pose } from './pose';
 import type { Props } from './props';
 
 export const FRAMES_PER_SECOND = 30;
@@ -39,4 +40,15 @@ export interface Movement {
   camera: Camera;
   highlights: readonly HighlightArea[];
   props: Props;
+  base: Pose;
+  /** Each overrides `base` and inherits nothing from the one before. The last one leads back to the first. */
+  keyframes: readonly Keyframe[];
+  /** Momentum keeps the figure upright, so its centre of mass may leave the support. */
+  isDynamic?: boolean;
+  /** The exercise slides a hand, foot or knee over the floor. */
+  allowsSliding?: boolean;
+  /** A walk or a routine of several parts, which may run longer than one repetition. */
+  isSequence?: boolean;
+  /** The exercise has no visible motion and only its thumbnail is rendered. */
+  isStill?: boolean;
 }

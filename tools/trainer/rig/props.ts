@@ -14,7 +14,7 @@ export const CHAIR = {
 } as const;
 
 /** The top is a slab on four corner legs. Its near edge is parallel to X and it extends towards +Z. */
-export const DESK = { height: 0.76, thickness: 0.035, halfWidth: 0.55, depth: 0.55 } as const;
+export const DESK = { height: 0.85, thickness: 0.035, halfWidth: 0.55, depth: 0.55 } as const;
 
 export const TOWEL_STRAP = { width: 0.07, thickness: 0.016 } as const;
 

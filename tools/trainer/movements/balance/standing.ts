@@ -1,0 +1,39 @@
+import {
+  STANDING,
+  createSequence,
+  createTurn,
+  createWalk,
+  defineMovement,
+  placeHandOnSideWall,
+  standBesideWall,
+  type Movement,
+} from '../authoring';
+
+export const BALANCE_STANDING: Record<string, Movement> = {
+  'backward-walk': defineMovement(standBesideWall('R'), {
+    camera: { azimuth: 64, elevation: 8 },
+    highlights: ['calves', 'glutes'],
+    base: { handR: { ...placeHandOnSideWall(0.54), follows: 'z' } },
+    isSequence: true,
+    posterTime: 2.9,
+    ...createSequence([
+      ...createWalk({ firstSide: 'R', stances: [-0.22, -0.44, -0.66, -0.66].map((z) => ({ z })), secondsPerStep: 1.5 }),
+      [0.6, { footLoad: 1 }],
+      ...createWalk({ firstSide: 'R', stances: [-0.33, 0, 0].map((z) => ({ z })), secondsPerStep: 1.1 }),
+    ]),
+  }),
+  'turn-on-the-spot': defineMovement(STANDING, {
+    camera: { azimuth: 64, elevation: 10 },
+    props: { desk: { z: 0.36 } },
+    isSequence: true,
+    posterTime: 1.7,
+    ...createSequence(
+      [
+        ...createTurn({ fromHeading: 0, toHeading: 360, stepCount: 12, secondsPerStep: 0.7 }),
+        [2, { footLoad: 1 }],
+        ...createTurn({ fromHeading: 360, toHeading: 0, stepCount: 12, secondsPerStep: 0.7 }),
+      ],
+      1,
+    ),
+  }),
+};

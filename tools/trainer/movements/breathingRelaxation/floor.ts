@@ -1,0 +1,3 @@
+import { type Movement } from '../authoring';
+
+export const BREATHING_RELAXATION_FLOOR: Record<string, Movement> = {};

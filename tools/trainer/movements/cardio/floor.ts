@@ -1,0 +1,3 @@
+import { type Movement } from '../authoring';
+
+export const CARDIO_FLOOR: Record<string, Movement> = {};

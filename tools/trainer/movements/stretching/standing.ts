@@ -1,0 +1,3 @@
+import { type Movement } from '../authoring';
+
+export const STRETCHING_STANDING: Record<string, Movement> = {};
