@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getExercise } from '@/catalogue/exercises';
+import { TrainerPicture } from '@/components/TrainerPicture';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useCatalogueText } from '@/components/useCatalogueText';
+import { useDownloadSummary } from '@/components/video/useVideoStatus';
+import type { Course } from '@/domain/course';
+import { getCoursePosition } from '@/domain/coursePosition';
+import { useTranslation } from '@/i18n/useTranslation';
+import { COURSE_TINTS, PICTURE_COLORS } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/metrics';
+
+export const CARD_MARGIN = 6;
+
+export const CourseCard = memo(function CourseCard({ course }: { course: Course }): ReactElement {
+  const navigation = useNavigation();
+  const { t, format } = useTranslation();
+  const { getCourseText, tags } = useCatalogueText();
+  const exercises = course.steps.map((step) => getExercise(step.exerciseId));
+  const videoIds = exercises.map((exercise) => exercise.videoId);
+  const isDownloaded = useDownloadSummary(videoIds, (summary) => summary.state === 'ready');
+  const { title } = getCourseText(course.id);
+  const minutes = format.minutes(course.totalSeconds);
+  const facts = format.facts([
+    tags.difficulty[course.difficulty],
+    t(`common.position.${getCoursePosition(exercises)}`),
+  ]);
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <Touchable
+        aria-label={format.facts([title, minutes, facts, isDownloaded && t('downloads.downloaded')])}
+        onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
+        style={styles.content}
+      >
+        <TrainerPicture
+          exerciseId={course.coverExerciseId}
+          inset={SPACING.md}
+          style={[styles.cover, { backgroundColor: COURSE_TINTS[course.theme] }]}
+        />
+        <View style={styles.marks}>
+          <Badge variant="onPicture" label={minutes} />
+          {isDownloaded && (
+            <View style={styles.downloadMark}>
+              <Icon name="downloaded" size={16} color="onPicture" />
+            </View>
+          )}
+        </View>
+        <View style={styles.text}>
+          <Text variant="subheading">{title}</Text>
+          <Text variant="caption" color="textSecondary">
+            {facts}
+          </Text>
+        </View>
+      </Touchable>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, margin: CARD_MARGIN },
+  content: { flexGrow: 1 },
+  cover: { aspectRatio: 4 / 3 },
+  marks: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: SPACING.sm,
+    right: SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+  },
+  downloadMark: { padding: 3, borderRadius: RADIUS.pill, backgroundColor: PICTURE_COLORS.surface },
+  text: { gap: 2, padding: SPACING.md },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import { WrapRow } from '@/components/ui/WrapRow';
+import { useCatalogueText } from '@/components/useCatalogueText';
+import { DURATION_BANDS, type CourseFilter, type DurationBand } from '@/domain/courseFilter';
+import { THEME_IDS } from '@/domain/taxonomy';
+import { useTranslation } from '@/i18n/useTranslation';
+import { SPACING } from '@/theme/metrics';
+
+interface CourseFiltersProps {
+  filter: CourseFilter;
+  courseCount: number;
+  onChange: (filter: CourseFilter) => void;
+}
+
+export function CourseFilters({ filter, courseCount, onChange }: CourseFiltersProps): ReactElement {
+  const { t } = useTranslation();
+  const { tags } = useCatalogueText();
+
+  function toggleBand(band: DurationBand): void {
+    const durationBands = filter.durationBands.includes(band)
+      ? filter.durationBands.filter((other) => other !== band)
+      : [...filter.durationBands, band];
+    onChange({ ...filter, durationBands });
+  }
+
+  return (
+    <View>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View role="radiogroup" aria-label={t('courses.themeFilter')} style={[styles.row, styles.themes]}>
+          {[null, ...THEME_IDS].map((theme) => (
+            <Chip
+              key={theme ?? 'all'}
+              role="radio"
+              label={theme ? tags.theme[theme] : t('courses.allThemes')}
+              isSelected={filter.theme === theme}
+              onPress={() => onChange({ ...filter, theme })}
+            />
+          ))}
+        </View>
+      </ScrollView>
+      <WrapRow role="group" aria-label={t('courses.durationFilter')} style={styles.row}>
+        {DURATION_BANDS.map((band) => (
+          <Chip
+            key={band.maxMinutes}
+            role="checkbox"
+            label={t('courses.durationBand', { min: band.minMinutes, max: band.maxMinutes })}
+            isSelected={filter.durationBands.includes(band)}
+            onPress={() => toggleBand(band)}
+          />
+        ))}
+      </WrapRow>
+      <Text variant="bodyStrong" aria-live="polite" style={[styles.row, styles.count]}>
+        {t('courses.count', { count: courseCount })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The vertical padding holds the chips' hit slop.
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  themes: { flexDirection: 'row', gap: SPACING.sm },
+  count: { marginTop: SPACING.sm },
+});

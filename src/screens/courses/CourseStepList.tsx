@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PictureRow } from '@/components/PictureRow';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useBlockLabel } from '@/components/useBlockLabel';
+import { useCatalogueText } from '@/components/useCatalogueText';
+import { findLastPlayedIndex, type PlannedStep } from '@/domain/coursePlan';
+import { useTranslation } from '@/i18n/useTranslation';
+import { SPACING } from '@/theme/metrics';
+
+function StepRow({ step, isLastPlayed }: { step: PlannedStep; isLastPlayed: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const { t, format } = useTranslation();
+  const { getExerciseText } = useCatalogueText();
+  const getBlockLabel = useBlockLabel();
+  const { exercise, playedExercise, blockReason, seconds, restSeconds } = step;
+  const shownExercise = playedExercise ?? exercise;
+  const isSkipped = playedExercise === null;
+
+  function describeChange(): string | null {
+    if (shownExercise !== exercise) return t('courses.insteadOf', { name: getExerciseText(exercise.id).name });
+    return blockReason && getBlockLabel(blockReason);
+  }
+
+  function describeTime(): string {
+    const duration = format.duration(seconds);
+    const rest = format.duration(restSeconds);
+    if (isSkipped) return restSeconds > 0 ? t('courses.timeWithRest', { duration, rest }) : duration;
+    if (isLastPlayed) return t('courses.lastStep');
+    return restSeconds > 0 ? t('courses.thenRest', { duration: rest }) : t('courses.noRest');
+  }
+
+  return (
+    <PictureRow
+      exerciseId={shownExercise.id}
+      title={getExerciseText(shownExercise.id).name}
+      description={format.facts([
+        describeChange(),
+        playedExercise?.isUnilateral && t('courses.bothSides'),
+        describeTime(),
+      ])}
+      isSkipped={isSkipped}
+      trailing={
+        <Text variant="numeralSmall" color={isSkipped ? 'warning' : 'text'}>
+          {isSkipped ? `−${format.clock(seconds + restSeconds)}` : format.clock(seconds)}
+        </Text>
+      }
+      onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: shownExercise.id })}
+    />
+  );
+}
+
+export function CourseStepList({ plan }: { plan: readonly PlannedStep[] }): ReactElement {
+  const { t } = useTranslation();
+  const lastPlayedIndex = findLastPlayedIndex(plan);
+  return (
+    <Section title={t('courses.stepsTitle')}>
+      <View style={styles.list}>
+        {plan.map((step, index) => (
+          <StepRow key={index} step={step} isLastPlayed={index === lastPlayedIndex} />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A row's padding lies outside the page padding, so its picture aligns with the text above.
+  list: { margin: -SPACING.sm, marginTop: -SPACING.xs },
+});
