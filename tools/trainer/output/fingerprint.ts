@@ -1,0 +1,40 @@
+import { createHash } from 'node:crypto';
+import { sampleFrames } from '../rendering/framing';
+import { BONES } from '../rig/bones';
+import { sampleFrame, type Frame } from '../rig/frame';
+import type { Movement } from '../rig/movement';
+
+/** Increase a version after any change to the model, the rendering or the encoding that should reach those files. */
+const CLIP_RENDERER_VERSION = 1;
+const THUMBNAIL_RENDERER_VERSION = 1;
+
+const SAMPLES_PER_SECOND = 6;
+/** Coarse enough to ignore floating-point noise, and finer than a pixel. */
+const STEPS_PER_UNIT = 2000;
+
+function quantizeFrame({ skeleton, eyeClosure, bellyExpansion, highlightStrength, towelPoints }: Frame): number[] {
+  return [
+    ...BONES.flatMap(({ name }) => [...skeleton[name].position.toArray(), ...skeleton[name].rotation.toArray()]),
+    ...towelPoints.flatMap((point) => point.toArray()),
+    eyeClosure,
+    bellyExpansion,
+    highlightStrength.L,
+    highlightStrength.R,
+  ].map((value) => Math.round(value * STEPS_PER_UNIT));
+}
+
+function hashPicture({ camera, highlights, props }: Movement, frames: Frame[], settings: object): string {
+  const description = JSON.stringify({ camera, highlights, props, settings, frames: frames.map(quantizeFrame) });
+  return createHash('sha256').update(description).digest('hex').slice(0, 16);
+}
+
+/** Changes when the clip would look different, however the movement is written. */
+export function fingerprintClip(movement: Movement): string {
+  const { duration, hold } = movement;
+  const frames = sampleFrames(movement, Math.ceil(duration * SAMPLES_PER_SECOND));
+  return hashPicture(movement, frames, { version: CLIP_RENDERER_VERSION, duration, hold });
+}
+
+export function fingerprintThumbnail(movement: Movement): string {
+  return hashPicture(movement, [sampleFrame(movement, movement.posterTime)], { version: THUMBNAIL_RENDERER_VERSION });
+}
