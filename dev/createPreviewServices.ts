@@ -1,6 +1,6 @@
 import type { AppServices } from '@/services/appServices';
 import { systemClock } from '@/services/clock';
-import { createDeviceAppLifecycle } from '@/services/device/appLifecycle';
+import { deviceAppLifecycle } from '@/services/device/appLifecycle';
 import { computeSha256 } from '@/services/device/computeSha256';
 import { readConfiguration } from '@/services/device/configuration';
 import { readDeviceLocale } from '@/services/device/deviceLocale';
@@ -31,7 +31,7 @@ export async function createPreviewServices(faultStore: DownloadFaultStore): Pro
     database,
     keyValueStorage,
     backupFileTransfer: browserBackupFileTransfer,
-    appLifecycle: createDeviceAppLifecycle(),
+    appLifecycle: deviceAppLifecycle,
     deviceLocale: readDeviceLocale(),
     clock: systemClock,
     speech: deviceSpeech,

@@ -1,42 +1,17 @@
-import { AppState, Platform } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import type { AppLifecycle } from '../appLifecycle';
 
-/**
- * iOS reports a call screen or Control Centre as the state `inactive`. Android has no such state: it stays `active`
- * under a system window, such as the notification shade with a call in it, and emits `blur` and `focus` instead.
- */
-export function createDeviceAppLifecycle(): AppLifecycle {
-  const listeners = new Set<(isActive: boolean) => void>();
-  let isInForeground = AppState.currentState !== 'background' && AppState.currentState !== 'inactive';
-  let hasWindowFocus = true;
-  let isActive = isInForeground;
-
-  function notifyIfChanged(): void {
-    if (isActive === (isInForeground && hasWindowFocus)) return;
-    isActive = !isActive;
-    listeners.forEach((listener) => listener(isActive));
-  }
-
-  function setWindowFocus(hasFocus: boolean): void {
-    hasWindowFocus = hasFocus;
-    notifyIfChanged();
-  }
-
-  AppState.addEventListener('change', (status) => {
-    isInForeground = status === 'active';
-    notifyIfChanged();
-  });
-  if (Platform.OS === 'android') {
-    AppState.addEventListener('blur', () => setWindowFocus(false));
-    AppState.addEventListener('focus', () => setWindowFocus(true));
-  }
-
-  return {
-    isActive: () => isActive,
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-  };
+/** iOS reports a call screen as `inactive`, and can report `unknown` while the app launches. */
+function isActiveStatus(status: AppStateStatus): boolean {
+  return status !== 'background' && status !== 'inactive';
 }
+
+// Android reports a call screen as `background`. Its `blur` event is ignored: the app's own sheets also cause it.
+export const deviceAppLifecycle: AppLifecycle = {
+  isActive: () => isActiveStatus(AppState.currentState),
+  subscribe: (listener) => {
+    const subscription = AppState.addEventListener('change', (status) => listener(isActiveStatus(status)));
+    return () => subscription.remove();
+  },
+};

@@ -1,6 +1,6 @@
 import type { AppServices } from '../appServices';
 import { systemClock } from '../clock';
-import { createDeviceAppLifecycle } from './appLifecycle';
+import { deviceAppLifecycle } from './appLifecycle';
 import { deviceBackupFileTransfer } from './backupFileTransfer';
 import { computeSha256 } from './computeSha256';
 import { readConfiguration } from './configuration';
@@ -25,7 +25,7 @@ export async function createDeviceServices(configuration = readConfiguration()):
     videoFileStore,
     backupFileTransfer: deviceBackupFileTransfer,
     networkMonitor: createDeviceNetworkMonitor(),
-    appLifecycle: createDeviceAppLifecycle(),
+    appLifecycle: deviceAppLifecycle,
     deviceLocale: readDeviceLocale(),
     clock: systemClock,
     speech: deviceSpeech,
