@@ -8,10 +8,11 @@ import { createDeviceServices } from '@/services/device/createDeviceServices';
 import { createPreviewServices } from './createPreviewServices';
 import { DevPanel } from './DevPanel';
 import { createDownloadFaultStore } from './downloads/downloadFaults';
+import { exposeStores } from './previewControls';
 
 function createPreviewApp(): ComponentType {
   const faultStore = createDownloadFaultStore();
-  const App = createApp(() => createPreviewServices(faultStore));
+  const App = createApp(() => createPreviewServices(faultStore), { onReady: exposeStores });
   return function PreviewApp() {
     return (
       <>

@@ -9,9 +9,15 @@ export interface PreviewControls {
 declare global {
   interface Window {
     previewControls: PreviewControls;
+    /** The stores that the screens use. Set when the first screen has mounted. */
+    appStores: AppStores;
     /** A test defines this before the page loads, to store data before the app launches. */
     preparePreview?: (stores: AppStores, controls: PreviewControls) => unknown;
   }
+}
+
+export function exposeStores(stores: AppStores): void {
+  window.appStores = stores;
 }
 
 export async function installPreviewControls(controls: PreviewControls): Promise<void> {

@@ -1,8 +1,8 @@
-import { act, render, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { createApp } from '@/App';
 import type { Language } from '@/domain/language';
 import { getTranslator } from '@/i18n/translator';
-import * as appStoresModule from '@/stores/createAppStores';
+import { type AppStores, createAppStores } from '@/stores/createAppStores';
 import { createTestServices, type TestServices } from './createTestServices';
 
 /** A Wednesday morning in the local time zone. */
@@ -14,8 +14,8 @@ interface RenderAppOptions {
   /** The device language. It has no effect together with `services`. */
   language?: Language;
   time?: Date;
-  /** Runs before the first render. */
-  prepare?: (stores: appStoresModule.AppStores) => unknown;
+  /** Runs before the launch, on stores of its own. The app then loads what it stored. */
+  prepare?: (stores: AppStores) => unknown;
 }
 
 afterEach(() => {
@@ -34,13 +34,14 @@ export async function renderApp(options: RenderAppOptions = {}) {
 
   const services =
     options.services ?? (await createTestServices({ deviceLocale: { languageCodes: [language], firstWeekday: 1 } }));
-  const stores = await appStoresModule.createAppStores(services);
-  await prepare?.(stores);
-  jest.spyOn(appStoresModule, 'createAppStores').mockResolvedValueOnce(stores);
+  await prepare?.(await createAppStores(services));
 
-  const App = createApp(async () => services);
+  const onReady = jest.fn<void, [AppStores]>();
+  const App = createApp(async () => services, { onReady });
   const { unmount } = render(<App />);
   await advanceTime(0);
+  const stores = onReady.mock.lastCall?.[0];
+  if (!stores) throw new Error(`The app did not launch. It shows: ${JSON.stringify(screen.toJSON())}`);
 
   const { t } = getTranslator(stores.settings.getState().settings.language);
   const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });

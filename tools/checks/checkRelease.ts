@@ -1,0 +1,3 @@
+import './lockfile.check';
+import './nativeProjects.check';
+import './releaseBundle.check';
