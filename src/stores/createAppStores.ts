@@ -7,6 +7,7 @@ import { createHistoryStore, type HistoryStore } from './historyStore';
 import { createMenuStore, type MenuStore } from './menuStore';
 import { createPlayerStore, type PlayerStore } from './playerStore';
 import { createPreferenceStore, type PreferenceStore } from './preferenceStore';
+import { createSearchStore, type SearchStore } from './searchStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 
 export interface AppStores {
@@ -17,6 +18,7 @@ export interface AppStores {
   history: HistoryStore;
   download: DownloadStore;
   player: PlayerStore;
+  search: SearchStore;
   /** Starts the work that the first screen does not wait for. Returns the function that stops it. */
   startBackgroundWork: () => () => void;
 }
@@ -30,6 +32,7 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
   const preference = createPreferenceStore(services, jsonStorage);
   const menu = createMenuStore(services);
   const history = createHistoryStore(services);
+  const search = createSearchStore();
   const download = await createDownloadStore(services, settings);
   const player = await createPlayerStore(services, { settings, preference, history, download });
 
@@ -46,6 +49,7 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
     history,
     download,
     player,
+    search,
     startBackgroundWork,
   };
 }

@@ -10,6 +10,7 @@ import type { HistoryState } from './historyStore';
 import type { MenuState } from './menuStore';
 import type { PlayerStoreState } from './playerStore';
 import type { PreferenceState } from './preferenceStore';
+import type { SearchState } from './searchStore';
 import type { SettingsState } from './settingsStore';
 
 const StoresContext = createContext<AppStores | null>(null);
@@ -50,6 +51,10 @@ export function useDownloadStore<Selection>(selector: (state: DownloadState) => 
 
 export function usePlayerStore<Selection>(selector: (state: PlayerStoreState) => Selection): Selection {
   return useStore(useAppStores().player, selector);
+}
+
+export function useSearchStore<Selection>(selector: (state: SearchState) => Selection): Selection {
+  return useStore(useAppStores().search, selector);
 }
 
 export function useBlockRules(): BlockRules {

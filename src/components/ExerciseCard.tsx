@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getBlockReason } from '@/domain/blocking';
+import type { Exercise } from '@/domain/exercise';
+import { useTranslation } from '@/i18n/useTranslation';
+import { useBlockRules } from '@/stores/hooks';
+import { PICTURE_COLORS } from '@/theme/colors';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
+
+import { FavouriteButton } from './FavouriteButton';
+import { TrainerPicture } from './TrainerPicture';
+import { Badge } from './ui/Badge';
+import { Card } from './ui/Card';
+import { Text } from './ui/Text';
+import { Touchable } from './ui/Touchable';
+import { WrapRow } from './ui/WrapRow';
+import { useBlockLabel } from './useBlockLabel';
+import { useCatalogueText } from './useCatalogueText';
+
+/** A grid card that opens Exercise Detail. */
+export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise: Exercise }): ReactElement {
+  const navigation = useNavigation();
+  const { t, format } = useTranslation();
+  const { getExerciseText, tags } = useCatalogueText();
+  const getBlockLabel = useBlockLabel();
+  const blockReason = getBlockReason(exercise, useBlockRules());
+
+  const { name } = getExerciseText(exercise.id);
+  const difficultyLabel = tags.difficulty[exercise.difficulty];
+  const blockLabel = blockReason && getBlockLabel(blockReason);
+  const lowImpactLabel = exercise.lowImpact && t('common.lowImpact');
+  const videoLabel = exercise.videoId !== null && t('common.video');
+
+  return (
+    <Card isPadded={false} style={styles.fill}>
+      <Touchable
+        aria-label={format.facts([name, blockLabel, difficultyLabel, lowImpactLabel, videoLabel])}
+        onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: exercise.id })}
+        style={styles.fill}
+      >
+        <TrainerPicture
+          exerciseId={exercise.id}
+          inset={SPACING.md}
+          style={[styles.picture, blockReason && styles.dimmed]}
+        />
+        <View style={styles.pictureBadge}>
+          {videoLabel && <Badge variant="onPicture" icon="play" label={videoLabel} />}
+        </View>
+        <View style={styles.caption}>
+          <Text variant="subheading">{name}</Text>
+          <WrapRow gap={SPACING.xs}>
+            {blockLabel && <Badge variant="warning" icon="block" label={blockLabel} />}
+            <Badge variant="tonal" label={difficultyLabel} />
+            {lowImpactLabel && <Badge label={lowImpactLabel} />}
+          </WrapRow>
+        </View>
+      </Touchable>
+      <FavouriteButton exerciseId={exercise.id} variant="plain" style={styles.favourite} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  picture: { height: 144, backgroundColor: PICTURE_COLORS.background },
+  dimmed: { opacity: 0.6 },
+  pictureBadge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, right: MIN_TOUCH_SIZE },
+  caption: { flexGrow: 1, justifyContent: 'space-between', padding: SPACING.md, paddingTop: 10, gap: 6 },
+  favourite: { position: 'absolute', top: -2, right: -2 },
+});
