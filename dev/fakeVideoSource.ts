@@ -23,7 +23,17 @@ const WRONG_BODIES = {
 };
 
 /** `connectionLost` rejects after one chunk. The keys of `WRONG_BODIES` complete with the wrong content. */
-export type VideoFault = keyof typeof WRONG_BODIES | 'notFound' | 'connectionLost' | 'neverAnswers';
+export const VIDEO_FAULTS = [
+  'notFound',
+  'connectionLost',
+  'neverAnswers',
+  'corrupt',
+  'oversized',
+  'truncated',
+  'empty',
+  'html',
+] as const;
+export type VideoFault = (typeof VIDEO_FAULTS)[number];
 
 export interface FakeResponse {
   fault?: VideoFault;
