@@ -32,7 +32,7 @@ function ReadyApp({ stores, onReady }: AppOptions & { stores: AppStores }): Reac
     <StoresProvider value={stores}>
       <LanguageContext value={language}>
         <ToastStoreContext value={toastStore}>
-          <ErrorBoundary onError={() => undefined}>
+          <ErrorBoundary onError={stores.player.getState().endRun}>
             <AppNavigator />
             <ToastHost />
           </ErrorBoundary>

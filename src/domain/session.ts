@@ -19,3 +19,15 @@ export interface Session extends RunSource {
   completedSeconds: number;
   finished: boolean;
 }
+
+interface SessionSummary {
+  activeDates: ReadonlySet<string>;
+  completedSeconds: number;
+}
+
+export function summarizeSessions(sessions: readonly Session[]): SessionSummary {
+  return {
+    activeDates: new Set(sessions.map((session) => session.localDate)),
+    completedSeconds: sessions.reduce((sum, session) => sum + session.completedSeconds, 0),
+  };
+}

@@ -1,1 +1,23 @@
-export const history = {};
+export const history = {
+  title: 'History',
+  openHint: 'Opens History',
+  thisWeek: 'This week',
+  dayCount: {
+    one: '%{count} day',
+    other: '%{count} days',
+  },
+  today: 'Today',
+  yesterday: 'Yesterday',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  activeDay: '%{date}, exercised',
+  unfinished: 'Not finished',
+  sourceMissing: 'Deleted',
+  playAgain: 'Play %{title} again',
+  deleteEntry: 'Delete %{title} from History',
+  entryDeleted: 'Deleted from History',
+  emptyTodayTitle: 'Nothing yet today',
+  emptyTodayMessage: 'Whenever you are ready, a short course is waiting on Home.',
+  emptyDayTitle: 'A rest day',
+  emptyDayMessage: 'Choose a green day to see what you did.',
+};

@@ -1,1 +1,67 @@
-export const home = {};
+export const home = {
+  greeting: {
+    morning: 'Good morning',
+    lateMorning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+    night: 'Time to unwind',
+  },
+  situation: {
+    morning: 'Morning',
+    deskBreak: 'Desk break',
+    beforeBed: 'Before bed',
+  },
+  recommendedCourses: 'Recommended courses',
+  noRecommendations:
+    'Every step of the courses for this time of day is blocked. Unblock a few exercises to get suggestions.',
+  skippedStepCount: {
+    one: '%{count} step skipped',
+    other: '%{count} steps skipped',
+  },
+  continue: {
+    action: 'Continue',
+    discard: 'Do not continue',
+    progress: 'Step %{stepNumber} of %{stepCount} · %{time} left',
+  },
+  feeling: {
+    question: 'How do you feel today?',
+    label: {
+      stiff: 'Stiff',
+      tired: 'Tired',
+      stressed: 'Stressed',
+      achy: 'Achy',
+      lively: 'Lively',
+    },
+    title: {
+      stiff: 'To loosen up',
+      tired: 'For low energy',
+      stressed: 'To calm down',
+      achy: 'Gentle on a sore body',
+      lively: 'To use that energy',
+    },
+    reason: {
+      stiff: 'Loosens or stretches in %{matched} of %{total} steps',
+      tired: 'Restful, seated or lying, in %{matched} of %{total} steps',
+      stressed: 'Slow and calming in %{matched} of %{total} steps',
+      achy: 'Every step is easy and low impact',
+      lively: 'Cardio or strength in %{matched} of %{total} steps',
+    },
+    worksArea: '%{area}: worked in %{matched} of %{total} steps',
+    sparesArea: '%{area}: no step puts extra load here',
+    loadsArea: '%{area}: take care in %{matched} of %{total} steps',
+    seekCare:
+      'Stop if pain is sharp, spreads or gets worse. Seek medical care if it follows an injury, does not ease, or comes with numbness or swelling.',
+    bodyArea: 'Body area',
+    soreArea: 'Where is it sore?',
+    anyArea: 'All over',
+    time: 'Time',
+    anyTime: 'Any length',
+    upTo: 'Up to %{duration}',
+    noRefinedMatch: 'No playable course fits this area and time. Allow more time or choose another area.',
+    allBlocked: 'The steps that would suit you are all blocked. You can unblock some in Settings.',
+    showExercises: 'See matching exercises',
+  },
+  recentlyDone: 'Recently done',
+  noSessionsTitle: 'Nothing here yet',
+  noSessionsMessage: 'Three minutes is enough to start. What you play appears here.',
+};

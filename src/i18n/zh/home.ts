@@ -1,3 +1,67 @@
 import type { Messages } from '../messages';
 
-export const home: Messages['home'] = {};
+export const home: Messages['home'] = {
+  greeting: {
+    morning: '早上好',
+    lateMorning: '你好',
+    afternoon: '下午好',
+    evening: '晚上好',
+    night: '放松一下吧',
+  },
+  situation: {
+    morning: '早晨',
+    deskBreak: '办公间隙',
+    beforeBed: '睡前',
+  },
+  recommendedCourses: '推荐课程',
+  noRecommendations: '这个时段的课程中，所有动作都已被屏蔽。取消屏蔽一些动作即可获得推荐。',
+  skippedStepCount: {
+    one: '跳过%{count}个动作',
+    other: '跳过%{count}个动作',
+  },
+  continue: {
+    action: '继续',
+    discard: '不再继续',
+    progress: '第%{stepNumber}/%{stepCount}步 · 剩余%{time}',
+  },
+  feeling: {
+    question: '今天感觉怎么样？',
+    label: {
+      stiff: '僵硬',
+      tired: '疲惫',
+      stressed: '压力大',
+      achy: '酸痛',
+      lively: '有活力',
+    },
+    title: {
+      stiff: '舒展一下',
+      tired: '疲惫时做这些',
+      stressed: '让心静下来',
+      achy: '酸痛时轻柔地动一动',
+      lively: '尽情动起来',
+    },
+    reason: {
+      stiff: '%{total}个动作中有%{matched}个是活动或拉伸',
+      tired: '%{total}个动作中有%{matched}个可轻松坐着或躺着做',
+      stressed: '%{total}个动作中有%{matched}个舒缓安神',
+      achy: '所有动作都简单且低冲击',
+      lively: '%{total}个动作中有%{matched}个是有氧或力量训练',
+    },
+    worksArea: '%{area}：%{total}个动作中有%{matched}个会练到',
+    sparesArea: '%{area}：没有动作会给这里带来额外负担',
+    loadsArea: '%{area}：%{total}个动作中有%{matched}个需要小心',
+    seekCare: '如果疼痛尖锐、扩散或加重，请立即停止。若是受伤后的疼痛、久不缓解，或伴有麻木、肿胀，请及时就医。',
+    bodyArea: '身体部位',
+    soreArea: '哪里酸痛？',
+    anyArea: '全身',
+    time: '时长',
+    anyTime: '不限',
+    upTo: '%{duration}以内',
+    noRefinedMatch: '没有符合该部位和时长且可播放的课程。请放宽时长或换个部位。',
+    allBlocked: '适合你的动作都已被屏蔽。可以在设置中取消屏蔽。',
+    showExercises: '查看适合的动作',
+  },
+  recentlyDone: '最近练过',
+  noSessionsTitle: '还没有记录',
+  noSessionsMessage: '三分钟就能开始。练过的内容会显示在这里。',
+};

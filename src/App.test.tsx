@@ -1,0 +1,44 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { ErrorBoundary } from '@/screens/failure/ErrorBoundary';
+
+import { createTestServices } from '../test/createTestServices';
+import { createApp } from './App';
+
+async function launchWithFailingFirstAttempt() {
+  const services = await createTestServices();
+  const createServices = jest.fn().mockRejectedValueOnce(new Error('disk I/O error')).mockResolvedValue(services);
+  const App = createApp(createServices);
+  render(<App />);
+  await screen.findByText('Your data could not be opened');
+}
+
+test('a database that cannot be opened shows its cause on request', async () => {
+  await launchWithFailingFirstAttempt();
+  await userEvent.press(screen.getByRole('button', { name: 'Show details' }));
+  expect(screen.getByText(/disk I\/O error/)).toBeOnTheScreen();
+});
+
+test('Retry after a failed launch opens Home', async () => {
+  await launchWithFailingFirstAttempt();
+  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  expect(await screen.findByText('Recommended courses')).toBeOnTheScreen();
+});
+
+test('Retry after a render error renders the screen again', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  let isBroken = true;
+  function UnreliableScreen() {
+    if (isBroken) throw new Error('render failed');
+    return <Text>Recovered</Text>;
+  }
+  render(
+    <ErrorBoundary onError={jest.fn()}>
+      <UnreliableScreen />
+    </ErrorBoundary>,
+  );
+  isBroken = false;
+  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  expect(screen.getByText('Recovered')).toBeOnTheScreen();
+});
