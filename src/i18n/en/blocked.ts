@@ -1,8 +1,6 @@
 export const blocked = {
-  exercisesTitle: 'Blocked exercises',
   emptyTitle: 'Nothing blocked',
   emptyMessage: 'If an exercise does not suit you, tap Block on its page and it will stay out of your way.',
-  onlyAvoided: 'No exercise is blocked on its own. The movements you avoid still apply.',
   unblockExercise: 'Unblock %{name}',
   avoidTitle: 'Avoid a kind of movement',
   avoidMessage:

@@ -1,8 +1,6 @@
 export const settings = {
   language: 'Language',
   sections: {
-    downloads: 'Video downloads',
-    sound: 'Sound and pace',
     blocking: 'Movements to avoid',
     data: 'My data',
   },

@@ -1,10 +1,8 @@
 import type { Messages } from '../messages';
 
 export const blocked: Messages['blocked'] = {
-  exercisesTitle: 'Ejercicios bloqueados',
   emptyTitle: 'No hay nada bloqueado',
   emptyMessage: 'Si un ejercicio no te va bien, toca Bloquear en su página y dejará de aparecer.',
-  onlyAvoided: 'No has bloqueado ejercicios sueltos. Los movimientos que evitas siguen aplicándose.',
   unblockExercise: 'Desbloquear %{name}',
   avoidTitle: 'Evitar un tipo de movimiento',
   avoidMessage:

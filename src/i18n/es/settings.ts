@@ -3,8 +3,6 @@ import type { Messages } from '../messages';
 export const settings: Messages['settings'] = {
   language: 'Idioma',
   sections: {
-    downloads: 'Descarga de vídeos',
-    sound: 'Sonido y ritmo',
     blocking: 'Movimientos que evitar',
     data: 'Mis datos',
   },

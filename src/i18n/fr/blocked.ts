@@ -1,10 +1,8 @@
 import type { Messages } from '../messages';
 
 export const blocked: Messages['blocked'] = {
-  exercisesTitle: 'Bloqués un par un',
   emptyTitle: 'Rien n’est bloqué',
   emptyMessage: 'Si un exercice ne vous convient pas, touchez Bloquer sur sa page pour l’écarter.',
-  onlyAvoided: 'Aucun exercice n’est bloqué individuellement. Les mouvements à éviter s’appliquent toujours.',
   unblockExercise: 'Débloquer %{name}',
   avoidTitle: 'Éviter un type de mouvement',
   avoidMessage:

@@ -3,8 +3,6 @@ import type { Messages } from '../messages';
 export const settings: Messages['settings'] = {
   language: 'Langue',
   sections: {
-    downloads: 'Téléchargement des vidéos',
-    sound: 'Son et rythme',
     blocking: 'Mouvements à éviter',
     data: 'Mes données',
   },

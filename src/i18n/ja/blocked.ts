@@ -1,10 +1,8 @@
 import type { Messages } from '../messages';
 
 export const blocked: Messages['blocked'] = {
-  exercisesTitle: 'ブロック中の種目',
   emptyTitle: 'ブロック中の種目はありません',
   emptyMessage: '合わない種目は、その種目のページで「ブロック」をタップすると表示されなくなります。',
-  onlyAvoided: '個別にブロックした種目はありません。避ける動きの設定は有効です。',
   unblockExercise: '%{name}のブロックを解除',
   avoidTitle: '動きの種類で避ける',
   avoidMessage: 'その動きを含む種目はすべてブロック扱いになり、検索に表示されず、コースやメニューでも飛ばされます。',

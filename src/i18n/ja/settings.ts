@@ -3,8 +3,6 @@ import type { Messages } from '../messages';
 export const settings: Messages['settings'] = {
   language: '言語',
   sections: {
-    downloads: '動画のダウンロード',
-    sound: 'サウンドとペース',
     blocking: '避けたい動き',
     data: 'マイデータ',
   },

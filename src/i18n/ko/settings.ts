@@ -3,8 +3,6 @@ import type { Messages } from '../messages';
 export const settings: Messages['settings'] = {
   language: '언어',
   sections: {
-    downloads: '동영상 다운로드',
-    sound: '소리와 속도',
     blocking: '피하고 싶은 동작',
     data: '내 데이터',
   },

@@ -3,8 +3,6 @@ import type { Messages } from '../messages';
 export const settings: Messages['settings'] = {
   language: '语言',
   sections: {
-    downloads: '视频下载',
-    sound: '声音与节奏',
     blocking: '想避开的动作',
     data: '我的数据',
   },

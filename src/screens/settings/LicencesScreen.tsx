@@ -1,7 +1,64 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/i18n/useTranslation';
+import type { RootScreenProps } from '@/navigation/routes';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { createStyles } from '@/theme/theme';
 
-export function LicencesScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+import licences from './licences.json';
+
+type LicenceEntry = (typeof licences.entries)[number];
+
+export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [openEntry, setOpenEntry] = useState<LicenceEntry | null>(null);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('settings.licences.title')} onBack={() => navigation.goBack()} />
+      <FlatList
+        data={licences.entries}
+        keyExtractor={(entry) => entry.name}
+        contentContainerStyle={[styles.content, { paddingBottom: SPACING.xxl + bottom }]}
+        ListHeaderComponent={
+          <Text color="textSecondary" style={styles.introduction}>
+            {t('settings.licences.introduction')}
+          </Text>
+        }
+        renderItem={({ item: entry }) => (
+          <View style={styles.row}>
+            <ListRow
+              title={entry.name}
+              description={entry.licence}
+              trailing={<Icon name="next" color="textSecondary" />}
+              onPress={() => setOpenEntry(entry)}
+            />
+          </View>
+        )}
+      />
+      {openEntry && (
+        <Sheet isVisible title={openEntry.name} onClose={() => setOpenEntry(null)}>
+          <Text variant="caption" color="textSecondary" accessibilityLanguage="en">
+            {licences.texts[openEntry.textIndex]}
+          </Text>
+        </Sheet>
+      )}
+    </Screen>
+  );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  content: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  introduction: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  row: { borderTopWidth: 1, borderColor: colors.border },
+}));
