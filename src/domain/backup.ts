@@ -11,5 +11,7 @@ export interface Backup extends UserData {
 }
 
 export function serializeBackup(backup: Backup): string {
-  return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup });
+  const text = JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup });
+  // Import reads an unescaped replacement character as a wrong encoding, and a pasted menu name can hold one.
+  return text.replaceAll('\uFFFD', '\\uFFFD');
 }

@@ -17,7 +17,7 @@ import type { Settings } from './settings';
 import { MOVEMENT_FLAGS } from './taxonomy';
 
 export type BackupError =
-  | { kind: 'tooLarge' | 'unreadable' | 'truncated' | 'foreign' | 'newer' }
+  | { kind: 'tooLarge' | 'unreadable' | 'wrongEncoding' | 'truncated' | 'foreign' | 'newer' }
   /** `path` locates the value in the file, such as `sessions[3].startedAt`. */
   | { kind: 'invalidValue'; path: string }
   | { kind: 'invalidMenu'; menuName: string; rule: MenuNameError | MenuStepsError };
@@ -131,7 +131,14 @@ function validateBackup(value: unknown): BackupResult {
   return error ? { isOk: false, error } : { isOk: true, backup: parsed.data };
 }
 
+/** Detects a backup that an editor saved as UTF-16 or in a legacy code page, which would garble its names. */
+function isUndecodedText(text: string): boolean {
+  // A replacement character at the very end is a file cut inside a character.
+  return /\0|\uFFFD[^\uFFFD]/.test(text) && text.replaceAll('\0', '').includes(BACKUP_FORMAT);
+}
+
 export function parseBackup(fileText: string): BackupResult {
+  if (isUndecodedText(fileText)) return { isOk: false, error: { kind: 'wrongEncoding' } };
   // `trim` also removes a byte order mark.
   const text = fileText.trim();
   let value: unknown;

@@ -10,13 +10,8 @@ import type { JsonStorage } from './jsonStorage';
 import { listMenus, replaceMenus } from './menuRepository';
 import { readDismissedCautionIds } from './preferenceRepository';
 
-export interface UserDataStorage {
-  database: AppDatabase;
-  jsonStorage: JsonStorage;
-}
-
 /** Rows are in insertion order, which `replaceUserData` reproduces: it orders rows that have the same time. */
-export function readUserData({ database, jsonStorage }: UserDataStorage, settings: Settings): UserData {
+export function readUserData(database: AppDatabase, jsonStorage: JsonStorage, settings: Settings): UserData {
   const insertionOrder = sql`rowid`;
   return {
     settings,
@@ -28,7 +23,7 @@ export function readUserData({ database, jsonStorage }: UserDataStorage, setting
 }
 
 /** Replaces all user data, or rejects and changes nothing. */
-export function replaceUserData({ jsonStorage }: UserDataStorage, userData: UserData): Promise<void> {
+export function replaceUserData(jsonStorage: JsonStorage, userData: UserData): Promise<void> {
   const { settings, dismissedCautionIds } = userData;
   return jsonStorage.replaceAll({ settings, dismissedCautionIds }, (transaction) => {
     transaction.delete(exercisePrefs).run();

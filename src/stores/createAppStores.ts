@@ -9,8 +9,9 @@ import { createPlayerStore, type PlayerStore } from './playerStore';
 import { createPreferenceStore, type PreferenceStore } from './preferenceStore';
 import { createSearchStore, type SearchStore } from './searchStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createUserDataActions, type UserDataActions } from './userDataActions';
 
-export interface AppStores {
+export interface AppStores extends UserDataActions {
   services: AppServices;
   settings: SettingsStore;
   preference: PreferenceStore;
@@ -41,15 +42,6 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
     return () => stopFunctions.forEach((stop) => stop());
   }
 
-  return {
-    services,
-    settings,
-    preference,
-    menu,
-    history,
-    download,
-    player,
-    search,
-    startBackgroundWork,
-  };
+  const stores = { settings, preference, menu, history, download, player, search };
+  return { ...stores, ...createUserDataActions(services, jsonStorage, stores), services, startBackgroundWork };
 }

@@ -1,0 +1,47 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { shareAsync } from 'expo-sharing';
+
+import { deviceBackupFileTransfer } from './backupFileTransfer';
+
+const mockTextByUri = new Map<string, string>();
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: function createFile(...segments: string[]) {
+    const uri = segments.join('/');
+    return {
+      uri,
+      size: Buffer.byteLength(mockTextByUri.get(uri) ?? ''),
+      write: (text: string) => mockTextByUri.set(uri, text),
+      text: async () => mockTextByUri.get(uri),
+    };
+  },
+}));
+
+beforeEach(() => mockTextByUri.clear());
+
+test('a backup is written to the cache before it is shared as JSON', async () => {
+  const sharedTexts: unknown[] = [];
+  jest.mocked(shareAsync).mockImplementation(async (uri) => void sharedTexts.push(mockTextByUri.get(uri)));
+  await deviceBackupFileTransfer.shareFile('backup.json', '{}');
+  expect(sharedTexts).toEqual(['{}']);
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/backup.json', {
+    mimeType: 'application/json',
+    UTI: 'public.json',
+  });
+});
+
+test('a picked file has its real size and text, although its provider reports no size', async () => {
+  const uri = 'file:///cache/DocumentPicker/backup.json';
+  mockTextByUri.set(uri, '"朝"');
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ uri, name: 'a', lastModified: 0 }] });
+  const file = await deviceBackupFileTransfer.pickFile();
+  expect([file?.sizeBytes, await file?.readText()]).toEqual([5, '"朝"']);
+});
+
+test('cancelling the picker gives null', async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+  expect(await deviceBackupFileTransfer.pickFile()).toBeNull();
+});
