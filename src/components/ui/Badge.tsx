@@ -12,7 +12,10 @@ import { useControlColors } from './useControlColors';
 interface BadgeProps {
   label: string;
   icon?: IconName;
-  variant?: Extract<ControlVariant, 'secondary' | 'tonal' | 'warning' | 'dangerTonal' | 'onPicture'>;
+  variant?: Extract<
+    ControlVariant,
+    'secondary' | 'tonal' | 'warning' | 'dangerTonal' | 'onPicture' | 'onPictureStrong'
+  >;
   style?: StyleProp<ViewStyle>;
 }
 

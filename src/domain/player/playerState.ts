@@ -66,7 +66,7 @@ export type PlayerEvent =
   | { type: 'unblock'; exerciseId: string }
   | { type: 'setOptions'; options: PlayerOptions };
 
-export function getStep({ steps, stepIndex }: Pick<RunProgress, 'steps' | 'stepIndex'>): PlayerStep {
+export function getStep({ steps, stepIndex }: RunProgress): PlayerStep {
   const step = steps[stepIndex];
   if (!step) {
     throw new RangeError(`stepIndex ${stepIndex} is outside the ${steps.length} steps of the run`);
@@ -74,9 +74,14 @@ export function getStep({ steps, stepIndex }: Pick<RunProgress, 'steps' | 'stepI
   return step;
 }
 
-export function findNextStepIndex({ steps, stepIndex }: Pick<RunProgress, 'steps' | 'stepIndex'>): number | null {
+export function findNextStepIndex({ steps, stepIndex }: RunProgress): number | null {
   const nextIndex = steps.findIndex((step, index) => index > stepIndex && !step.isBlocked);
   return nextIndex === -1 ? null : nextIndex;
+}
+
+export function getNextStep(progress: RunProgress): PlayerStep | undefined {
+  const nextIndex = findNextStepIndex(progress);
+  return nextIndex === null ? undefined : progress.steps[nextIndex];
 }
 
 export function findPreviousStepIndex({ steps, stepIndex }: RunProgress): number | null {

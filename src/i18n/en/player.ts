@@ -59,6 +59,7 @@ export const player = {
     longerRestsHint: '%{seconds} s more for each rest, and for getting down or up',
     openMuted: 'Sound and pace, muted',
   },
-  reps: 'About %{count} reps',
-  repsPerSide: 'About %{count} reps a side',
+  reps: 'About %{reps} reps',
+  repsPerSide: 'About %{reps} reps a side',
+  gotIt: 'Got it',
 };

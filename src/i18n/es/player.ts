@@ -61,6 +61,7 @@ export const player: Messages['player'] = {
     longerRestsHint: '%{seconds} s más en cada descanso y para bajar al suelo o levantarte',
     openMuted: 'Sonido y ritmo, silenciado',
   },
-  reps: 'Unas %{count} repeticiones',
-  repsPerSide: 'Unas %{count} repeticiones por lado',
+  reps: 'Unas %{reps} repeticiones',
+  repsPerSide: 'Unas %{reps} repeticiones por lado',
+  gotIt: 'Entendido',
 };

@@ -61,6 +61,7 @@ export const player: Messages['player'] = {
     longerRestsHint: '%{seconds} s de plus à chaque repos, et pour aller au sol ou vous relever',
     openMuted: 'Son et rythme, son coupé',
   },
-  reps: 'Environ %{count} répétitions',
-  repsPerSide: 'Environ %{count} répétitions par côté',
+  reps: 'Environ %{reps} répétitions',
+  repsPerSide: 'Environ %{reps} répétitions par côté',
+  gotIt: 'Compris',
 };

@@ -60,6 +60,7 @@ export const player: Messages['player'] = {
     longerRestsHint: '休憩と、床に寝る・起き上がる時間を%{seconds}秒長くします',
     openMuted: '音とペース（ミュート中）',
   },
-  reps: '目安は%{count}回',
-  repsPerSide: '目安は左右%{count}回ずつ',
+  reps: '目安は%{reps}回',
+  repsPerSide: '目安は左右%{reps}回ずつ',
+  gotIt: 'わかりました',
 };

@@ -61,6 +61,7 @@ export const player: Messages['player'] = {
     longerRestsHint: '휴식과 눕고 일어나는 시간이 %{seconds}초 늘어나요',
     openMuted: '소리와 속도, 음소거됨',
   },
-  reps: '약 %{count}회',
-  repsPerSide: '한쪽에 약 %{count}회',
+  reps: '약 %{reps}회',
+  repsPerSide: '한쪽에 약 %{reps}회',
+  gotIt: '알겠어요',
 };

@@ -60,6 +60,7 @@ export const player: Messages['player'] = {
     longerRestsHint: '每次休息以及躺下、起身都多 %{seconds} 秒',
     openMuted: '声音与节奏（已静音）',
   },
-  reps: '约 %{count} 次',
-  repsPerSide: '每侧约 %{count} 次',
+  reps: '约 %{reps} 次',
+  repsPerSide: '每侧约 %{reps} 次',
+  gotIt: '知道了',
 };

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { useCatalogueText } from '@/components/useCatalogueText';
+import { useSave } from '@/components/useSave';
+import { useTranslation } from '@/i18n/useTranslation';
+import { usePreferenceStore } from '@/stores/hooks';
+
+import { useCurrentExercise, useDispatch, useRunState } from './useRunState';
+
+/** Holds a single exercise until the user has seen its cautions. Closing it leaves the player. */
+export function CautionsSheet(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const exercise = useCurrentExercise();
+  const isVisible = useRunState((state) => state.pauseReason === 'cautions');
+  const { name, cautions } = useCatalogueText().getExerciseText(exercise.id);
+  const dismissCautions = usePreferenceStore((state) => state.dismissCautions);
+  const dispatch = useDispatch();
+  const save = useSave();
+
+  async function dismissAndStart(): Promise<void> {
+    if (await save(() => dismissCautions(exercise.id))) dispatch({ type: 'resume' });
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t('player.cautionsTitle')}
+      onClose={() => navigation.goBack()}
+      footer={
+        <>
+          <Button size="large" icon="play" label={t('player.start')} onPress={() => dispatch({ type: 'resume' })} />
+          <Button variant="link" label={t('player.dismissCautions')} onPress={() => void dismissAndStart()} />
+        </>
+      }
+    >
+      <Notice tone="caution" title={name} messages={cautions} />
+    </Sheet>
+  );
+}

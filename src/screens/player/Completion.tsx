@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenBody } from '@/components/ui/ScreenBody';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { Text } from '@/components/ui/Text';
+import { WeekSummary } from '@/components/WeekSummary';
+import { countDoneSteps, getCompletedSeconds, listUnblockedSteps, toCourseStep } from '@/domain/player/progress';
+import { useTranslation } from '@/i18n/useTranslation';
+import { usePlayerStore } from '@/stores/hooks';
+import { SPACING } from '@/theme/metrics';
+
+import { CompletionPicture } from './CompletionPicture';
+import { usePlayerLayout } from './usePlayerLayout';
+import { useRun, useRunTitle } from './useRunState';
+
+function StatTile({ value, label }: { value: string; label: string }): ReactElement {
+  return (
+    <Card accessible style={styles.tile}>
+      <Text variant="numeral" align="center">
+        {value}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="center">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+function SaveFailureNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const hasSaveFailed = usePlayerStore((state) => state.hasSaveFailed);
+  const retrySave = usePlayerStore((state) => state.retrySave);
+  if (!hasSaveFailed) return null;
+  return (
+    <Notice tone="error" messages={[t('player.saveFailed')]}>
+      <Button variant="danger" size="small" label={t('common.retry')} style={styles.retry} onPress={retrySave} />
+    </Notice>
+  );
+}
+
+export function Completion(): ReactElement {
+  const { t, format } = useTranslation();
+  const navigation = useNavigation();
+  const { isCompact } = usePlayerLayout();
+  const { identity, state } = useRun((run) => run);
+  const title = useRunTitle();
+  const startRun = usePlayerStore((store) => store.startRun);
+
+  const { sourceType, sourceId } = identity;
+  const steps = listUnblockedSteps(state.steps).map(toCourseStep);
+  const secondaryAction = (
+    <Button
+      variant="secondary"
+      size="large"
+      icon="restart"
+      label={t('player.repeat')}
+      onPress={() => startRun({ source: { sourceType, sourceId, title }, steps })}
+    />
+  );
+
+  return (
+    <>
+      <ScreenBody hasBottomInset={false} contentContainerStyle={styles.body}>
+        <CompletionPicture />
+        <View style={styles.titles}>
+          <Text variant="overline" color="textSecondary" align="center">
+            {title}
+          </Text>
+          <Text isHeading variant="display" align="center">
+            {t('player.phase.complete')}
+          </Text>
+        </View>
+        <SaveFailureNotice />
+        <View style={styles.tiles}>
+          <StatTile value={format.clock(getCompletedSeconds(state))} label={t('player.minutesMoved')} />
+          {sourceType !== 'exercise' && (
+            <StatTile
+              value={t('player.doneOf', { done: countDoneSteps(state), total: steps.length })}
+              label={t('player.exercisesDone')}
+            />
+          )}
+        </View>
+        <WeekSummary onPress={() => navigation.navigate('History')} />
+        {isCompact && steps.length > 0 && secondaryAction}
+      </ScreenBody>
+      <ScreenFooter>
+        {!isCompact && steps.length > 0 && secondaryAction}
+        <Button size="large" label={t('common.done')} onPress={() => navigation.goBack()} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { justifyContent: 'center', gap: SPACING.md, paddingTop: SPACING.lg },
+  titles: { gap: 2, marginVertical: SPACING.xs },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  tile: { flexGrow: 1, flexBasis: 130, gap: 0, paddingHorizontal: SPACING.sm },
+  retry: { alignSelf: 'flex-start', paddingHorizontal: SPACING.xl },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { TrainerPicture } from '@/components/TrainerPicture';
+import { Text } from '@/components/ui/Text';
+import { useCatalogueText } from '@/components/useCatalogueText';
+import type { Exercise } from '@/domain/exercise';
+import { useTranslation } from '@/i18n/useTranslation';
+import { PICTURE_COLORS } from '@/theme/colors';
+import { SPACING } from '@/theme/metrics';
+
+interface TextGuideProps {
+  exercise: Exercise;
+  isMirrored: boolean;
+}
+
+/** Takes the place of a video that does not exist or is not downloaded. */
+export function TextGuide({ exercise, isMirrored }: TextGuideProps): ReactElement {
+  const { t } = useTranslation();
+  const { steps } = useCatalogueText().getExerciseText(exercise.id);
+  return (
+    <View style={styles.guide}>
+      <TrainerPicture
+        exerciseId={exercise.id}
+        inset={SPACING.sm}
+        style={[styles.picture, isMirrored && styles.mirrored]}
+      />
+      <ScrollView
+        persistentScrollbar
+        tabIndex={0}
+        role="group"
+        aria-label={t('common.steps')}
+        style={styles.scrollView}
+        contentContainerStyle={styles.steps}
+      >
+        {steps.map((step, index) => (
+          <View key={step} accessible style={styles.step}>
+            <Text variant="label" color="onPictureSecondary" style={styles.text}>
+              {index + 1}
+            </Text>
+            <Text color="onPicture" style={[styles.text, styles.instruction]}>
+              {step}
+            </Text>
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  guide: { flex: 1, flexDirection: 'row', backgroundColor: PICTURE_COLORS.background },
+  picture: { width: '32%' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+  scrollView: { flex: 1 },
+  steps: { flexGrow: 1, justifyContent: 'center', gap: 6, padding: SPACING.md, paddingLeft: 0 },
+  step: { flexDirection: 'row', gap: SPACING.sm },
+  text: { fontSize: 14, lineHeight: 19 },
+  instruction: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import { useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { ExerciseVideo } from '@/components/video/ExerciseVideo';
+import { useIsVideoReady } from '@/components/video/useVideoStatus';
+import { getNextStep, isBeforeStep } from '@/domain/player/playerState';
+import { PICTURE_COLORS } from '@/theme/colors';
+import { RADIUS } from '@/theme/metrics';
+
+import { PaneStatus } from './PaneStatus';
+import { TextGuide } from './TextGuide';
+import { usePlayerLayout } from './usePlayerLayout';
+import { useCurrentExercise, useIsPaused, useRunState } from './useRunState';
+
+const MIN_HEIGHT = { compact: 120, regular: 176 };
+
+/** The current clip, with the next one loaded behind it so that a step change shows no blank frame. */
+export function VideoPane({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
+  const { isLandscape, isCompact, columnWidth } = usePlayerLayout();
+  const exercise = useCurrentExercise();
+  const phase = useRunState((state) => state.phase);
+  const isPaused = useIsPaused();
+  const isVideoReady = useIsVideoReady(exercise.videoId);
+  // Deferred, so that creating the next player does not delay the frame that shows the current one.
+  const nextExercise = useDeferredValue(
+    useRunState((state) => getNextStep(state)?.exercise),
+    undefined,
+  );
+
+  const isPreparing = isBeforeStep(phase);
+  const mountedExercises = nextExercise && nextExercise !== exercise ? [exercise, nextExercise] : [exercise];
+  const portraitSize = {
+    flex: 1,
+    minHeight: isCompact ? MIN_HEIGHT.compact : MIN_HEIGHT.regular,
+    // Clips are square, and a close-up must reach the bottom edge.
+    maxHeight: isVideoReady ? columnWidth : undefined,
+  };
+
+  return (
+    <View style={[styles.pane, !isLandscape && [portraitSize, isPreparing && styles.cardTop], style]}>
+      {mountedExercises.map((mountedExercise) => {
+        const isCurrent = mountedExercise === exercise;
+        return (
+          <View
+            key={mountedExercise.id}
+            aria-hidden={!isCurrent || !isVideoReady}
+            style={[StyleSheet.absoluteFill, !isCurrent && styles.hidden]}
+          >
+            <ExerciseVideo
+              exercise={mountedExercise}
+              isPlaying={isCurrent && !isPaused}
+              isMirrored={isCurrent && phase.isSecondSide}
+              shouldHold={isCurrent && phase.kind === 'playing'}
+              restartKey={isCurrent && !isPreparing ? phase.id : undefined}
+            />
+          </View>
+        );
+      })}
+      <PaneStatus isAboveTextGuide={!isVideoReady} />
+      {!isVideoReady && <TextGuide key={exercise.id} exercise={exercise} isMirrored={phase.isSecondSide} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { overflow: 'hidden', borderRadius: RADIUS.sheet, backgroundColor: PICTURE_COLORS.background },
+  cardTop: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  hidden: { opacity: 0 },
+});
