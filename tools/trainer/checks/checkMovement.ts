@@ -1,3 +1,4 @@
+import { findFramingProblems } from '../rendering/framingProblems';
 import { sampleFrame } from '../rig/frame';
 import type { Movement } from '../rig/movement';
 import type { Check, Finding, Sample } from './finding';
@@ -7,6 +8,9 @@ import { checkBalance, checkSliding } from './supportChecks';
 import { checkContinuity, checkDuration, checkHoldSeam, checkSpeed, checkVisibleMotion } from './timingChecks';
 
 const SAMPLES_PER_SECOND = 15;
+
+const checkFraming: Check = (movement) =>
+  findFramingProblems(movement).map((detail) => ({ subject: 'the framing is wrong', detail, severity: 1 }));
 
 const CHECKS: Check[] = [
   checkDuration,
@@ -21,6 +25,7 @@ const CHECKS: Check[] = [
   checkHoldSeam,
   checkSpeed,
   checkVisibleMotion,
+  checkFraming,
 ];
 
 function sampleMovement(movement: Movement): Sample[] {

@@ -1,31 +1,27 @@
 import { parseArgs } from 'node:util';
-import videoAssets from '../../../src/catalogue/videoAssets.json';
-import type { VideoAsset } from '../../../src/domain/videoAsset';
 import { checkMovement } from '../checks/checkMovement';
 import { describeFrame } from '../checks/describeFrame';
 import { checkManifest } from '../checks/manifestCheck';
 import { MOVEMENTS } from '../movements';
+import { readManifest } from '../output/manifest';
+import { getOutputPaths } from '../output/paths';
 import { sampleFrame } from '../rig/frame';
-import type { Movement } from '../rig/movement';
-
-function getMovement(id: string): Movement {
-  const movement = MOVEMENTS[id];
-  if (!movement) throw new Error(`No movement has the id "${id}"`);
-  return movement;
-}
+import { getMovement, parseNumber, runCommand } from './commandLine';
 
 function printJoints([id = '', ...times]: string[]): void {
-  if (times.length === 0 || times.some((time) => !Number.isFinite(Number(time)))) {
+  if (times.length === 0) {
     throw new Error('Usage: videos:check -- --print-joints <id> <seconds>...');
   }
   for (const time of times)
-    console.log(`${id} at ${time} s\n${describeFrame(sampleFrame(getMovement(id), Number(time)))}`);
+    console.log(
+      `${id} at ${time} s\n${describeFrame(sampleFrame(getMovement(id), parseNumber('print-joints', time)))}`,
+    );
 }
 
 function getProblems(id: string, skipManifest: boolean): string[] {
   try {
     const movement = getMovement(id);
-    const asset = (videoAssets as VideoAsset[]).find((candidate) => candidate.id === id);
+    const asset = readManifest(getOutputPaths()).find((candidate) => candidate.id === id);
     return [...checkMovement(movement), ...(skipManifest ? [] : checkManifest(movement, asset))].map(
       ({ subject, detail, time }) =>
         `${id}${time === undefined ? '' : ` at ${time.toFixed(2)} s`}: ${subject}: ${detail}`,
@@ -46,12 +42,14 @@ function checkVideos(ids: string[], skipManifest: boolean): void {
   if (passCount < ids.length) process.exitCode = 1;
 }
 
-const { values, positionals } = parseArgs({
-  allowPositionals: true,
-  options: {
-    'skip-manifest': { type: 'boolean', default: false },
-    'print-joints': { type: 'boolean', default: false },
-  },
+runCommand(async () => {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      'skip-manifest': { type: 'boolean', default: false },
+      'print-joints': { type: 'boolean', default: false },
+    },
+  });
+  if (values['print-joints']) printJoints(positionals);
+  else checkVideos(positionals.length > 0 ? positionals : Object.keys(MOVEMENTS), values['skip-manifest']);
 });
-if (values['print-joints']) printJoints(positionals);
-else checkVideos(positionals.length > 0 ? positionals : Object.keys(MOVEMENTS), values['skip-manifest']);

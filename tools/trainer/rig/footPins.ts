@@ -1,4 +1,4 @@
-import { MathUtils, Vector3 } from 'three';
+import { MathUtils, Quaternion, Vector3 } from 'three';
 import { SIDE_SIGNS, type Side, type Triple, transformPoint } from './bones';
 import { type SegmentTime, type Window, getArcHeight, interpolateMonotone, mapWindow } from './interpolation';
 import type { LimbTarget } from './inverseKinematics';
@@ -28,6 +28,8 @@ const PIN_DEFAULTS = {
   roll: 0,
   /** Degrees that the knee swings outwards from the plane of the foot. */
   kneeOut: 0,
+  /** Degrees that the whole leg, foot included, rolls outwards about the line from hip to ankle. */
+  turnOut: 0,
 };
 
 /** Written for the left foot and mirrored in X for the right, so positive `x` is outwards on both sides. */
@@ -81,7 +83,8 @@ export function getFootTarget(pin: FootPin, side: Side, hipPosition: Vector3): L
   // The knee's hinge is parallel to the ankle's, so the knee tracks over the toes.
   const direction = position.clone().sub(hipPosition).normalize();
   const pole = direction.clone().cross(new Vector3(1, 0, 0).applyQuaternion(rotation));
-  pole.applyAxisAngle(direction, -MathUtils.degToRad(pin.kneeOut) * sign);
+  pole.applyAxisAngle(direction, -MathUtils.degToRad(pin.kneeOut + pin.turnOut) * sign);
+  rotation.premultiply(new Quaternion().setFromAxisAngle(direction, -MathUtils.degToRad(pin.turnOut) * sign));
   return { position, rotation, pole };
 }
 

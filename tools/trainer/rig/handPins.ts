@@ -81,7 +81,9 @@ export function interpolateHandTarget({ pins, time }: HandPath, side: Side, skel
   }
   const travelShare = Math.min(1, startTarget.position.distanceTo(endTarget.position) / FULL_LIFT_DISTANCE);
   const lift = (end.lift ?? (start.isWaypoint || end.isWaypoint ? 0 : DEFAULT_LIFT)) * travelShare;
-  const backOfHand = new Vector3(SIDE_SIGNS[side], 0, 0).applyQuaternion(rotation);
+  const getBackOfHand = (target: LimbTarget): Vector3 =>
+    new Vector3(SIDE_SIGNS[side], 0, 0).applyQuaternion(target.rotation);
+  const backOfHand = getBackOfHand(startTarget).lerp(getBackOfHand(endTarget), progress);
   position.addScaledVector(backOfHand, lift * getArcHeight(time.fraction));
   return { position, rotation, pole: startTarget.pole.clone().lerp(endTarget.pole, progress) };
 }

@@ -1,10 +1,11 @@
+import type { Vector3 } from 'three';
 import { SIDES, type Side } from './bones';
 import { type Channel, type ChannelValues, LENGTH_CHANNELS } from './channels';
 import { type FootPin, getFootTarget } from './footPins';
 import type { Goal } from './goals';
 import { type HandPath, interpolateHandTarget } from './handPins';
 import { type Body, type Limb, getCurrentTarget, getLimbSpan, reachWithArm, reachWithLeg } from './inverseKinematics';
-import { type ScapularRhythm, computeScapularRhythm, poseBody } from './kinematics';
+import { type ScapularRhythm, computeScapularRhythm, poseArm, poseBody } from './kinematics';
 import { getClearance } from './landmarks';
 import { minimizeResiduals } from './leastSquares';
 import { type PinPositions, getMeasuredSides, measureGoal } from './measures';
@@ -14,6 +15,7 @@ const DEGREES_PER_UNIT = 12;
 const MAX_LEG_SPAN = getLimbSpan('foot', 2);
 /** A leg whose hip is higher than this above its ankle carries the pelvis. */
 const MIN_STANDING_LEG_HEIGHT = 0.5;
+const WRIST_CHANNELS = ['forearmPronation', 'wristFlexion', 'wristDeviation'] as const;
 const FLOOR_COMPRESSION = 0.004;
 const EXTREMITIES = { foot: ['heel', 'ball', 'toes'], hand: ['wrist', 'knuckles'] } as const;
 
@@ -37,6 +39,19 @@ function isOnOppositeLimb(path: HandPath | undefined): boolean {
   return path?.pins.some((pin) => pin.isOpposite && ['shoulder', 'elbow', 'wrist'].includes(pin.space ?? '')) ?? false;
 }
 
+/** Returns the wrist's target position. */
+function followHandPath(body: Body, side: Side, path: HandPath): Vector3 {
+  const target = interpolateHandTarget(path, side, body.skeleton);
+  const wristValues = WRIST_CHANNELS.map((name) => [`${name}${side}`, body.values[`${name}${side}`]]);
+  reachWithArm(body, side, target);
+  // Between pins in different spaces, the shortest world rotation can twist the forearm the wrong way round.
+  if (path.pins[1].space !== path.pins[2].space) {
+    Object.assign(body.values, Object.fromEntries(wristValues));
+    poseArm(body.skeleton, body.values, side);
+  }
+  return target.position;
+}
+
 /** Overwrites the channels of pinned limbs in `values`. Legs come first, since a hand can rest on one. */
 function poseWithPins(values: ChannelValues, pins: Pins, rhythm: ScapularRhythm): SolvedBody {
   const body: SolvedBody = { values, skeleton: poseBody(values, rhythm), pinPositions: { foot: {}, hand: {} } };
@@ -51,9 +66,7 @@ function poseWithPins(values: ChannelValues, pins: Pins, rhythm: ScapularRhythm)
   for (const side of isOnOppositeLimb(pins.hand.L) ? (['R', 'L'] as const) : SIDES) {
     const path = pins.hand[side];
     if (!path) continue;
-    const target = interpolateHandTarget(path, side, body.skeleton);
-    reachWithArm(body, side, target);
-    body.pinPositions.hand[side] = target.position;
+    body.pinPositions.hand[side] = followHandPath(body, side, path);
   }
   return body;
 }

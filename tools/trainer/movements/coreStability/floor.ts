@@ -1,10 +1,12 @@
 import {
   FOREARM_PLANK,
   QUADRUPED,
+  SIDE_ON_FOREARM,
   defineHold,
   defineMovement,
   holdPose,
   keepBodyStraight,
+  lineUp,
   placeAt,
   touchFloor,
   type Movement,
@@ -34,5 +36,16 @@ export const CORE_STABILITY_FLOOR: Record<string, Movement> = {
         highlightL: 1,
       }),
     ],
+  }),
+  'knee-side-plank': defineHold(SIDE_ON_FOREARM, {
+    camera: { azimuth: -80, elevation: 12 },
+    highlights: ['obliques', 'outerHips'],
+    base: { highlightL: 0 },
+    entry: {
+      pelvisY: lineUp(['knee', 'hip', 'shoulder'], { guess: 0.26 }),
+      spineSideBend: 0,
+      neckSideBend: 0,
+      highlightR: 1,
+    },
   }),
 };

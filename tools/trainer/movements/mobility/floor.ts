@@ -1,4 +1,13 @@
-import { PRONE, QUADRUPED, bendElbow, createRepetition, defineMovement, holdPose, type Movement } from '../authoring';
+import {
+  PRONE,
+  PRONE_HAND,
+  QUADRUPED,
+  bendElbow,
+  createRepetition,
+  defineMovement,
+  holdPose,
+  type Movement,
+} from '../authoring';
 
 export const MOBILITY_FLOOR: Record<string, Movement> = {
   'cat-cow': defineMovement(QUADRUPED, {
@@ -14,8 +23,9 @@ export const MOBILITY_FLOOR: Record<string, Movement> = {
   'prone-press-up': defineMovement(PRONE, {
     camera: { azimuth: 74, elevation: 12 },
     highlights: ['lowerBack'],
+    base: { hand: { ...PRONE_HAND, at: [0.25, 0, 0.6] } },
     ...createRepetition(
-      { pelvisPitch: 68, spineFlexion: bendElbow(72, { guess: -45 }), neckFlexion: 0, highlight: 1 },
+      { pelvisPitch: 74, spineFlexion: bendElbow(58, { guess: -45 }), neckFlexion: 0, highlight: 1 },
       { out: 3, pause: 2, back: 2.6 },
     ),
   }),

@@ -2,7 +2,7 @@ import { pinFoot } from '../../rig/footPins';
 import { placeAt, touchFloor } from '../../rig/goals';
 import type { HandPin } from '../../rig/handPins';
 import { type Posture, extendPosture } from '../define';
-import { placeForearmOnFloor, placeHandOnFloor } from './hands';
+import { HANDS, placeForearmOnFloor, placeHandOnFloor } from './hands';
 
 /** The bun keeps the skull this far above the mat. */
 const BUN_HEIGHT = 0.018;
@@ -31,6 +31,8 @@ export const SUPINE: Posture = {
 
 export const SUPINE_KNEES_BENT = extendPosture(SUPINE, { foot: SUPINE_BENT_FOOT });
 
+export const PRONE_HAND: HandPin = { ...placeHandOnFloor(0.47, 0.26), elbow: [0.35, 0.5, -1] };
+
 /** Face down with the head towards +Z, the pelvis at the origin and the hands beside the shoulders. */
 export const PRONE: Posture = {
   props: { mat: true },
@@ -43,7 +45,7 @@ export const PRONE: Posture = {
     hipAbduction: 3,
     kneeFlexion: touchFloor('toes', { guess: 4 }),
     ankleDorsiflexion: -60,
-    hand: { ...placeHandOnFloor(0.47, 0.26), elbow: [0.35, 0.5, -1] },
+    hand: PRONE_HAND,
   },
 };
 
@@ -74,5 +76,27 @@ export const SIDE_LYING: Posture = {
     shoulderAbductionL: 0,
     elbowFlexionL: 8,
     handR: { at: [-0.27, 0, -0.36], fingers: [-0.25, -0.08, -1], palm: [0, -1, 0], elbow: [0, 0.6, 1], curl: 0 },
+  },
+};
+
+/** On the right hip and forearm, facing -X, with the head towards -Z and the knees stacked at 90 degrees. */
+export const SIDE_ON_FOREARM: Posture = {
+  props: { mat: true },
+  pose: {
+    pelvisTurn: -90,
+    pelvisY: touchFloor('buttocks', { guess: 0.148 }),
+    pelvisZ: placeAt('knee', { z: 0.37 }, { side: 'R' }),
+    pelvisPitch: touchFloor('elbow', { side: 'R', guess: -72 }),
+    spineSideBend: 24,
+    neckSideBend: -8,
+    hipFlexion: 8,
+    kneeFlexion: 90,
+    ankleDorsiflexion: -15,
+    hipAbductionR: touchFloor('knee', { guess: -15 }),
+    hipExternalRotationR: touchFloor('ankle', { height: 0.01 }),
+    hipAbductionL: touchFloor('knee', { height: 0.1, guess: 5 }),
+    hipExternalRotationL: touchFloor('ankle', { height: 0.1 }),
+    handR: { at: [0.29, 0, -0.45], fingers: [1, -0.08, 0], palm: [0, -1, 0], elbow: [-1, -1, 0], curl: 0 },
+    handL: HANDS.onHip,
   },
 };

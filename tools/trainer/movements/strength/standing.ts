@@ -50,12 +50,12 @@ export const STRENGTH_STANDING: Record<string, Movement> = {
     ),
   }),
   'heel-raise': defineMovement(standFacingWall(), {
-    camera: { azimuth: 104, elevation: 6 },
+    camera: { azimuth: 116, elevation: 6 },
     highlights: ['calves'],
     ...createRepetition({ foot: pinFoot({ heelLift: 34 }), highlight: 1 }, { out: 2, pause: 1, back: 3 }),
   }),
   'wall-push-up': defineMovement(standFacingWall(0.66), {
-    camera: { azimuth: 100, elevation: 8 },
+    camera: { azimuth: 112, elevation: 8 },
     highlights: ['chest', 'shoulders'],
     base: {
       hand: placeHandOnFrontWall(0.66, { x: 0.23, y: 1.3 }),
