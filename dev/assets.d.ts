@@ -8,3 +8,8 @@ declare module '*.wasm' {
 declare module 'sql.js/dist/sql-wasm-browser.js' {
   export { default } from 'sql.js';
 }
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
 import type { ComponentType } from 'react';
-import { Platform } from 'react-native';
+import { Image, Platform } from 'react-native';
 import { createApp } from '@/App';
 import { readConfiguration } from '@/services/device/configuration';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
+import favicon from '../assets/brand/favicon.png';
 import { createPreviewServices } from './createPreviewServices';
 import { DevPanel } from './DevPanel';
 import { createDownloadFaultStore } from './downloads/downloadFaults';
@@ -25,7 +25,8 @@ function createPreviewApp(): ComponentType {
 
 /** The real device services, with the videos served by the dev server that the phone is connected to. */
 function createPhoneApp(): ComponentType {
-  const videoBaseUrl = `http://${Constants.expoConfig?.hostUri}/videos`;
+  // An asset's URL has the server's address in Expo Go and in a debug build alike. The manifest has it only in Expo Go.
+  const videoBaseUrl = `${new URL(Image.resolveAssetSource(favicon).uri).origin}/videos`;
   return createApp(() => createDeviceServices({ ...readConfiguration(), videoBaseUrl }));
 }
 

@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import type { AppServices } from '@/services/appServices';
 import { type AppStores, createAppStores } from '@/stores/createAppStores';
 
@@ -11,6 +12,8 @@ declare global {
     previewControls: PreviewControls;
     /** The stores that the screens use. Set when the first screen has mounted. */
     appStores: AppStores;
+    /** The system text scale to report to layouts. react-native-web always reports 1. */
+    previewFontScale?: number;
     /** A test defines this before the page loads, to store data before the app launches. */
     preparePreview?: (stores: AppStores, controls: PreviewControls) => unknown;
   }
@@ -22,6 +25,7 @@ export function exposeStores(stores: AppStores): void {
 
 export async function installPreviewControls(controls: PreviewControls): Promise<void> {
   window.previewControls = controls;
+  Dimensions.get('window').fontScale = window.previewFontScale ?? 1;
   const prepare = window.preparePreview;
   delete window.preparePreview;
   await prepare?.(await createAppStores(controls.services), controls);

@@ -1,18 +1,33 @@
 import type { Page } from '@playwright/test';
 
-/**
- * Approximates the phone's text size setting, which react-native-web lacks, by scaling the font size and the line
- * height of each text element. Icons keep their size. `maxFontSizeMultiplier` does not reach the DOM and is ignored.
- */
+interface Fiber {
+  return: Fiber | null;
+  memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
+}
+
+/** Approximates the phone's text size setting, which react-native-web lacks. */
 export async function emulateTextScale(page: Page, textScale: number) {
-  await page.addInitScript((scale) => {
+  await page.addInitScript((requestedScale) => {
+    window.previewFontScale = requestedScale;
+
+    // The props that limit scaling do not reach the DOM, so they are read from the components that rendered `element`.
+    function getScale(element: HTMLElement) {
+      const fiber: Fiber | undefined = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+      for (let owner = fiber?.return; owner; owner = owner.return) {
+        const { allowFontScaling, maxFontSizeMultiplier } = owner.memoizedProps ?? {};
+        if (allowFontScaling === false) return 1;
+        if (maxFontSizeMultiplier) return Math.min(requestedScale, maxFontSizeMultiplier);
+      }
+      return requestedScale;
+    }
+
     const scaledElements = new WeakSet<Element>();
     new MutationObserver(() => {
       for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')) {
         if (scaledElements.has(element)) continue;
         scaledElements.add(element);
-        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-        if (fontFamily.includes('material-community')) continue;
+        const scale = getScale(element);
+        const { fontSize, lineHeight } = getComputedStyle(element);
         element.style.fontSize = `calc(${fontSize} * ${scale})`;
         if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
       }
