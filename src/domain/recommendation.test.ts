@@ -45,6 +45,11 @@ test('no challenging course is recommended', () => {
   expect(courses.filter(({ course }) => course.difficulty === 3)).toEqual([]);
 });
 
+test('the first two recommendations are easy and take at most eight minutes', () => {
+  const courses = DATES.flatMap((date) => recommendCourses(listCatalogueCourses(), date).slice(0, 2));
+  expect(courses.filter(({ course }) => course.difficulty > 1 || course.totalSeconds > 480)).toEqual([]);
+});
+
 test('a morning leads with a wake-up course', () => {
   expect(recommendCourses(listCatalogueCourses(), new Date(2027, 0, 13, 7))[0].course.theme).toBe('morning-wake-up');
 });

@@ -25,7 +25,7 @@ export interface Colors {
 export const DARK_COLORS: Colors = {
   background: '#070C14',
   card: '#0C1420',
-  raised: '#162133',
+  raised: '#1A273B',
   sheet: '#101A29',
   text: '#EDF3F9',
   textSecondary: '#9FB0C3',
