@@ -25,16 +25,16 @@ test('the bind angles reproduce the bind skeleton', () => {
 });
 
 test.each([
-  ['shoulderFlexionR', 'wristR', 'z', 1],
-  ['shoulderAbductionR', 'wristR', 'x', -1],
-  ['hipFlexionL', 'kneeL', 'z', 1],
-  ['hipAbductionL', 'kneeL', 'x', 1],
-  ['kneeFlexionL', 'ankleL', 'z', -1],
-  ['ankleDorsiflexionR', 'toeR', 'y', 1],
-  ['scapulaElevationR', 'shoulderR', 'y', 1],
-  ['spineSideBend', 'head', 'x', 1],
-  ['pelvisPitch', 'head', 'z', 1],
-])('positive %s moves %s along %s with sign %d', (channel, bone, axis, expectedSign) => {
+  { channel: 'shoulderFlexionR', bone: 'wristR', axis: 'z', expectedSign: 1 },
+  { channel: 'shoulderAbductionR', bone: 'wristR', axis: 'x', expectedSign: -1 },
+  { channel: 'hipFlexionL', bone: 'kneeL', axis: 'z', expectedSign: 1 },
+  { channel: 'hipAbductionL', bone: 'kneeL', axis: 'x', expectedSign: 1 },
+  { channel: 'kneeFlexionL', bone: 'ankleL', axis: 'z', expectedSign: -1 },
+  { channel: 'ankleDorsiflexionR', bone: 'toeR', axis: 'y', expectedSign: 1 },
+  { channel: 'scapulaElevationR', bone: 'shoulderR', axis: 'y', expectedSign: 1 },
+  { channel: 'spineSideBend', bone: 'head', axis: 'x', expectedSign: 1 },
+  { channel: 'pelvisPitch', bone: 'head', axis: 'z', expectedSign: 1 },
+])('positive $channel moves $bone along $axis with sign $expectedSign', ({ channel, bone, axis, expectedSign }) => {
   const change =
     createBody({ [channel]: 30 }).skeleton[bone].position[axis] - createBody({}).skeleton[bone].position[axis];
   expect(Math.sign(change)).toBe(expectedSign);

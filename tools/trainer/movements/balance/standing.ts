@@ -4,10 +4,20 @@ import {
   createTurn,
   createWalk,
   defineMovement,
+  placeHandOnDesk,
   placeHandOnSideWall,
   standBesideWall,
   type Movement,
+  type Step,
 } from '../authoring';
+
+const PAUSE_AT_DESK: Step[] = [
+  [0.6, { footLoad: 1, shoulderFlexionL: -8, elbowFlexionL: 85, forearmPronationL: 70 }],
+  [0.8, { handL: placeHandOnDesk(0.4), pelvisPitch: 15 }],
+  [1.4, {}],
+  [0.7, { handL: null, pelvisPitch: 0 }],
+  [0.6, { shoulderFlexionL: 0, elbowFlexionL: 10, forearmPronationL: 0, knuckleFlexion: 14, fingerFlexion: 18 }],
+];
 
 export const BALANCE_STANDING: Record<string, Movement> = {
   'backward-walk': defineMovement(standBesideWall('R'), {
@@ -23,15 +33,15 @@ export const BALANCE_STANDING: Record<string, Movement> = {
     ]),
   }),
   'turn-on-the-spot': defineMovement(STANDING, {
-    camera: { azimuth: 64, elevation: 10 },
+    camera: { azimuth: 98, elevation: 10 },
     props: { desk: { z: 0.36 } },
     isSequence: true,
     posterTime: 1.7,
     ...createSequence(
       [
-        ...createTurn({ fromHeading: 0, toHeading: 360, stepCount: 12, secondsPerStep: 0.7 }),
-        [2, { footLoad: 1 }],
-        ...createTurn({ fromHeading: 360, toHeading: 0, stepCount: 12, secondsPerStep: 0.7 }),
+        ...createTurn({ fromHeading: 0, toHeading: 360, stepCount: 8, secondsPerStep: 1 }),
+        ...PAUSE_AT_DESK,
+        ...createTurn({ fromHeading: 360, toHeading: 0, stepCount: 8, secondsPerStep: 1 }),
       ],
       1,
     ),

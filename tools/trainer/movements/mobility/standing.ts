@@ -13,14 +13,14 @@ import {
 } from '../authoring';
 
 function walkHandsTo(leftZ: number, rightZ: number, { heelLift, knee }: { heelLift: number; knee: number }): Pose {
-  const shoulderZ = (leftZ + rightZ) / 2 - 0.1;
+  const shoulderZ = (leftZ + rightZ) / 2 - 0.06;
   return {
     handL: placeHandOnFloor(leftZ),
     handR: placeHandOnFloor(rightZ),
     foot: pinFoot({ heelLift }),
     pelvisY: bendKnee(knee, { guess: 0.72 }),
     pelvisZ: placeAt('shoulder', { z: shoulderZ }, { guess: shoulderZ - 0.42 }),
-    pelvisPitch: placeAt('shoulder', { y: leftZ === rightZ ? 0.53 : 0.495 }, { guess: 100 }),
+    pelvisPitch: placeAt('shoulder', { y: leftZ === rightZ ? 0.53 : 0.51 }, { guess: 100 }),
     spineFlexion: 14,
   };
 }

@@ -5,8 +5,8 @@ import { type Posture, extendPosture } from '../define';
 import { placeForearmOnFloor, placeHandOnFloor } from './hands';
 
 /** Both place the knee at Z = 0 when it is on the mat: one with the instep down, one with the toes tucked. */
-export const KNEELING_FOOT = pinFoot({ x: 0.09, y: 0.052, z: -0.4, yaw: 0, pitch: 150, lift: 0 });
-export const TUCKED_FOOT = pinFoot({ x: 0.09, z: -0.535, yaw: 0, heelLift: 78, lift: 0 });
+export const KNEELING_FOOT = pinFoot({ x: 0.09, y: 0.052, z: -0.4, yaw: 0, pitch: 150 });
+export const TUCKED_FOOT = pinFoot({ x: 0.09, z: -0.535, yaw: 0, heelLift: 78 });
 
 export const TALL_KNEELING: Posture = {
   props: { mat: true },
