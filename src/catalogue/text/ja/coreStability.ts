@@ -70,7 +70,7 @@ export const coreStability: ExerciseTextById = {
   },
   'lying-march': {
     name: '寝たまま足踏み',
-    aliases: ['ねたままあしぶみ', 'スパインマーチ'],
+    aliases: ['ねたままあしぶみ', 'マーチング'],
     steps: [
       'あお向けでひざを立てて足裏をつけ、お腹を軽く締めます。',
       '2秒かけて、右ひざを股関節の真上まで上げます。',
