@@ -8,7 +8,6 @@ export const ICON_GLYPHS = {
   caution: 'alert-outline',
   check: 'check',
   close: 'close',
-  collapse: 'chevron-up',
   courses: 'play-box-multiple-outline',
   coursesSelected: 'play-box-multiple',
   delete: 'trash-can-outline',

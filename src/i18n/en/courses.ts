@@ -26,12 +26,8 @@ export const courses = {
   },
   replaceBlocked: 'Use easier alternatives',
   replaceableCount: {
-    one: '%{count} step can be replaced instead of skipped',
-    other: '%{count} steps can be replaced instead of skipped',
+    one: '%{count} step can be replaced',
+    other: '%{count} steps can be replaced',
   },
   openBlockedList: 'Open Blocked list',
-  cautionCount: {
-    one: '%{count} exercise to take care with',
-    other: '%{count} exercises to take care with',
-  },
 };

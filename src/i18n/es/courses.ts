@@ -28,12 +28,8 @@ export const courses: Messages['courses'] = {
   },
   replaceBlocked: 'Usar alternativas más fáciles',
   replaceableCount: {
-    one: '%{count} paso se puede sustituir en vez de omitirlo',
-    other: '%{count} pasos se pueden sustituir en vez de omitirlos',
+    one: '%{count} paso se puede sustituir',
+    other: '%{count} pasos se pueden sustituir',
   },
   openBlockedList: 'Abrir la lista de bloqueados',
-  cautionCount: {
-    one: '%{count} ejercicio requiere cuidado',
-    other: '%{count} ejercicios requieren cuidado',
-  },
 };

@@ -32,8 +32,4 @@ export const courses: Messages['courses'] = {
     other: '%{count} étapes peuvent être remplacées',
   },
   openBlockedList: 'Voir les exercices bloqués',
-  cautionCount: {
-    one: '%{count} exercice demande de la prudence',
-    other: '%{count} exercices demandent de la prudence',
-  },
 };

@@ -28,12 +28,8 @@ export const courses: Messages['courses'] = {
   },
   replaceBlocked: 'やさしい種目に置き換える',
   replaceableCount: {
-    one: '%{count}種目はスキップせずに置き換えられます',
-    other: '%{count}種目はスキップせずに置き換えられます',
+    one: '%{count}種目を置き換えられます',
+    other: '%{count}種目を置き換えられます',
   },
   openBlockedList: 'ブロックリストを開く',
-  cautionCount: {
-    one: '注意が必要な種目が%{count}件あります',
-    other: '注意が必要な種目が%{count}件あります',
-  },
 };

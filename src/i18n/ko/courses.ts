@@ -28,12 +28,8 @@ export const courses: Messages['courses'] = {
   },
   replaceBlocked: '더 쉬운 운동으로 바꾸기',
   replaceableCount: {
-    one: '운동 %{count}개는 건너뛰지 않고 바꿀 수 있어요',
-    other: '운동 %{count}개는 건너뛰지 않고 바꿀 수 있어요',
+    one: '운동 %{count}개를 바꿀 수 있어요',
+    other: '운동 %{count}개를 바꿀 수 있어요',
   },
   openBlockedList: '차단 목록 열기',
-  cautionCount: {
-    one: '주의할 운동이 %{count}개 있어요',
-    other: '주의할 운동이 %{count}개 있어요',
-  },
 };

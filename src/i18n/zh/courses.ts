@@ -28,12 +28,8 @@ export const courses: Messages['courses'] = {
   },
   replaceBlocked: '换成更简单的动作',
   replaceableCount: {
-    one: '%{count}个动作可以替换而不必跳过',
-    other: '%{count}个动作可以替换而不必跳过',
+    one: '%{count}个动作可以替换',
+    other: '%{count}个动作可以替换',
   },
   openBlockedList: '打开屏蔽列表',
-  cautionCount: {
-    one: '%{count}个动作需要留意',
-    other: '%{count}个动作需要留意',
-  },
 };

@@ -53,9 +53,9 @@ export function CourseDetailScreen({ route, navigation }: RootScreenProps<'Cours
           <CourseSummary course={course} exercises={exercises} totalSeconds={calculateTotalSeconds(steps)} />
           <BlockedStepsBanner plan={plan} mode={mode} onChange={setMode} />
           <DownloadProblemNote videoIds={videoIds} />
-          <CourseCautions exercises={exercises} />
         </View>
         <CourseStepList plan={plan} />
+        <CourseCautions exercises={exercises} />
       </CourseCoverLayout>
       <ScreenFooter>
         {!canPlay && (
