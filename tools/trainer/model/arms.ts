@@ -1,7 +1,7 @@
 import { lerp, smoothstep } from '../math/scalar';
 import { getLength } from '../math/vector';
-import { FOREARM_LENGTH, UPPER_ARM_LENGTH, type Finger } from '../rig/bones';
-import { smoothMin, type Field } from '../sculpting/field';
+import { FINGERS, FOREARM_LENGTH, UPPER_ARM_LENGTH, type Finger } from '../rig/bones';
+import { smoothMin, unite, type Field } from '../sculpting/field';
 import { createCone, createLoft, createRoundBox } from '../sculpting/shapes';
 import { placeField, toArmSpace, toHandSpace } from './boneSpace';
 import type { Part } from './meshBuilder';
@@ -36,9 +36,9 @@ const armLoft = createLoft(
 
 // The hand's fields are in hand space: the palm faces -X and the thumb lies towards +Z.
 export const palm: Field = (x, y, z) => {
-  const halfThickness = lerp(0.0125, 0.0102, smoothstep(0.05, 0.09, y));
+  const halfThickness = lerp(0.0125, 0.0098, smoothstep(0.05, 0.09, y));
   const halfWidth = lerp(0.026, 0.0345, smoothstep(0, 0.07, y));
-  return createRoundBox([0, 0.052, 0], [halfThickness, 0.045, halfWidth], 0.01)(x, y, z);
+  return createRoundBox([0, 0.052, 0], [halfThickness, 0.045, halfWidth], 0.0095)(x, y, z);
 };
 
 const thumbRoot = createCone([-0.004, 0.022, 0.016, 0.015], [-0.008, 0.056, 0.043, 0.011]);
@@ -52,8 +52,21 @@ const armAndPalm = placeField(toArmSpace, (x, y, z) => {
   return smoothMin(arm, smoothMin(palm(x, pastWrist, z), thumb(x, pastWrist, z), 0.012), 0.016);
 });
 
+function createFinger(finger: Finger): Field {
+  const { offset, length, splay } = FINGER_SHAPES[finger];
+  return placeField(
+    toHandSpace,
+    createCone([0, FINGER_ROOT, offset, 0.0098], [-0.002, FINGER_ROOT + length, offset + splay, 0.0074]),
+  );
+}
+
+function blendIntoPalm(fingers: Field): Field {
+  return (x, y, z) => smoothMin(armAndPalm(x, y, z), fingers(x, y, z), 0.008);
+}
+
 export const ARMS: Part = {
   field: armAndPalm,
+  shadingField: blendIntoPalm(unite(FINGERS.map(createFinger))),
   volume: { minimum: [0.16, 0.88, -0.08], maximum: [0.72, 1.38, 0.08], cellSize: 0.0025 },
   triangleCount: 4400,
   material: 'skin',
@@ -64,12 +77,11 @@ export const ARMS: Part = {
 
 /** Each finger is a mesh of its own, so that spreading the fingers stretches no skin between them. */
 export function createFingerPart(finger: Finger): Part {
-  const { offset, length, splay } = FINGER_SHAPES[finger];
-  const cone = createCone([0, FINGER_ROOT, offset, 0.0098], [-0.002, FINGER_ROOT + length, offset + splay, 0.0074]);
   return {
-    field: placeField(toHandSpace, cone),
+    field: createFinger(finger),
+    shadingField: blendIntoPalm(createFinger(finger)),
     volume: { minimum: [0.58, 0.88, -0.08], maximum: [0.74, 1.01, 0.05], cellSize: 0.002 },
-    triangleCount: 360,
+    triangleCount: 440,
     material: 'skin',
     isMirrored: true,
   };

@@ -11,16 +11,24 @@ import type { Mesh } from './mesh';
 import { buildMesh, MeshBuilder, type Part } from './meshBuilder';
 import { SHIRT } from './torso';
 
-export interface Models {
+export interface FigureModel {
   body: Mesh;
   binding: SkinBinding;
   /** The hair and the face move rigidly with the head. */
   hair: Mesh;
   face: Mesh;
   closedEyePositions: Float32Array;
+}
+
+export interface Models {
+  closeFigure: FigureModel;
+  /** The same figure with fewer triangles, which looks alike in a wide shot and renders faster. */
+  distantFigure: FigureModel;
   chair: Mesh;
   desk: Mesh;
 }
+
+const DISTANT_DETAIL = 0.5;
 
 const BODY_PARTS: [Part, WeightFunction][] = [
   [SHIRT, weighBody],
@@ -31,11 +39,13 @@ const BODY_PARTS: [Part, WeightFunction][] = [
   ...FINGERS.map((finger): [Part, WeightFunction] => [createFingerPart(finger), (point) => weighFinger(finger, point)]),
 ];
 
-async function buildBody(): Promise<Pick<Models, 'body' | 'binding'>> {
+/** `detail` is the share of each part's triangles to keep. */
+async function buildFigure(detail: number): Promise<FigureModel> {
+  const reduce = (part: Part): Part => ({ ...part, triangleCount: Math.round(part.triangleCount * detail) });
   const builder = new MeshBuilder();
   const weightFunctions: WeightFunction[] = [];
   for (const [part, weigh] of BODY_PARTS) {
-    await builder.addPart(part);
+    await builder.addPart(reduce(part));
     while (weightFunctions.length < builder.vertexCount) weightFunctions.push(weigh);
   }
   const body = builder.build();
@@ -43,15 +53,19 @@ async function buildBody(): Promise<Pick<Models, 'body' | 'binding'>> {
     const point = readTriple(body.positions, body.welds[vertex]!);
     return { influences: weigh(point), linearShare: getLinearShare(point), bellyShare: getBellyShare(point) };
   });
-  return { body, binding: packBinding(vertices) };
+  return {
+    body,
+    binding: packBinding(vertices),
+    hair: await buildMesh([HAIR, HAIR_TIE].map(reduce)),
+    face: buildFace(0),
+    closedEyePositions: buildFace(1).positions,
+  };
 }
 
 export async function buildModels(): Promise<Models> {
   return {
-    ...(await buildBody()),
-    hair: await buildMesh([HAIR, HAIR_TIE]),
-    face: buildFace(0),
-    closedEyePositions: buildFace(1).positions,
+    closeFigure: await buildFigure(1),
+    distantFigure: await buildFigure(DISTANT_DETAIL),
     chair: await buildMesh(CHAIR_PARTS),
     desk: await buildMesh(DESK_PARTS),
   };

@@ -55,17 +55,17 @@ export function padBounds(bounds: { minimum: Triple; maximum: Triple }, cellSize
 }
 
 export const CHAIR_PARTS: Part[] = [
-  { field: chairPanels, material: 'paleWood', volume: padBounds(CHAIR_BOUNDS, 0.007), triangleCount: 5000 },
+  { field: chairPanels, material: 'paleWood', volume: padBounds(CHAIR_BOUNDS, 0.007), triangleCount: 7500 },
   {
     field: chairFrame,
     material: 'wood',
     occluder: chairPanels,
     volume: padBounds(CHAIR_BOUNDS, 0.006),
-    triangleCount: 5000,
+    triangleCount: 7500,
   },
 ];
 
 export const DESK_PARTS: Part[] = [
-  { field: deskTop, material: 'paleWood', volume: padBounds(DESK_BOUNDS, 0.009), triangleCount: 9000 },
-  { field: deskLegs, material: 'wood', occluder: deskTop, volume: padBounds(DESK_BOUNDS, 0.008), triangleCount: 2400 },
+  { field: deskTop, material: 'paleWood', volume: padBounds(DESK_BOUNDS, 0.009), triangleCount: 14000 },
+  { field: deskLegs, material: 'wood', occluder: deskTop, volume: padBounds(DESK_BOUNDS, 0.008), triangleCount: 5000 },
 ];

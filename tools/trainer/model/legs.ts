@@ -87,7 +87,7 @@ export const LEGS: Part = {
 export const SHOES: Part = {
   field: shoe,
   volume: { minimum: [0.1, -0.02, -0.09], maximum: [0.27, 0.13, 0.22], cellSize: 0.003 },
-  triangleCount: 3000,
+  triangleCount: 5400,
   material: 'shoe',
   isMirrored: true,
   regions: [

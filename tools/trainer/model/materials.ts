@@ -38,7 +38,8 @@ export const MATERIALS = {
   mat: defineMaterial('#A9B8D6'),
   wood: defineMaterial('#DDB083', { specular: 0.03, shininess: 14, unlit: 0.08 }),
   paleWood: defineMaterial('#EBD3B2', { specular: 0.02, shininess: 10, unlit: 0.12 }),
-  towel: defineMaterial('#F2C66D', { unlit: 0.1 }),
+  towel: defineMaterial('#F4CD7A', { unlit: 0.1 }),
+  towelStripe: defineMaterial('#FFFFFF', { unlit: 0.1 }),
 };
 
 export type MaterialName = keyof typeof MATERIALS;

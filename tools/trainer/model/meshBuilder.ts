@@ -16,6 +16,8 @@ export interface Region {
 
 interface Finish {
   field: Field;
+  /** Supplies the normals instead of `field`. Parts that share it show no seam where they intersect. */
+  shadingField?: Field;
   material: MaterialName;
   /** Applied in order. */
   regions?: Region[];
@@ -136,7 +138,7 @@ export class MeshBuilder {
       vertexByKey.set(key, vertex);
       if (!weldBySource.has(source)) weldBySource.set(source, vertex);
       const point = readTriple(sourcePositions, source);
-      const normal = computeNormal(finish.field, point);
+      const normal = computeNormal(finish.shadingField ?? finish.field, point);
       const [x, y, z] = addScaled(point, normal, -inset);
       this.positions.push(x * signX, y, z);
       this.normals.push(normal[0] * signX, normal[1], normal[2]);

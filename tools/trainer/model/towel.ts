@@ -1,13 +1,10 @@
-import { Quaternion, Vector3 } from 'three';
 import { clamp } from '../math/scalar';
 import { addScaled, getLength, type Triple } from '../math/vector';
-import { TOWEL_STRAP, type Towel } from '../rig/props';
+import type { Towel } from '../rig/props';
 import { smoothMax, unite, type Field } from '../sculpting/field';
-import { createCone, createRoundBox } from '../sculpting/shapes';
-import { createGridSurface } from '../sculpting/surface';
+import { createRoundBox } from '../sculpting/shapes';
 import { padBounds } from './furniture';
-import type { Mesh } from './mesh';
-import { MeshBuilder, type Part } from './meshBuilder';
+import type { Part } from './meshBuilder';
 
 type StaticTowel = Exclude<Towel, { shape: 'strap' }>;
 
@@ -15,12 +12,6 @@ const TRIANGLE_COUNT = 4000;
 /** A folded towel thicker than this shows two layers. */
 const LAYER_THICKNESS = 0.02;
 const ROLL_LAYER_THICKNESS = 0.018;
-/** A gripped towel bunches into a rope. */
-const STRAP_RADIUS = (TOWEL_STRAP.width + TOWEL_STRAP.thickness) / 4.6;
-const STRAP_TAIL_LENGTH = 0.08;
-const STRAP_SIDES = 14;
-const CAP_ROWS = 4;
-const STRAP_ROWS = 2 * CAP_ROWS + 12;
 
 function createTowelPart(field: Field, center: Triple, halfSize: Triple): Part {
   const bounds = { minimum: addScaled(center, halfSize, -1), maximum: addScaled(center, halfSize, 1) };
@@ -50,29 +41,4 @@ export function createStaticTowel(towel: StaticTowel): Part {
   };
   const getHalfSize = (axis: number) => (axis === axisIndex ? length / 2 : radius);
   return createTowelPart(roll, centre, [getHalfSize(0), getHalfSize(1), getHalfSize(2)]);
-}
-
-/** A rope through `points` that continues a little beyond both grips. */
-export function buildStrap(points: readonly Vector3[]): Mesh {
-  const builder = new MeshBuilder();
-  points.slice(1).forEach((point, index) => {
-    const direction = point.clone().sub(points[index]!).normalize();
-    const start = points[index]!.clone().addScaledVector(direction, index === 0 ? -STRAP_TAIL_LENGTH : 0);
-    const end = point.clone().addScaledVector(direction, index === points.length - 2 ? STRAP_TAIL_LENGTH : 0);
-    const rotation = new Quaternion().setFromUnitVectors(new Vector3(0, 1, 0), direction);
-    const surface = createGridSurface(STRAP_SIDES, STRAP_ROWS, (column, row) => {
-      const along = clamp((row - CAP_ROWS) / (STRAP_ROWS - 2 * CAP_ROWS));
-      const capRows = row - clamp(row, CAP_ROWS, STRAP_ROWS - CAP_ROWS);
-      const polarAngle = ((1 - capRows / CAP_ROWS) * Math.PI) / 2;
-      const offset = new Vector3().setFromSphericalCoords(
-        STRAP_RADIUS,
-        polarAngle,
-        (2 * Math.PI * column) / STRAP_SIDES,
-      );
-      return offset.applyQuaternion(rotation).add(start.clone().lerp(end, along)).toArray();
-    });
-    const field = createCone([...start.toArray(), STRAP_RADIUS], [...end.toArray(), STRAP_RADIUS]);
-    builder.addSurface(surface, { field, material: 'towel' });
-  });
-  return builder.build();
 }

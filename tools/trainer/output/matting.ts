@@ -1,7 +1,9 @@
 import { clamp } from '../math/scalar';
 
 /** Alpha below this is too faint to see, and would only widen the trimmed picture. */
-const VISIBLE_ALPHA = 8;
+const VISIBLE_ALPHA = 6;
+/** WebP stores alpha losslessly, so fewer levels make soft shadows much smaller. */
+const ALPHA_STEP = 3;
 
 export interface PixelRectangle {
   left: number;
@@ -17,7 +19,7 @@ export function extractAlpha(overBlack: Uint8Array, overWhite: Uint8Array): Uint
     const alpha = clamp(255 - (overWhite[offset + 1]! - overBlack[offset + 1]!), 0, 255);
     if (alpha === 0) continue;
     for (let channel = offset; channel < offset + 3; channel++) rgba[channel] = (overBlack[channel]! * 255) / alpha;
-    rgba[offset + 3] = alpha;
+    rgba[offset + 3] = Math.round(alpha / ALPHA_STEP) * ALPHA_STEP;
   }
   return rgba;
 }

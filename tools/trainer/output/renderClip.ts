@@ -12,7 +12,7 @@ import { createYuvConverter } from './yuvConverter';
 
 const CLIP_SIZE = 960;
 const SUPERSAMPLING = 2;
-const DEFAULT_CRF = 25;
+const DEFAULT_CRF = 26;
 const MAXIMUM_CRF = 36;
 /** On these clips, x264 halves the size for about this increase in CRF. */
 const CRF_PER_HALVING = 9;

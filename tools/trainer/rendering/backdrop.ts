@@ -1,5 +1,5 @@
 import { Box3, Plane, Vector3 } from 'three';
-import { clamp, lerp, smoothstep } from '../math/scalar';
+import * as scalar from '../math/scalar';
 import type { Triple } from '../math/vector';
 import { buildMat } from '../model/mat';
 import { WALL_NORMALS, type Props } from '../rig/props';
@@ -13,6 +13,9 @@ import { measureBody, outlineProps } from './propLayout';
 import { packPixel, Rasterizer } from './rasterizer';
 import { createWallBands, layOutWall } from './wall';
 
+// An import is read through a getter on every use, which would dominate the per-vertex loops.
+const { clamp, lerp, smoothstep } = scalar;
+
 const SHADOW_COLOR = packPixel([24, 44, 84]);
 const FLOOR_SHADOW_OPACITY = 0.6;
 const WALL_SHADOW_OPACITY = 0.36;
@@ -21,9 +24,9 @@ const SHADOW_THRESHOLD = 0.09;
 /** How far, in metres, a shadow reaches beyond the figure and the props. */
 const SHADOW_REACH = { wide: 0.55, compact: 0.2 };
 /** How far the wall extends beyond the figure. */
-const WALL_MARGIN = { wide: 0.75, compact: 0.3 };
+const WALL_MARGIN = { wide: 1.2, compact: 0.3 };
 /** Shadow grids are this many output pixels fine, within the limits in metres. */
-const SHADOW_CELL = { pixels: 12, minimum: 0.018, maximum: 0.04 };
+const SHADOW_CELL = { pixels: 15, minimum: 0.02, maximum: 0.04 };
 
 export interface BackdropOptions {
   shot: Shot;

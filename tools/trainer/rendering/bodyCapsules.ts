@@ -74,8 +74,8 @@ function defineSideCapsules(side: Side): CapsuleDefinition[] {
         [0, -0.03, 0],
         [0, -0.11, 0],
       ],
-      radius: 0.017,
-      contactGain: 4,
+      radius: 0.011,
+      contactGain: 9,
     },
     {
       bone: `hip${side}`,

@@ -1,7 +1,7 @@
 import { Color } from 'three';
-import { lerp, smoothstep } from '../math/scalar';
+import { smoothstep } from '../math/scalar';
 import { getLength, readTriple } from '../math/vector';
-import type { Models } from '../model/buildModels';
+import type { FigureModel } from '../model/buildModels';
 import { MATERIAL_NAMES } from '../model/materials';
 import type { Frame } from '../rig/frame';
 import type { Movement } from '../rig/movement';
@@ -32,11 +32,11 @@ function paintBlush({ mesh, albedo }: Layer): void {
   });
 }
 
-export function createFigure(models: Models, { highlights, props }: Movement): Figure {
-  const body = new Layer(models.body);
-  const hair = new Layer(models.hair);
-  const face = new Layer(models.face);
-  const skinner = new Skinner(models.body, models.binding, body);
+export function createFigure(model: FigureModel, { highlights, props }: Movement): Figure {
+  const body = new Layer(model.body);
+  const hair = new Layer(model.hair);
+  const face = new Layer(model.face);
+  const skinner = new Skinner(model.body, model.binding, body);
   const applyHighlights = createHighlighter(body, highlights);
   paintBlush(body);
 
@@ -44,12 +44,12 @@ export function createFigure(models: Models, { highlights, props }: Movement): F
     skinner.applyPose(skeleton, bellyExpansion, (positions) => flattenContacts(positions, props.chair));
     applyHighlights(highlightStrength);
     const headMatrix = getBoneMatrix(skeleton, 'head');
-    transformRigidly(models.hair, headMatrix, hair);
+    transformRigidly(model.hair, headMatrix, hair);
     flattenContacts(hair.positions, undefined);
-    const positions = models.face.positions.map((open, index) =>
-      lerp(open, models.closedEyePositions[index]!, eyeClosure),
+    const positions = model.face.positions.map(
+      (open, index) => open + (model.closedEyePositions[index]! - open) * eyeClosure,
     );
-    transformRigidly({ positions, normals: models.face.normals }, headMatrix, face);
+    transformRigidly({ positions, normals: model.face.normals }, headMatrix, face);
   };
   return { layers: [face, hair, body], applyFrame };
 }

@@ -8,7 +8,7 @@ import { createView, projectSphere, type FrameBounds, type View } from './view';
 
 export type CutEdge = 'top' | 'bottom' | null;
 
-export interface FramingRule {
+interface FramingRule {
   /** The only edge of the frame that may cut the figure. */
   cutEdge: CutEdge;
   /** Regions that always stay inside the frame. */
@@ -34,6 +34,7 @@ const VERTICAL_MARGIN = 0.06;
 /** Metres of travel from which a part counts as moving; the `hands` framing exists for finger movements. */
 const MINIMUM_TRAVEL = 0.12;
 const MINIMUM_FINGER_TRAVEL = 0.025;
+const TOWEL_END_RADIUS = 0.08;
 
 export interface FramedSphere {
   bone?: BoneName;
@@ -115,12 +116,11 @@ export function fitShot(movement: Movement, frames: readonly Frame[] = sampleFra
   const fitFraming = (framing: Framing): Shot => {
     const { cutEdge } = FRAMING_RULES[framing];
     const figure = outlineFigure(frames, framing);
-    const propPoints = [...outlineProps(props, mat), ...frames.flatMap(({ towelPoints }) => towelPoints)];
-    const view = fitView(
-      camera,
-      [...figure, ...propPoints.map((center) => ({ center, radius: 0, isSubject: !cutEdge }))],
-      cutEdge,
+    const furniture = outlineProps(props, mat).map((center) => ({ center, radius: 0, isSubject: !cutEdge }));
+    const towel = frames.flatMap(({ towelPoints }) =>
+      towelPoints.map((center) => ({ center, radius: TOWEL_END_RADIUS, isSubject: !cutEdge })),
     );
+    const view = fitView(camera, [...figure, ...furniture, ...towel], cutEdge);
     const cutsFigure = figure.some(({ center, radius }) => {
       const { top, bottom } = projectSphere(view, center, radius);
       return top > 0.5 || bottom < -0.5;

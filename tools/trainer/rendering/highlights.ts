@@ -1,10 +1,13 @@
 import { Color } from 'three';
-import { lerp, smoothstep } from '../math/scalar';
+import * as scalar from '../math/scalar';
 import { getLength, readTriple, type Triple } from '../math/vector';
 import { MATERIAL_NAMES, type MaterialName } from '../model/materials';
 import type { Side } from '../rig/bones';
 import type { HighlightArea } from '../rig/movement';
 import type { Layer } from './layer';
+
+// An import is read through a getter on every use, which would dominate the per-vertex loops.
+const { lerp, smoothstep } = scalar;
 
 /** Ellipsoids on the left side of the bind pose. */
 const AREAS: Record<HighlightArea, [center: Triple, radii: Triple]> = {
@@ -68,7 +71,7 @@ const AREAS: Record<HighlightArea, [center: Triple, radii: Triple]> = {
 
 /** A lighter shade of each garment. Skin has no entry, so it is never marked. */
 const TINTS: Partial<Record<MaterialName, Color>> = {
-  shirt: new Color('#B4F5DF'),
+  shirt: new Color('#98EFD3'),
   leggings: new Color('#7F9FD9'),
   stripe: new Color('#B4C7EE'),
 };

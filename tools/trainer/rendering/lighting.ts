@@ -1,9 +1,12 @@
 import { Vector3 } from 'three';
-import { clamp, lerp, smoothstep } from '../math/scalar';
+import * as scalar from '../math/scalar';
 import type { Triple } from '../math/vector';
 import { MATERIAL_NAMES, MATERIALS } from '../model/materials';
 import type { Layer } from './layer';
 import type { View } from './view';
+
+// An import is read through a getter on every use, which would dominate the per-vertex loops.
+const { clamp, lerp, smoothstep } = scalar;
 
 /** Unit vectors towards each light and towards the eye. */
 export interface Lights {

@@ -12,7 +12,7 @@ const RAY_ALIGNMENT = 0.92;
 const GROUND_GAIN = 1.7;
 const AMBIENT_PROBE_DISTANCES = [0.008, 0.025, 0.08, 0.2, 0.35];
 const AMBIENT_PROBE_WEIGHT = 0.14;
-const SHADOW_PROBE_DISTANCES = Array.from({ length: 18 }, (_unused, index) => 0.03 * 1.24 ** index);
+const SHADOW_PROBE_DISTANCES = Array.from({ length: 28 }, (_unused, index) => 0.03 * 1.145 ** index);
 
 export interface Shadowing {
   capsules: Capsule[];
@@ -20,9 +20,7 @@ export interface Shadowing {
 }
 
 /** Branch-free `clamp(value, 0, 1)`; the inner loops below are bound by branch misprediction otherwise. */
-function saturate(value: number): number {
-  return (Math.abs(value) - Math.abs(value - 1) + 1) * 0.5;
-}
+const saturate = (value: number): number => (Math.abs(value) - Math.abs(value - 1) + 1) * 0.5;
 
 function occludeAmbient({ positions, normals, visibleVertices, ambient }: Layer, capsule: Capsule, gain: number): void {
   const { x: startX, y: startY, z: startZ } = capsule.start;

@@ -26,6 +26,8 @@ export class Rasterizer {
   /** The range of samples touched in each row; nothing else is resolved or cleared. */
   private readonly spanStarts: Int32Array;
   private readonly spanEnds: Int32Array;
+  /** Each row of samples within a pixel is shifted sideways, which smooths upright edges at no cost. */
+  private readonly staggers: Float64Array;
 
   constructor(
     private readonly size: number,
@@ -36,6 +38,7 @@ export class Rasterizer {
     this.depths = new Float32Array(this.width ** 2);
     this.spanStarts = new Int32Array(this.width).fill(this.width);
     this.spanEnds = new Int32Array(this.width);
+    this.staggers = Float64Array.from({ length: this.width }, (_unused, row) => ((row % scale) + 0.5) / scale - 0.5);
   }
 
   drawTriangles(triangles: ShadedTriangles): void {
@@ -110,7 +113,7 @@ export class Rasterizer {
 
   // The renderer's innermost loop: it allocates nothing and steps colours in 16.16 fixed point.
   private drawTriangle({ screen, colors, indices }: ShadedTriangles, offset: number): void {
-    const { width, scale, samples, depths, spanStarts, spanEnds } = this;
+    const { width, scale, samples, depths, spanStarts, spanEnds, staggers } = this;
     const first = indices[offset]! * 3;
     const second = indices[offset + 1]! * 3;
     const third = indices[offset + 2]! * 3;
@@ -156,8 +159,9 @@ export class Rasterizer {
 
     for (let row = startRow; row < endRow; row++) {
       const rows = row - topY;
-      const longX = topX + rows * longSlope;
-      const shortX = row < middleY ? topX + rows * upperSlope : middleX + (row - middleY) * lowerSlope;
+      const stagger = staggers[row]!;
+      const longX = topX + rows * longSlope - stagger;
+      const shortX = (row < middleY ? topX + rows * upperSlope : middleX + (row - middleY) * lowerSlope) - stagger;
       const start = Math.max(Math.ceil(perColumn > 0 ? longX : shortX) | 0, 0);
       const end = Math.min(Math.ceil(perColumn > 0 ? shortX : longX) | 0, width);
       if (start >= end) continue;

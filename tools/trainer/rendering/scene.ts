@@ -1,6 +1,6 @@
 import type { Triple } from '../math/vector';
 import type { Models } from '../model/buildModels';
-import { buildStrap } from '../model/towel';
+import { buildStrap } from '../model/strap';
 import type { Frame } from '../rig/frame';
 import type { Movement } from '../rig/movement';
 import { unite } from '../sculpting/field';
@@ -16,6 +16,9 @@ import { createStaticProps } from './staticProps';
 
 /** #E4EDEE, the colour of the card that the app shows a video on. */
 const STAGE_BACKGROUND: Triple = [228, 237, 238];
+
+/** The widest frame, in metres, that needs the detailed figure. */
+const CLOSE_EXTENT = 1.2;
 
 export interface SceneOptions {
   shot: Shot;
@@ -36,7 +39,7 @@ export async function createScene(models: Models, movement: Movement, options: S
   const { props } = movement;
   const lights = createLights(shot.view);
   const rasterizer = new Rasterizer(size, supersampling);
-  const figure = createFigure(models, movement);
+  const figure = createFigure(shot.view.extent > CLOSE_EXTENT ? models.distantFigure : models.closeFigure, movement);
   const staticProps = await createStaticProps(models, props);
   const propField = staticProps.length > 0 ? unite(staticProps.map(({ field }) => field)) : undefined;
   for (const { layer, field } of staticProps) {
@@ -54,7 +57,7 @@ export async function createScene(models: Models, movement: Movement, options: S
       rasterizer.drawTriangles(layer.visibleTriangles);
     };
     figure.applyFrame(frame);
-    const straps = frame.towelPoints.length > 0 ? [new Layer(buildStrap(frame.towelPoints))] : [];
+    const straps = frame.towelPoints.length > 0 ? [new Layer(buildStrap(frame.towelPoints, shot.view.backward))] : [];
     for (const layer of [...figure.layers, ...straps]) {
       layer.project(shot.view, size);
       drawLayer(layer, 'figure');

@@ -1,9 +1,8 @@
 import { Matrix4, Quaternion, Vector3 } from 'three';
 import type { Mesh } from '../model/mesh';
 import { BIND_SKELETON, BONES, SIDES, type BoneName, type Skeleton } from '../rig/bones';
+import { BUFFER_STRIDES } from './skinBinding';
 
-export const DUAL_QUATERNION_SIZE = 8;
-export const MATRIX_SIZE = 16;
 const UNIT_SCALE = new Vector3(1, 1, 1);
 
 export type Geometry = Pick<Mesh, 'positions' | 'normals'>;
@@ -40,25 +39,33 @@ export function getBoneMatrix(skeleton: Skeleton, bone: BoneName): Matrix4 {
 }
 
 export function packBoneTransforms(skeleton: Skeleton): { dualQuaternions: Float64Array; matrices: Float64Array } {
-  const dualQuaternions = new Float64Array(BONES.length * DUAL_QUATERNION_SIZE);
-  const matrices = new Float64Array(BONES.length * MATRIX_SIZE);
+  const dualQuaternions = new Float64Array(BONES.length * BUFFER_STRIDES.dualQuaternion);
+  const matrices = new Float64Array(BONES.length * BUFFER_STRIDES.matrix);
   BONES.forEach(({ name }, index) => {
     const matrix = getBoneMatrix(skeleton, name);
     const real = getAlignedRotation(skeleton, name);
     const { x, y, z } = new Vector3().setFromMatrixPosition(matrix);
     const dual = new Quaternion(x / 2, y / 2, z / 2, 0).multiply(real);
-    dualQuaternions.set([...real.toArray(), ...dual.toArray()], index * DUAL_QUATERNION_SIZE);
-    matrices.set(matrix.elements, index * MATRIX_SIZE);
+    dualQuaternions.set([...real.toArray(), ...dual.toArray()], index * BUFFER_STRIDES.dualQuaternion);
+    matrices.set(matrix.elements, index * BUFFER_STRIDES.matrix);
   });
   return { dualQuaternions, matrices };
 }
 
-/** `matrix` must have no scale. `source` and `target` may be the same. */
-export function transformRigidly(source: Geometry, matrix: Matrix4, target: Geometry): void {
-  const rotation = matrix.clone().setPosition(0, 0, 0);
-  const vector = new Vector3();
-  for (let offset = 0; offset < source.positions.length; offset += 3) {
-    vector.fromArray(source.positions, offset).applyMatrix4(matrix).toArray(target.positions, offset);
-    vector.fromArray(source.normals, offset).applyMatrix4(rotation).toArray(target.normals, offset);
+function transformAll(source: Float32Array, { elements }: Matrix4, target: Float32Array): void {
+  for (let offset = 0; offset < source.length; offset += 3) {
+    const x = source[offset]!;
+    const y = source[offset + 1]!;
+    const z = source[offset + 2]!;
+    for (let axis = 0; axis < 3; axis++) {
+      target[offset + axis] =
+        elements[axis]! * x + elements[axis + 4]! * y + elements[axis + 8]! * z + elements[axis + 12]!;
+    }
   }
+}
+
+/** `matrix` must have no scale. */
+export function transformRigidly(source: Geometry, matrix: Matrix4, target: Geometry): void {
+  transformAll(source.positions, matrix, target.positions);
+  transformAll(source.normals, matrix.clone().setPosition(0, 0, 0), target.normals);
 }

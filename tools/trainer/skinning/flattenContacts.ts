@@ -7,14 +7,15 @@ const MAXIMUM_SEAT_DEPTH = 0.06;
 
 /** Presses vertices that lie below the floor or the seat onto it, as soft tissue flattens under weight. */
 export function flattenContacts(positions: Float32Array, chair: ChairPlacement | undefined): void {
+  const { seatHeight, seatHalfWidth, seatHalfDepth } = CHAIR;
   for (let offset = 0; offset < positions.length; offset += 3) {
     const height = positions[offset + 1]!;
     const isOverSeat =
       chair !== undefined &&
-      height > CHAIR.seatHeight - MAXIMUM_SEAT_DEPTH &&
-      Math.abs(positions[offset]!) < CHAIR.seatHalfWidth &&
-      Math.abs(positions[offset + 2]! - chair.z) < CHAIR.seatHalfDepth;
-    const plane = isOverSeat ? CHAIR.seatHeight : 0;
+      height > seatHeight - MAXIMUM_SEAT_DEPTH &&
+      Math.abs(positions[offset]!) < seatHalfWidth &&
+      Math.abs(positions[offset + 2]! - chair.z) < seatHalfDepth;
+    const plane = isOverSeat ? seatHeight : 0;
     const clearance = height - plane;
     if (clearance >= BLEND_HEIGHT) continue;
     const overlap = Math.max(BLEND_HEIGHT - Math.abs(clearance), 0);

@@ -2,11 +2,12 @@ import type { Triple } from '../math/vector';
 import { BONE_INDICES } from '../rig/bones';
 import type { Influence } from './skinWeights';
 
-export const MAXIMUM_INFLUENCES = 6;
+/** Numbers per vertex in a binding, and per bone in the packed transforms. */
+export const BUFFER_STRIDES = { influences: 6, dualQuaternion: 8, matrix: 16 } as const;
 const NEGLIGIBLE_WEIGHT = 1e-4;
 
 export interface SkinBinding {
-  /** `MAXIMUM_INFLUENCES` per vertex, strongest first, padded with zero weights. */
+  /** `BUFFER_STRIDES.influences` per vertex, strongest first, padded with zero weights. */
   bones: Uint8Array;
   weights: Float32Array;
   linearShares: Float32Array;
@@ -22,17 +23,17 @@ export interface VertexBinding {
 export type WeightFunction = (point: Triple) => Influence[];
 
 export function packBinding(vertices: VertexBinding[]): SkinBinding {
-  const bones = new Uint8Array(vertices.length * MAXIMUM_INFLUENCES);
+  const bones = new Uint8Array(vertices.length * BUFFER_STRIDES.influences);
   const weights = new Float32Array(bones.length);
   vertices.forEach(({ influences }, vertex) => {
     const strongest = influences
       .filter(([, weight]) => weight > NEGLIGIBLE_WEIGHT)
       .sort((first, second) => second[1] - first[1])
-      .slice(0, MAXIMUM_INFLUENCES);
+      .slice(0, BUFFER_STRIDES.influences);
     const total = strongest.reduce((sum, [, weight]) => sum + weight, 0);
     strongest.forEach(([bone, weight], slot) => {
-      bones[vertex * MAXIMUM_INFLUENCES + slot] = BONE_INDICES[bone];
-      weights[vertex * MAXIMUM_INFLUENCES + slot] = weight / total;
+      bones[vertex * BUFFER_STRIDES.influences + slot] = BONE_INDICES[bone];
+      weights[vertex * BUFFER_STRIDES.influences + slot] = weight / total;
     });
   });
   return {

@@ -1,8 +1,10 @@
-import { getLength } from '../math/vector';
 import type { Mesh } from '../model/mesh';
 import type { Skeleton } from '../rig/bones';
-import { DUAL_QUATERNION_SIZE, MATRIX_SIZE, packBoneTransforms, type Geometry } from './boneTransforms';
-import { MAXIMUM_INFLUENCES, type SkinBinding } from './skinBinding';
+import { BUFFER_STRIDES, type SkinBinding } from './skinBinding';
+import { packBoneTransforms, type Geometry } from './boneTransforms';
+
+// An import is read through a getter on every use, which would dominate the per-vertex loops.
+const { influences: MAXIMUM_INFLUENCES, dualQuaternion: DUAL_QUATERNION_SIZE, matrix: MATRIX_SIZE } = BUFFER_STRIDES;
 
 /** Forward displacement of the belly, in metres, at a full breath. */
 const BELLY_DEPTH = 0.03;
@@ -35,7 +37,7 @@ function computeFaceNormals({ indices, welds, rimStart }: Mesh, positions: Float
 
 function normalizeAll(vectors: Float32Array): void {
   for (let offset = 0; offset < vectors.length; offset += 3) {
-    const scale = 1 / (getLength(vectors[offset]!, vectors[offset + 1]!, vectors[offset + 2]!) || 1);
+    const scale = 1 / (Math.sqrt(vectors[offset]! ** 2 + vectors[offset + 1]! ** 2 + vectors[offset + 2]! ** 2) || 1);
     vectors[offset]! *= scale;
     vectors[offset + 1]! *= scale;
     vectors[offset + 2]! *= scale;
