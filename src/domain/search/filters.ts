@@ -45,10 +45,15 @@ export function matchesFilters(exercise: Exercise, filters: SearchFilters): bool
   );
 }
 
+export function isFilterSelected(filters: SearchFilters, group: FilterGroup, value: FilterValue): boolean {
+  return filters[group].some((selectedValue) => selectedValue === value);
+}
+
 export function toggleFilterValue(filters: SearchFilters, group: FilterGroup, value: FilterValue): SearchFilters {
-  const values: readonly FilterValue[] = filters[group];
-  const nextValues = values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
-  return { ...filters, [group]: nextValues };
+  const values = isFilterSelected(filters, group, value)
+    ? filters[group].filter((selectedValue) => selectedValue !== value)
+    : [...filters[group], value];
+  return { ...filters, [group]: values };
 }
 
 export function countActiveFilters(filters: SearchFilters): number {

@@ -1,5 +1,4 @@
 export const exercise = {
-  start: 'Start',
   addToMenu: 'Add to menu',
   pauseVideo: 'Pause the video',
   playVideo: 'Play the video',
@@ -13,10 +12,8 @@ export const exercise = {
   },
   bothSides: 'Each side in turn',
   alternatives: 'Easier alternatives',
-  smallerVersion: 'Make it smaller',
   about: 'About this exercise',
   equipment: 'You need',
-  noEquipment: 'No equipment',
   goals: 'Good for',
   situations: 'Good moments',
   blockedMessage: 'It is hidden in Search and skipped in courses and menus.',

@@ -23,7 +23,7 @@ export const search = {
   },
   noResults: 'No matches',
   showBlocked: 'Show blocked',
-  noMatch: 'No exercises match. Clear a filter?',
+  noMatch: 'No exercises match.\nClear a filter?',
   reset: 'Reset search',
   onlyBlockedTitle: 'Only blocked exercises match',
   onlyBlockedMessage: {

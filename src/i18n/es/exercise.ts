@@ -1,7 +1,6 @@
 import type { Messages } from '../messages';
 
 export const exercise: Messages['exercise'] = {
-  start: 'Empezar',
   addToMenu: 'Añadir a un plan',
   pauseVideo: 'Pausar el vídeo',
   playVideo: 'Reproducir el vídeo',
@@ -15,10 +14,8 @@ export const exercise: Messages['exercise'] = {
   },
   bothSides: 'Un lado y luego el otro',
   alternatives: 'Alternativas más fáciles',
-  smallerVersion: 'Hazlo más suave',
   about: 'Sobre este ejercicio',
   equipment: 'Necesitas',
-  noEquipment: 'Sin material',
   goals: 'Te ayuda a',
   situations: 'Buenos momentos',
   blockedMessage: 'No aparece en las búsquedas y se omite en rutinas y planes.',

@@ -25,7 +25,7 @@ export const search: Messages['search'] = {
   },
   noResults: 'Sin resultados',
   showBlocked: 'Ver bloqueados',
-  noMatch: 'Ningún ejercicio coincide. ¿Quieres quitar un filtro?',
+  noMatch: 'Ningún ejercicio coincide.\n¿Quitar un filtro?',
   reset: 'Restablecer búsqueda',
   onlyBlockedTitle: 'Solo coinciden ejercicios bloqueados',
   onlyBlockedMessage: {

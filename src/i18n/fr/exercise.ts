@@ -1,7 +1,6 @@
 import type { Messages } from '../messages';
 
 export const exercise: Messages['exercise'] = {
-  start: 'Commencer',
   addToMenu: 'Ajouter à un programme',
   pauseVideo: 'Mettre la vidéo en pause',
   playVideo: 'Lire la vidéo',
@@ -15,10 +14,8 @@ export const exercise: Messages['exercise'] = {
   },
   bothSides: 'Un côté puis l’autre',
   alternatives: 'Variantes plus faciles',
-  smallerVersion: 'Réduire le mouvement',
   about: 'À propos de cet exercice',
   equipment: 'Matériel',
-  noEquipment: 'Sans matériel',
   goals: 'Objectifs',
   situations: 'Bons moments',
   blockedMessage: 'Il est masqué dans la recherche et ignoré dans les séances et les programmes.',

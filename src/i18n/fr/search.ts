@@ -25,7 +25,7 @@ export const search: Messages['search'] = {
   },
   noResults: 'Aucun résultat',
   showBlocked: 'Voir les bloqués',
-  noMatch: 'Aucun exercice ne correspond. Retirer un filtre ?',
+  noMatch: 'Aucun exercice ne correspond.\nRetirer un filtre ?',
   reset: 'Réinitialiser la recherche',
   onlyBlockedTitle: 'Seuls des exercices bloqués correspondent',
   onlyBlockedMessage: {

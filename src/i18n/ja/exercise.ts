@@ -1,7 +1,6 @@
 import type { Messages } from '../messages';
 
 export const exercise: Messages['exercise'] = {
-  start: 'スタート',
   addToMenu: 'メニューに追加',
   pauseVideo: '動画を一時停止',
   playVideo: '動画を再生',
@@ -15,10 +14,8 @@ export const exercise: Messages['exercise'] = {
   },
   bothSides: '左右それぞれ',
   alternatives: 'きついときは',
-  smallerVersion: '動きを小さくする',
   about: 'この種目について',
   equipment: '使うもの',
-  noEquipment: '道具なし',
   goals: 'こんな目的に',
   situations: 'こんなときに',
   blockedMessage: '検索には表示されず、コースやメニューではスキップされます。',

@@ -25,7 +25,7 @@ export const search: Messages['search'] = {
   },
   noResults: '該当なし',
   showBlocked: 'ブロック中も表示',
-  noMatch: '該当する種目がありません。絞り込みを外してみますか？',
+  noMatch: '該当する種目がありません。\n絞り込みを外してみますか？',
   reset: '条件をリセット',
   onlyBlockedTitle: '該当するのはブロック中の種目だけです',
   onlyBlockedMessage: {

@@ -1,7 +1,6 @@
 import type { Messages } from '../messages';
 
 export const exercise: Messages['exercise'] = {
-  start: '시작',
   addToMenu: '루틴에 추가',
   pauseVideo: '영상 일시정지',
   playVideo: '영상 재생',
@@ -15,10 +14,8 @@ export const exercise: Messages['exercise'] = {
   },
   bothSides: '좌우 한 번씩',
   alternatives: '더 쉬운 방법',
-  smallerVersion: '동작을 작게 하기',
   about: '운동 정보',
   equipment: '준비물',
-  noEquipment: '준비물 없음',
   goals: '이런 목표에 좋아요',
   situations: '이럴 때 좋아요',
   blockedMessage: '검색에 표시되지 않고 코스와 루틴에서는 건너뛰어요.',

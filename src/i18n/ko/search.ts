@@ -25,7 +25,7 @@ export const search: Messages['search'] = {
   },
   noResults: '결과 없음',
   showBlocked: '차단 항목 표시',
-  noMatch: '조건에 맞는 운동이 없어요. 필터를 해제할까요?',
+  noMatch: '조건에 맞는 운동이 없어요.\n필터를 해제할까요?',
   reset: '검색 초기화',
   onlyBlockedTitle: '조건에 맞는 운동이 모두 차단되어 있어요',
   onlyBlockedMessage: {

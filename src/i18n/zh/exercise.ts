@@ -1,7 +1,6 @@
 import type { Messages } from '../messages';
 
 export const exercise: Messages['exercise'] = {
-  start: '开始',
   addToMenu: '加入计划',
   pauseVideo: '暂停视频',
   playVideo: '播放视频',
@@ -15,10 +14,8 @@ export const exercise: Messages['exercise'] = {
   },
   bothSides: '两侧轮流',
   alternatives: '更轻松的选择',
-  smallerVersion: '减小动作幅度',
   about: '关于这个动作',
   equipment: '所需物品',
-  noEquipment: '无需器械',
   goals: '适合目标',
   situations: '适合场景',
   blockedMessage: '它不会出现在搜索中，在课程和计划中会被跳过。',

@@ -25,7 +25,7 @@ export const search: Messages['search'] = {
   },
   noResults: '无匹配结果',
   showBlocked: '显示已屏蔽',
-  noMatch: '没有符合条件的动作。要清除筛选条件吗？',
+  noMatch: '没有符合条件的动作。\n要清除筛选条件吗？',
   reset: '重置搜索',
   onlyBlockedTitle: '只有已屏蔽的动作符合条件',
   onlyBlockedMessage: {
