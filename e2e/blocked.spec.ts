@@ -8,7 +8,7 @@ function openBlockedList(app: AppDriver) {
 async function unblockOnlyExercise(app: AppDriver) {
   await app.open({ prepare: ({ stores }) => stores.preference.getState().setBlocked('tree-pose', true) });
   await openBlockedList(app);
-  await app.page.getByRole('button', { name: 'Unblock Tree Pose' }).click();
+  await app.page.getByRole('button', { name: 'Unblock Tree Pose by a Wall' }).click();
 }
 
 test('unblocking the last exercise shows "Nothing blocked"', async ({ app, page }) => {
@@ -19,7 +19,7 @@ test('unblocking the last exercise shows "Nothing blocked"', async ({ app, page 
 test('Undo blocks the exercise again', async ({ app, page }) => {
   await unblockOnlyExercise(app);
   await clickButtons(app, 'common.undo');
-  await expect(page.getByRole('button', { name: 'Unblock Tree Pose' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Unblock Tree Pose by a Wall' })).toBeVisible();
 });
 
 test('an avoided movement survives a reload', async ({ app, page }) => {

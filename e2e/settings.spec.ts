@@ -36,9 +36,9 @@ test('acceptance 11: after switching to Japanese, tags, steps and courses displa
   await clickButtons(app, 'common.settings', 'settings.language');
   await page.getByRole('radio', { name: '日本語' }).click();
   await page.getByRole('button', { name: t('common.back') }).click();
-  await expect(page.getByText(tags.situation['desk-break'], { exact: true })).toBeVisible();
-
   await page.getByRole('tab', { name: t('common.tabs.courses') }).click();
+  await expect(page.getByText(tags.theme['back-care'], { exact: true }).last()).toBeVisible();
+
   await page.getByRole('button', { name: getCourseText('morning-in-bed').title }).click();
   await page.getByRole('button', { name: exerciseText.name }).click();
   await expect(page.getByText(exerciseText.steps[0]!).last()).toBeVisible();

@@ -1,20 +1,23 @@
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { getTableColumns, sql } from 'drizzle-orm';
+import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { AppDatabase } from '@/services/database';
 
-/** Keeps a statement under SQLite's limit of 32,766 bound parameters. */
-const ROWS_PER_STATEMENT = 500;
-
-/** Inserts any number of rows, including none. Call it inside a transaction. */
+/**
+ * Inserts any number of rows. Call it inside a transaction.
+ * One prepared statement has no limit on the row count, and is faster than drizzle's multi-row insert.
+ */
 export function insertRows<Table extends SQLiteTable>(
   transaction: AppDatabase,
   table: Table,
-  rows: readonly Table['$inferInsert'][],
+  rows: readonly Table['$inferSelect'][],
 ): void {
-  for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_STATEMENT) {
-    transaction
-      .insert(table)
-      .values(rows.slice(startIndex, startIndex + ROWS_PER_STATEMENT))
-      .run();
-  }
+  const placeholders = Object.fromEntries(
+    Object.keys(getTableColumns(table)).map((columnName) => [columnName, sql.placeholder(columnName)]),
+  );
+  const statement = transaction
+    .insert(table)
+    .values(placeholders as SQLiteInsertValue<Table>)
+    .prepare();
+  for (const row of rows) statement.run(row);
 }

@@ -41,6 +41,10 @@ test.each(['null', '[]', '42', '{"version":1}', '{"format":"other","version":1}'
   },
 );
 
+test('a backup with text added before it is reported as damaged, not as foreign', () => {
+  expect(getError(`// Old phone\n${BACKUP_TEXT}`)).toEqual({ kind: 'truncated' });
+});
+
 test('a later version is reported as newer whatever its content', () => {
   expect(getError('{"format":"yururi-backup","version":2}')).toEqual({ kind: 'newer' });
 });

@@ -145,8 +145,8 @@ export function parseBackup(fileText: string): BackupResult {
   try {
     value = JSON.parse(text);
   } catch {
-    const isPartialObject = text === '' || text.startsWith('{');
-    return { isOk: false, error: { kind: isPartialObject ? 'truncated' : 'foreign' } };
+    const isDamagedBackup = text === '' || text.startsWith('{') || text.includes(`"${BACKUP_FORMAT}"`);
+    return { isOk: false, error: { kind: isDamagedBackup ? 'truncated' : 'foreign' } };
   }
   return validateBackup(value);
 }

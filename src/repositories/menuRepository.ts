@@ -33,11 +33,11 @@ export function listMenus(database: AppDatabase): Menu[] {
   });
 }
 
-function toMenuRow({ id, name, createdAt, updatedAt }: Menu, position: number): typeof menus.$inferInsert {
+function toMenuRow({ id, name, createdAt, updatedAt }: Menu, position: number): typeof menus.$inferSelect {
   return { id, name, nameKey: getMenuNameKey(name), position, createdAt, updatedAt };
 }
 
-function toItemRows(menu: Menu): (typeof menuItems.$inferInsert)[] {
+function toItemRows(menu: Menu): (typeof menuItems.$inferSelect)[] {
   return menu.items.map((item, position) => ({ ...item, menuId: menu.id, position }));
 }
 

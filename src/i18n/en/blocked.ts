@@ -1,6 +1,7 @@
 export const blocked = {
   emptyTitle: 'Nothing blocked',
   emptyMessage: 'If an exercise does not suit you, tap Block on its page and it will stay out of your way.',
+  onlyAvoidedTitle: 'No single exercise blocked',
   unblockExercise: 'Unblock %{name}',
   avoidTitle: 'Avoid a kind of movement',
   avoidMessage:

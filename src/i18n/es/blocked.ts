@@ -3,6 +3,7 @@ import type { Messages } from '../messages';
 export const blocked: Messages['blocked'] = {
   emptyTitle: 'No hay nada bloqueado',
   emptyMessage: 'Si un ejercicio no te va bien, toca Bloquear en su página y dejará de aparecer.',
+  onlyAvoidedTitle: 'Ningún ejercicio suelto bloqueado',
   unblockExercise: 'Desbloquear %{name}',
   avoidTitle: 'Evitar un tipo de movimiento',
   avoidMessage:

@@ -3,6 +3,7 @@ import type { Messages } from '../messages';
 export const blocked: Messages['blocked'] = {
   emptyTitle: 'Rien n’est bloqué',
   emptyMessage: 'Si un exercice ne vous convient pas, touchez Bloquer sur sa page pour l’écarter.',
+  onlyAvoidedTitle: 'Aucun exercice bloqué individuellement',
   unblockExercise: 'Débloquer %{name}',
   avoidTitle: 'Éviter un type de mouvement',
   avoidMessage:

@@ -23,26 +23,32 @@ test('an empty list says "Nothing blocked"', async () => {
   expect(screen.getByRole('heading', { name: 'Nothing blocked' })).toBeOnTheScreen();
 });
 
+test('the list does not say "Nothing blocked" while a movement is avoided', async () => {
+  const { user } = await openBlockedList();
+  await user.press(getJumpingSwitch());
+  expect(screen.getByRole('heading', { name: 'No single exercise blocked' })).toBeOnTheScreen();
+});
+
 test('unblocking removes only that exercise', async () => {
   await openBlockedList(['tree-pose', 'body-scan']);
-  await pressButton('Unblock Tree Pose');
-  expect(screen.queryByText('Tree Pose')).toBeNull();
-  expect(screen.getByText('Body Scan')).toBeOnTheScreen();
+  await pressButton('Unblock Tree Pose by a Wall');
+  expect(screen.queryByText('Tree Pose by a Wall')).toBeNull();
+  expect(screen.getByText('Resting Body Scan')).toBeOnTheScreen();
 });
 
 test('Undo blocks the exercise again', async () => {
   await openBlockedList(['tree-pose']);
-  await pressButton('Unblock Tree Pose');
+  await pressButton('Unblock Tree Pose by a Wall');
   await pressButton('Undo');
-  expect(screen.getByText('Tree Pose')).toBeOnTheScreen();
+  expect(screen.getByText('Tree Pose by a Wall')).toBeOnTheScreen();
 });
 
 test('a failed unblock is reported and keeps the row', async () => {
   const { services, t } = await openBlockedList(['tree-pose']);
   services.setWritesFailing(true);
-  await pressButton('Unblock Tree Pose');
+  await pressButton('Unblock Tree Pose by a Wall');
   expect(screen.getByText(t('common.saveFailed'))).toBeOnTheScreen();
-  expect(screen.getByText('Tree Pose')).toBeOnTheScreen();
+  expect(screen.getByText('Tree Pose by a Wall')).toBeOnTheScreen();
 });
 
 test('an exercise that the catalogue no longer has can be unblocked', async () => {

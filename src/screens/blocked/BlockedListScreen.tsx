@@ -17,7 +17,9 @@ import { BlockedRow } from './BlockedRow';
 export function BlockedListScreen({ navigation }: RootScreenProps<'BlockedList'>): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const exerciseIds = [...useBlockRules().blockedExerciseIds];
+  const { blockedExerciseIds, avoidedMovementFlags } = useBlockRules();
+  const exerciseIds = [...blockedExerciseIds];
+  const emptyTitle = t(avoidedMovementFlags.length > 0 ? 'blocked.onlyAvoidedTitle' : 'blocked.emptyTitle');
 
   return (
     <Screen>
@@ -37,7 +39,7 @@ export function BlockedListScreen({ navigation }: RootScreenProps<'BlockedList'>
           <BlockedRow exerciseId={exerciseId} onOpen={() => navigation.navigate('ExerciseDetail', { exerciseId })} />
         )}
         ListEmptyComponent={
-          <EmptyState exerciseId="warrior-two" title={t('blocked.emptyTitle')} message={t('blocked.emptyMessage')} />
+          <EmptyState exerciseId="warrior-two" title={emptyTitle} message={t('blocked.emptyMessage')} />
         }
         ListFooterComponent={AvoidedMovements}
         ListFooterComponentStyle={styles.footer}

@@ -36,7 +36,7 @@ export function AboutHero(): ReactElement {
             {t('settings.about.version', { version: appVersion })}
           </Text>
         </View>
-        <TrainerPicture exerciseId="tree-pose" inset={SPACING.md} style={styles.picture} />
+        <TrainerPicture exerciseId="arm-sweep-breathing" inset={SPACING.md} style={styles.picture} />
       </View>
       <View style={styles.counts}>
         {CATALOGUE_COUNTS.map(({ key, count }) => (

@@ -29,9 +29,9 @@ describe('language', () => {
     await pressButton('Language');
     await user.press(screen.getByRole('radio', { name: '日本語' }));
     await pressButton(t('common.back'));
-    expect(screen.getByText(tags.situation['desk-break'])).toBeOnTheScreen();
-
     await user.press(screen.getByText(t('common.tabs.courses')));
+    expect(screen.getAllByText(tags.theme['back-care'])[0]).toBeOnTheScreen();
+
     await pressButton(getCourseText('morning-in-bed').title);
     const exerciseText = getExerciseText(getCourse('morning-in-bed').steps[0]!.exerciseId);
     await pressButton(exerciseText.name);
