@@ -3,7 +3,7 @@ import { RADIANS_PER_DEGREE } from '../math/scalar';
 import type { Camera } from '../rig/movement';
 
 /** A long lens, which keeps proportions true. */
-export const CAMERA_DISTANCE = 5.5;
+const CAMERA_DISTANCE = 5.5;
 
 /** A square perspective view. */
 export interface View {
