@@ -1,10 +1,16 @@
 import type { CourseStep } from './course';
+import type { Exercise } from './exercise';
 
 export const MAX_MENU_NAME_LENGTH = 40;
 export const MAX_MENU_ITEM_COUNT = 50;
 export const ITEM_SECONDS_RANGE = { min: 10, max: 600 } as const;
 export const REST_SECONDS_RANGE = { min: 0, max: 120 } as const;
 export const DEFAULT_REST_SECONDS = 10;
+
+export interface SecondsRange {
+  min: number;
+  max: number;
+}
 
 export interface MenuItem extends CourseStep {
   id: string;
@@ -52,7 +58,7 @@ export function validateMenuName(typedName: string, usedNameKeys: ReadonlySet<st
   return usedNameKeys.has(nameKey) ? 'duplicateName' : null;
 }
 
-function isIntegerInRange(value: number, range: { min: number; max: number }): boolean {
+function isIntegerInRange(value: number, range: SecondsRange): boolean {
   return Number.isInteger(value) && value >= range.min && value <= range.max;
 }
 
@@ -61,4 +67,20 @@ export function validateMenuSteps(steps: readonly CourseStep[]): MenuStepsError 
   if (!steps.every((step) => isIntegerInRange(step.seconds, ITEM_SECONDS_RANGE))) return 'invalidSeconds';
   if (!steps.every((step) => isIntegerInRange(step.restSeconds, REST_SECONDS_RANGE))) return 'invalidRestSeconds';
   return null;
+}
+
+export function createMenuStep(exercise: Exercise): CourseStep {
+  return { exerciseId: exercise.id, seconds: exercise.defaultSeconds, restSeconds: DEFAULT_REST_SECONDS };
+}
+
+/** Reads half-width or full-width digits. Returns null unless `text` is an integer within `range`. */
+export function parseSeconds(text: string, range: SecondsRange): number | null {
+  const digits = text.normalize('NFKC').trim();
+  return /^\d+$/.test(digits) && isIntegerInRange(Number(digits), range) ? Number(digits) : null;
+}
+
+/** Adds `offset` to the number in `text`, or to 0 when it has none, and clamps the sum to `range`. */
+export function offsetSeconds(text: string, offset: number, range: SecondsRange): number {
+  const seconds = Number.parseInt(text.normalize('NFKC'), 10) || 0;
+  return Math.min(range.max, Math.max(range.min, seconds + offset));
 }

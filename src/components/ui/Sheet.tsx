@@ -11,20 +11,23 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useEasedValue } from './useEasedValue';
 
-interface SheetProps {
+export interface SheetProps {
   isVisible: boolean;
   title: string;
   onClose: () => void;
   /** Pinned below the scrolling body. */
   footer?: ReactNode;
-  /** False when `children` is a list that scrolls by itself. The sheet then takes its full height. */
+  /** False when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
+  /** Keeps the height constant while the content changes. By default, true for a list. */
+  isFullHeight?: boolean;
   children: ReactNode;
 }
 
 const ENTRY_DISTANCE = 80;
 
-function SheetPanel({ title, onClose, footer, isScrollable = true, children }: SheetProps): ReactElement {
+function SheetPanel(props: SheetProps): ReactElement {
+  const { title, onClose, footer, isScrollable = true, isFullHeight = !isScrollable, children } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
@@ -39,7 +42,7 @@ function SheetPanel({ title, onClose, footer, isScrollable = true, children }: S
       </Animated.View>
       <Animated.View
         onAccessibilityEscape={onClose}
-        style={[styles.panel, layout, !isScrollable && styles.fullHeight, { transform: [{ translateY }] }]}
+        style={[styles.panel, layout, isFullHeight && styles.fullHeight, { transform: [{ translateY }] }]}
       >
         <View style={styles.header}>
           <Text isHeading variant="heading" style={styles.title}>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getCourse } from '@/catalogue/courses';
+import { SaveAsMenuSheet } from '@/components/menus/SaveAsMenuSheet';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
@@ -65,6 +66,12 @@ export function CourseDetailScreen({ route, navigation }: RootScreenProps<'Cours
         )}
         <Button size="large" icon="play" label={t('courses.playCourse')} disabled={!canPlay} onPress={playCourse} />
       </ScreenFooter>
+      <SaveAsMenuSheet
+        defaultName={title}
+        steps={steps}
+        isVisible={isSavingMenu}
+        onClose={() => setIsSavingMenu(false)}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AddToMenuSheet } from '@/components/menus/AddToMenuSheet';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/iconGlyphs';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
@@ -45,6 +46,7 @@ export function ExerciseActions({ exercise }: { exercise: Exercise }): ReactElem
         <ActionButton icon="addToMenu" label={t('exercise.addToMenu')} onPress={() => setIsAddingToMenu(true)} />
         <StartButton exercise={exercise} />
       </WrapRow>
+      <AddToMenuSheet exerciseId={exercise.id} isVisible={isAddingToMenu} onClose={() => setIsAddingToMenu(false)} />
     </ScreenFooter>
   );
 }
