@@ -5,7 +5,7 @@ import type { AppDriver } from '../support/fixtures';
 import { clickButton, finishPhase, waitForVideos } from '../support/player';
 import type { Scene } from '../support/scenes';
 
-const EXERCISE_IDS = ['shoulder-roll', 'side-neck-stretch', 'seated-trunk-turn', 'mini-squat', 'long-exhale-breathing'];
+const EXERCISE_IDS = ['sit-to-stand', 'side-neck-stretch', 'wall-push-up', 'squat', 'long-exhale-breathing'];
 const STEP_SECONDS = 40;
 
 interface RunOptions {
@@ -100,7 +100,10 @@ export const scenes: Scene[] = [
   { name: 'offline-rest', arrange: (app) => openRest(app, { isOffline: true, hasCautions: true }) },
   { name: 'text-only', arrange: (app) => openMovement(app, { stepIndex: 4 }) },
   { name: 'how-to', arrange: (app) => clickDuringMovement(app, app.t('player.howTo')) },
-  { name: 'smaller-version', arrange: (app) => clickDuringMovement(app, app.t('player.easier'), { stepIndex: 0 }) },
+  {
+    name: 'smaller-version',
+    arrange: (app) => clickDuringMovement(app, app.t('player.easier'), { sourceType: 'exercise' }),
+  },
   { name: 'blocked', arrange: (app) => clickDuringMovement(app, app.t('common.block')) },
   { name: 'sound', arrange: (app) => clickDuringMovement(app, app.t('player.sound.title')) },
   { name: 'leave', arrange: (app) => clickDuringMovement(app, app.t('player.leave.open')) },

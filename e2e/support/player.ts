@@ -3,8 +3,8 @@ import type { AppDriver } from './fixtures';
 
 export function getPlayerState(page: Page) {
   return page.evaluate(() => {
-    const { phase, stepIndex, remainingMs, pauseReason } = window.appStores.player.getState().run!.state;
-    return { phaseKind: phase.kind, stepIndex, remainingMs, pauseReason };
+    const { phase, steps, stepIndex, remainingMs, pauseReason } = window.appStores.player.getState().run!.state;
+    return { phaseKind: phase.kind, exerciseId: steps[stepIndex]!.exercise.id, remainingMs, pauseReason };
   });
 }
 

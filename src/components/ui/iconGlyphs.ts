@@ -7,6 +7,7 @@ export const ICON_GLYPHS = {
   block: 'cancel',
   caution: 'alert-outline',
   check: 'check',
+  checkBold: 'check-bold',
   close: 'close',
   courses: 'play-box-multiple-outline',
   coursesSelected: 'play-box-multiple',

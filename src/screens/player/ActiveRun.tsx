@@ -24,14 +24,15 @@ export function ActiveRun(): ReactElement {
   // Android rejects the release when its activity is already gone.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { bottom } = useSafeAreaInsets();
-  const { isLandscape } = usePlayerLayout();
+  const { isLandscape, isCompact } = usePlayerLayout();
   const isPreparing = useRunState((state) => isBeforeStep(state.phase));
   const stepIndex = useRunState((state) => state.stepIndex);
   const sheet = usePausingOverlay<StepSheetKind>();
+  const paddingBottom = Math.max(bottom, isCompact ? SPACING.sm : SPACING.lg);
   const Panel = isPreparing ? PreparationPanel : MovementPanel;
 
   return (
-    <View style={[styles.screen, isLandscape && styles.wideScreen, { paddingBottom: Math.max(bottom, SPACING.sm) }]}>
+    <View style={[styles.screen, isLandscape && styles.wideScreen, { paddingBottom }]}>
       <View style={[styles.column, isLandscape && styles.rightColumn]}>
         <PlayerHeader />
         <StepProgress />
@@ -53,9 +54,9 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
+    paddingTop: SPACING.sm,
   },
-  wideScreen: { maxWidth: '100%', paddingTop: SPACING.sm },
+  wideScreen: { maxWidth: '100%' },
   column: { flex: 1 },
   rightColumn: { paddingLeft: '47%' },
   leftPane: { position: 'absolute', top: 0, bottom: 0, left: 0, width: '44%' },

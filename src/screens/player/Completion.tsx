@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SaveAsMenuSheet } from '@/components/menus/SaveAsMenuSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -46,34 +47,46 @@ function SaveFailureNotice(): ReactElement | null {
 export function Completion(): ReactElement {
   const { t, format } = useTranslation();
   const navigation = useNavigation();
-  const { isCompact } = usePlayerLayout();
+  const { isCompact, isLandscape } = usePlayerLayout();
   const { identity, state } = useRun((run) => run);
   const title = useRunTitle();
   const startRun = usePlayerStore((store) => store.startRun);
+  const [isMenuSheetVisible, setIsMenuSheetVisible] = useState(false);
 
   const { sourceType, sourceId } = identity;
   const steps = listUnblockedSteps(state.steps).map(toCourseStep);
-  const secondaryAction = (
-    <Button
-      variant="secondary"
-      size="large"
-      icon="restart"
-      label={t('player.repeat')}
-      onPress={() => startRun({ source: { sourceType, sourceId, title }, steps })}
-    />
-  );
+  const secondaryAction =
+    sourceType === 'course' ? (
+      <Button
+        variant="secondary"
+        size="large"
+        icon="addToMenu"
+        label={t('common.saveAsMenu')}
+        onPress={() => setIsMenuSheetVisible(true)}
+      />
+    ) : (
+      <Button
+        variant="secondary"
+        size="large"
+        icon="restart"
+        label={t('player.repeat')}
+        onPress={() => startRun({ source: { sourceType, sourceId, title }, steps })}
+      />
+    );
 
   return (
     <>
       <ScreenBody hasBottomInset={false} contentContainerStyle={styles.body}>
-        <CompletionPicture />
-        <View style={styles.titles}>
-          <Text variant="overline" color="textSecondary" align="center">
-            {title}
-          </Text>
-          <Text isHeading variant="display" align="center">
-            {t('player.phase.complete')}
-          </Text>
+        <View style={[styles.hero, isLandscape && styles.wideHero]}>
+          <CompletionPicture />
+          <View style={styles.titles}>
+            <Text variant="overline" color="textSecondary" align="center">
+              {title}
+            </Text>
+            <Text isHeading variant="display" align="center">
+              {t('player.phase.complete')}
+            </Text>
+          </View>
         </View>
         <SaveFailureNotice />
         <View style={styles.tiles}>
@@ -92,13 +105,21 @@ export function Completion(): ReactElement {
         {!isCompact && steps.length > 0 && secondaryAction}
         <Button size="large" label={t('common.done')} onPress={() => navigation.goBack()} />
       </ScreenFooter>
+      <SaveAsMenuSheet
+        defaultName={title}
+        steps={steps}
+        isVisible={isMenuSheetVisible}
+        onClose={() => setIsMenuSheetVisible(false)}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   body: { justifyContent: 'center', gap: SPACING.md, paddingTop: SPACING.lg },
-  titles: { gap: 2, marginVertical: SPACING.xs },
+  hero: { gap: SPACING.md },
+  wideHero: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xxl },
+  titles: { flexShrink: 1, gap: 2, marginVertical: SPACING.xs },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   tile: { flexGrow: 1, flexBasis: 130, gap: 0, paddingHorizontal: SPACING.sm },
   retry: { alignSelf: 'flex-start', paddingHorizontal: SPACING.xl },

@@ -24,7 +24,7 @@ export function CompletionPicture(): ReactElement {
     <View style={[styles.frame, { width: diameter, height: diameter }]}>
       <TrainerPicture exerciseId={PICTURE_EXERCISE_ID} inset={diameter * PICTURE_INSET_RATIO} style={styles.picture} />
       <Animated.View style={[styles.checkMark, { transform: [{ scale }] }]}>
-        <Icon name="check" size={Math.round(diameter * CHECK_MARK_RATIO)} color="onPrimary" />
+        <Icon name="checkBold" size={Math.round(diameter * CHECK_MARK_RATIO)} color="onPrimary" />
       </Animated.View>
     </View>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { findExercise } from '@/catalogue/exercises';
 import { Chip } from '@/components/ui/Chip';
@@ -13,6 +14,9 @@ import { useBlockRules } from '@/stores/hooks';
 import type { StepSheetKind } from './StepSheet';
 import { useCurrentExercise, useDispatch, useIsSingleExercise } from './useRunState';
 
+/** In a narrower window the icons would push the third chip onto a second line. */
+const MIN_WIDTH_WITH_ICONS = 380;
+
 export function StepActions({ onOpenSheet }: { onOpenSheet: (kind: StepSheetKind) => void }): ReactElement {
   const { t } = useTranslation();
   const { getExerciseText } = useCatalogueText();
@@ -22,6 +26,7 @@ export function StepActions({ onOpenSheet }: { onOpenSheet: (kind: StepSheetKind
   const { blockExercise } = useExerciseActions();
   const dispatch = useDispatch();
   const showToast = useShowToast();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
 
   function makeEasier(): void {
     // The record of a single exercise names that exercise, so it is never replaced by another.
@@ -42,9 +47,11 @@ export function StepActions({ onOpenSheet }: { onOpenSheet: (kind: StepSheetKind
 
   return (
     <WrapRow>
-      <Chip icon="howTo" label={t('player.howTo')} onPress={() => onOpenSheet('howTo')} />
-      <Chip icon="easier" label={t('player.easier')} onPress={makeEasier} />
-      {!isSingleExercise && <Chip icon="block" label={t('common.block')} onPress={blockStep} />}
+      <Chip icon={hasIcons ? 'howTo' : undefined} label={t('player.howTo')} onPress={() => onOpenSheet('howTo')} />
+      <Chip icon={hasIcons ? 'easier' : undefined} label={t('player.easier')} onPress={makeEasier} />
+      {!isSingleExercise && (
+        <Chip icon={hasIcons ? 'block' : undefined} label={t('common.block')} onPress={blockStep} />
+      )}
     </WrapRow>
   );
 }

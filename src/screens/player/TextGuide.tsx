@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { TrainerPicture } from '@/components/TrainerPicture';
@@ -9,6 +9,9 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { PICTURE_COLORS } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 
+/** From this height the steps fit in a size that is legible from the mat. */
+const MIN_LARGE_TEXT_HEIGHT = 340;
+
 interface TextGuideProps {
   exercise: Exercise;
   isMirrored: boolean;
@@ -18,8 +21,13 @@ interface TextGuideProps {
 export function TextGuide({ exercise, isMirrored }: TextGuideProps): ReactElement {
   const { t } = useTranslation();
   const { steps } = useCatalogueText().getExerciseText(exercise.id);
+  const [hasLargeText, setHasLargeText] = useState(false);
+  const textStyle = hasLargeText ? styles.largeText : styles.text;
   return (
-    <View style={styles.guide}>
+    <View
+      style={styles.guide}
+      onLayout={(event) => setHasLargeText(event.nativeEvent.layout.height >= MIN_LARGE_TEXT_HEIGHT)}
+    >
       <TrainerPicture
         exerciseId={exercise.id}
         inset={SPACING.sm}
@@ -35,10 +43,10 @@ export function TextGuide({ exercise, isMirrored }: TextGuideProps): ReactElemen
       >
         {steps.map((step, index) => (
           <View key={step} accessible style={styles.step}>
-            <Text variant="label" color="onPictureSecondary" style={styles.text}>
+            <Text variant="label" color="onPictureSecondary" style={textStyle}>
               {index + 1}
             </Text>
-            <Text color="onPicture" style={[styles.text, styles.instruction]}>
+            <Text color="onPicture" style={[textStyle, styles.instruction]}>
               {step}
             </Text>
           </View>
@@ -50,11 +58,12 @@ export function TextGuide({ exercise, isMirrored }: TextGuideProps): ReactElemen
 
 const styles = StyleSheet.create({
   guide: { flex: 1, flexDirection: 'row', backgroundColor: PICTURE_COLORS.background },
-  picture: { width: '32%' },
+  picture: { width: '34%' },
   mirrored: { transform: [{ scaleX: -1 }] },
   scrollView: { flex: 1 },
   steps: { flexGrow: 1, justifyContent: 'center', gap: 6, padding: SPACING.md, paddingLeft: 0 },
   step: { flexDirection: 'row', gap: SPACING.sm },
   text: { fontSize: 14, lineHeight: 19 },
+  largeText: { fontSize: 16, lineHeight: 22, marginVertical: 2 },
   instruction: { flex: 1 },
 });

@@ -12,11 +12,12 @@ import { TextGuide } from './TextGuide';
 import { usePlayerLayout } from './usePlayerLayout';
 import { useCurrentExercise, useIsPaused, useRunState } from './useRunState';
 
-const MIN_HEIGHT = { compact: 120, regular: 176 };
+/** The pane shrinks to these heights before the text below it starts to scroll. */
+const MIN_HEIGHT = { compact: { preparing: 120, moving: 184 }, regular: { preparing: 176, moving: 240 } };
 
 /** The current clip, with the next one loaded behind it so that a step change shows no blank frame. */
 export function VideoPane({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
-  const { isLandscape, isCompact, columnWidth } = usePlayerLayout();
+  const { isLandscape, isCompact } = usePlayerLayout();
   const exercise = useCurrentExercise();
   const phase = useRunState((state) => state.phase);
   const isPaused = useIsPaused();
@@ -29,15 +30,10 @@ export function VideoPane({ style }: { style: StyleProp<ViewStyle> }): ReactElem
 
   const isPreparing = isBeforeStep(phase);
   const mountedExercises = nextExercise && nextExercise !== exercise ? [exercise, nextExercise] : [exercise];
-  const portraitSize = {
-    flex: 1,
-    minHeight: isCompact ? MIN_HEIGHT.compact : MIN_HEIGHT.regular,
-    // Clips are square, and a close-up must reach the bottom edge.
-    maxHeight: isVideoReady ? columnWidth : undefined,
-  };
+  const minHeight = MIN_HEIGHT[isCompact ? 'compact' : 'regular'][isPreparing ? 'preparing' : 'moving'];
 
   return (
-    <View style={[styles.pane, !isLandscape && [portraitSize, isPreparing && styles.cardTop], style]}>
+    <View style={[styles.pane, !isLandscape && [{ flex: 1, minHeight }, isPreparing && styles.cardTop], style]}>
       {mountedExercises.map((mountedExercise) => {
         const isCurrent = mountedExercise === exercise;
         return (
