@@ -14,12 +14,14 @@ interface ExerciseGridProps {
   exercises: readonly Exercise[];
   /** Scrolls with the cards, inside the page padding. */
   header?: ReactElement;
-  emptyState: ReactElement;
+  emptyState?: ReactElement;
   ref?: Ref<ExerciseGridHandle>;
 }
 
 /** Half of the gap between two cards. */
 const CELL_PADDING = 6;
+/** Every mounted card re-renders on a keystroke, so only about one row beyond the screen is mounted. */
+const DRAW_DISTANCE = 140;
 /** By default the list follows its first visible card, which would scroll new results away from the top. */
 const POSITION_TRACKING = { disabled: true };
 
@@ -44,6 +46,7 @@ export function ExerciseGrid({ exercises, header, emptyState, ref }: ExerciseGri
       renderItem={renderCard}
       keyExtractor={getExerciseId}
       numColumns={columnCount}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={POSITION_TRACKING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

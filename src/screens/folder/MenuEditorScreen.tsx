@@ -1,7 +1,86 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { EmptyState } from '@/components/EmptyState';
+import { useMenuSummary } from '@/components/menus/useMenuSummary';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenBody } from '@/components/ui/ScreenBody';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import type { Menu } from '@/domain/menu';
+import { useTranslation } from '@/i18n/useTranslation';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useMenuStore } from '@/stores/hooks';
 
-export function MenuEditorScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+import { ExercisePickerSheet } from './ExercisePickerSheet';
+import { ItemList } from './ItemList';
+import { PlayMenuFooter } from './PlayMenuFooter';
+import { RenameMenuSheet } from './RenameMenuSheet';
+import { useMenuActions } from './useMenuActions';
+
+function EmptyMenu({ menu, onAddExercises }: { menu: Menu; onAddExercises: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { coverExerciseIds, tint } = useMenuSummary(menu);
+  return (
+    <ScreenBody hasBottomInset={false} contentContainerStyle={styles.centred}>
+      <EmptyState
+        exerciseId={coverExerciseIds[0]}
+        tint={tint}
+        title={t('folder.noItems')}
+        message={t('folder.noItemsMessage')}
+      >
+        <Button icon="add" label={t('folder.addExercises')} onPress={onAddExercises} />
+      </EmptyState>
+    </ScreenBody>
+  );
 }
+
+export function MenuEditorScreen({ route, navigation }: RootScreenProps<'MenuEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const menu = useMenuStore((state) => state.menus.find(({ id }) => id === route.params.menuId));
+  const { deleteMenu } = useMenuActions();
+  const [openSheet, setOpenSheet] = useState<'rename' | 'picker' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const goBack = (): void => navigation.goBack();
+
+  // A deleted menu's editor stays on screen during the transition back.
+  if (!menu) {
+    return (
+      <Screen>
+        <ScreenHeader title={t('folder.menu')} onBack={goBack} />
+      </Screen>
+    );
+  }
+
+  const isEmpty = menu.items.length === 0;
+  const Body = isEmpty ? EmptyMenu : ItemList;
+  return (
+    <Screen>
+      <ScreenHeader
+        title={isEmpty ? menu.name : t('folder.menu')}
+        onBack={goBack}
+        actions={
+          <>
+            <IconButton icon="edit" label={t('folder.rename')} onPress={() => setOpenSheet('rename')} />
+            <IconButton
+              icon="delete"
+              label={t('folder.deleteMenu')}
+              onPress={() => {
+                if (deleteMenu(menu)) goBack();
+              }}
+            />
+          </>
+        }
+      />
+      <Body menu={menu} onAddExercises={() => setOpenSheet('picker')} />
+      <PlayMenuFooter menu={menu} />
+      {openSheet === 'rename' && <RenameMenuSheet menu={menu} title={t('folder.rename')} onClose={closeSheet} />}
+      {openSheet === 'picker' && <ExercisePickerSheet menu={menu} onClose={closeSheet} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { justifyContent: 'center' },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PictureRow } from '@/components/PictureRow';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { useCatalogueText } from '@/components/useCatalogueText';
+import type { Exercise } from '@/domain/exercise';
+import { useTranslation } from '@/i18n/useTranslation';
+
+interface ExerciseChoiceRowProps {
+  exercise: Exercise;
+  isFavourite: boolean;
+  /** How many items of the menu have this exercise. */
+  itemCount: number;
+  onPress: () => void;
+}
+
+export function ExerciseChoiceRow({ exercise, isFavourite, itemCount, onPress }: ExerciseChoiceRowProps): ReactElement {
+  const { t, format } = useTranslation();
+  const { getExerciseText, tags } = useCatalogueText();
+  return (
+    <PictureRow
+      exerciseId={exercise.id}
+      title={getExerciseText(exercise.id).name}
+      description={format.facts([
+        isFavourite && t('folder.favourite'),
+        tags.difficulty[exercise.difficulty],
+        format.duration(exercise.defaultSeconds),
+      ])}
+      trailing={
+        itemCount > 0 ? (
+          <Badge
+            variant="tonal"
+            icon="checkBold"
+            label={t('folder.addedCount', { count: itemCount })}
+            style={styles.badge}
+          />
+        ) : (
+          <Icon name="add" size={24} color="primary" />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { alignSelf: 'center', maxWidth: '40%' },
+});

@@ -1,0 +1,85 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+
+export interface SortableRow<Item> {
+  item: Item;
+  isDragged: boolean;
+  startDrag: () => void;
+}
+
+interface SortableListProps<Item> {
+  items: readonly Item[];
+  header: ReactElement;
+  /** The rows that fill the first screen. */
+  initialRowCount: number;
+  /** The row must have its drag handle at the right edge. */
+  renderRow: (row: SortableRow<Item>) => ReactElement;
+  /** Returns whether the new order was stored. */
+  onMove: (item: Item, toIndex: number) => boolean;
+}
+
+const ACTIVATION_DISTANCE = 5;
+/** Limits the pan gesture to the column of handles, so that it does not compete with scrolling elsewhere. */
+const HANDLE_COLUMN = { right: 0, width: 80 };
+
+export function SortableList<Item extends { id: string }>(props: SortableListProps<Item>): ReactElement {
+  const { items, header, initialRowCount, renderRow, onMove } = props;
+  // The library aborts its drop animation when `data` changes, so it keeps the old order until the drag ends.
+  const [itemsAtDragStart, setItemsAtDragStart] = useState<readonly Item[] | null>(null);
+  // The library leaves dropped rows displaced until their layout changes, so a failed move remounts it.
+  const [failedMoveCount, setFailedMoveCount] = useState(0);
+  const dropIndexRef = useRef(0);
+  const shownItems = itemsAtDragStart ?? items;
+
+  function storeMove(fromIndex: number, toIndex: number): void {
+    const item = itemsAtDragStart?.[fromIndex];
+    if (!item || items[toIndex]?.id === item.id || onMove(item, toIndex)) return;
+    setItemsAtDragStart(null);
+    setFailedMoveCount((count) => count + 1);
+  }
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <DraggableFlatList
+        key={failedMoveCount}
+        data={[...shownItems]}
+        keyExtractor={(item) => item.id}
+        activationDistance={ACTIVATION_DISTANCE}
+        dragHitSlop={HANDLE_COLUMN}
+        initialNumToRender={initialRowCount}
+        windowSize={5}
+        containerStyle={styles.list}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
+        renderItem={({ item, drag, isActive }) => (
+          <View style={styles.cell}>{renderRow({ item, isDragged: isActive, startDrag: drag })}</View>
+        )}
+        onDragBegin={(index) => {
+          dropIndexRef.current = index;
+          setItemsAtDragStart(items);
+        }}
+        onPlaceholderIndexChange={(index) => {
+          dropIndexRef.current = index;
+        }}
+        // `onDragEnd` follows the drop animation, which is too late for a Play pressed right after the drop.
+        onRelease={(index) => storeMove(index, dropIndexRef.current)}
+        onDragEnd={({ from, to }) => {
+          storeMove(from, to);
+          setItemsAtDragStart(null);
+        }}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  list: { flex: 1 },
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxl },
+  // The library measures cells to place a dragged row, so the gap is padding inside them.
+  cell: { paddingTop: SPACING.sm },
+});
