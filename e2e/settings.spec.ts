@@ -97,7 +97,7 @@ for (const [description, content, expectedMessage] of [
   ['newer', BACKUP_TEXT.replace('"version": 1', '"version": 2'), 'newer version of Yururi'],
   ['oversized', Buffer.alloc(20_000_001, ' '), 'larger than 20 MB'],
 ] as const) {
-  test(`a ${description} file is refused with its cause`, async ({ app, page }) => {
+  test(`the ${description} file is refused with its cause`, async ({ app, page }) => {
     await app.open();
     await clickButtons(app, 'common.settings');
     await pickBackupFile(app, content);

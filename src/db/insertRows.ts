@@ -1,23 +1,22 @@
 import { getTableColumns, sql } from 'drizzle-orm';
-import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { AppDatabase } from '@/services/database';
 
 /**
- * Inserts any number of rows. Call it inside a transaction.
- * One prepared statement has no limit on the row count, and is faster than drizzle's multi-row insert.
+ * Inserts `rows` in order, in one statement. They are bound as one JSON array, which has no limit on the row count
+ * and needs no JavaScript work per value. SQLite reads JSON booleans as 1 and 0, as drizzle stores them.
  */
 export function insertRows<Table extends SQLiteTable>(
-  transaction: AppDatabase,
+  database: AppDatabase,
   table: Table,
   rows: readonly Table['$inferSelect'][],
 ): void {
-  const placeholders = Object.fromEntries(
-    Object.keys(getTableColumns(table)).map((columnName) => [columnName, sql.placeholder(columnName)]),
-  );
-  const statement = transaction
+  const columnValues = Object.keys(getTableColumns(table)).map((propertyName) => sql`value ->> ${propertyName}`);
+  database
     .insert(table)
-    .values(placeholders as SQLiteInsertValue<Table>)
-    .prepare();
-  for (const row of rows) statement.run(row);
+    .select(
+      sql`SELECT ${sql.join(columnValues, sql`, `)} FROM json_each(${JSON.stringify(rows)}) ORDER BY json_each.key`,
+    )
+    .run();
 }

@@ -1,4 +1,4 @@
-import { and, between, desc, eq, notExists, sql } from 'drizzle-orm';
+import { and, between, desc, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { sessions } from '@/db/schema';
@@ -10,22 +10,18 @@ const NEWEST_FIRST = [desc(sessions.startedAt), sql`${sessions}.rowid DESC`];
 
 /** Lists the latest session of each of the last `sourceCount` distinct sources, newest first. */
 export function listRecentSessions(database: AppDatabase, sourceCount: number): Session[] {
-  const newer = alias(sessions, 'newer');
-  const newerSessionsOfSource = database
-    .select({ startedAt: newer.startedAt })
-    .from(newer)
-    .where(
-      and(
-        eq(newer.sourceType, sessions.sourceType),
-        eq(newer.sourceId, sessions.sourceId),
-        sql`(${newer.startedAt}, newer.rowid) > (${sessions.startedAt}, ${sessions}.rowid)`,
-      ),
-    );
+  const candidates = alias(sessions, 'candidates');
+  const latestIdOfSource = database
+    .select({ id: candidates.id })
+    .from(candidates)
+    .where(and(eq(candidates.sourceType, sessions.sourceType), eq(candidates.sourceId, sessions.sourceId)))
+    .orderBy(desc(candidates.startedAt), sql`candidates.rowid DESC`)
+    .limit(1);
   // Unlike GROUP BY, this stops reading the start-time index at the last match.
   return database
     .select()
     .from(sessions)
-    .where(notExists(newerSessionsOfSource))
+    .where(eq(sessions.id, latestIdOfSource))
     .orderBy(...NEWEST_FIRST)
     .limit(sourceCount)
     .all();

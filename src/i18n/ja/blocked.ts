@@ -1,9 +1,9 @@
 import type { Messages } from '../messages';
 
 export const blocked: Messages['blocked'] = {
-  emptyTitle: 'ブロック中の種目はありません',
+  emptyTitle: 'ブロックはありません',
   emptyMessage: '合わない種目は、その種目のページで「ブロック」をタップすると表示されなくなります。',
-  onlyAvoidedTitle: '個別にブロックした種目はありません',
+  onlyAvoidedTitle: '個別のブロックはなし',
   unblockExercise: '%{name}のブロックを解除',
   avoidTitle: '動きの種類で避ける',
   avoidMessage: 'その動きを含む種目はすべてブロック扱いになり、検索に表示されず、コースやメニューでも飛ばされます。',

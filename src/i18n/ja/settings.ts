@@ -58,7 +58,7 @@ export const settings: Messages['settings'] = {
   },
   about: {
     title: 'このアプリについて',
-    description: '安全、プライバシー、ライセンス',
+    description: '安全・プライバシーなど',
     subtitle: 'おうち運動ガイド',
     version: 'バージョン %{version}',
     exercises: '種目',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { findExercise } from '@/catalogue/exercises';
 import { PictureRow } from '@/components/PictureRow';
@@ -19,6 +19,8 @@ interface BlockedRowProps {
   onOpen: () => void;
 }
 
+const MIN_EXERCISE_WIDTH = 168;
+
 /** Returns why `exercise` would stay hidden after it is unblocked. */
 function useAvoidedReason(exercise: Exercise | undefined): BlockReason | null {
   const avoidedMovementFlags = useSettingsStore((state) => state.settings.avoidedMovementFlags);
@@ -28,6 +30,7 @@ function useAvoidedReason(exercise: Exercise | undefined): BlockReason | null {
 export function BlockedRow({ exerciseId, onOpen }: BlockedRowProps): ReactElement {
   const { t } = useTranslation();
   const { getExerciseText, tags } = useCatalogueText();
+  const { fontScale } = useWindowDimensions();
   const getBlockLabel = useBlockLabel();
   const saveWithUndo = useSaveWithUndo();
   const setBlocked = usePreferenceStore((state) => state.setBlocked);
@@ -45,7 +48,7 @@ export function BlockedRow({ exerciseId, onOpen }: BlockedRowProps): ReactElemen
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <View style={styles.exercise}>
+      <View style={[styles.exercise, { flexBasis: MIN_EXERCISE_WIDTH * fontScale }]}>
         <PictureRow
           exerciseId={exerciseId}
           title={name}
@@ -65,9 +68,9 @@ export function BlockedRow({ exerciseId, onOpen }: BlockedRowProps): ReactElemen
   );
 }
 
-// The button wraps below the name on a narrow screen or with large text.
+// The button wraps below the name when the text is large.
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  exercise: { flexGrow: 1, flexBasis: 200 },
+  exercise: { flexGrow: 1 },
   button: { marginVertical: SPACING.sm, marginRight: SPACING.sm },
 });

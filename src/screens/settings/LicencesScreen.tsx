@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
@@ -47,10 +47,12 @@ export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>): Rea
         )}
       />
       {openEntry && (
-        <Sheet isVisible title={openEntry.name} onClose={() => setOpenEntry(null)}>
-          <Text variant="caption" color="textSecondary" accessibilityLanguage="en">
-            {licences.texts[openEntry.textIndex]}
-          </Text>
+        <Sheet isVisible isScrollable={false} title={openEntry.name} onClose={() => setOpenEntry(null)}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.licenceText}>
+            <Text variant="caption" color="textSecondary" accessibilityLanguage="en">
+              {licences.texts[openEntry.textIndex]}
+            </Text>
+          </ScrollView>
         </Sheet>
       )}
     </Screen>
@@ -60,5 +62,6 @@ export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>): Rea
 const useStyles = createStyles(({ colors }) => ({
   content: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   introduction: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  licenceText: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   row: { borderTopWidth: 1, borderColor: colors.border },
 }));

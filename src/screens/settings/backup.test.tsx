@@ -79,7 +79,7 @@ test.each([
   ['oversized', BACKUP_TEXT.padEnd(20_000_001), /larger than 20 MB/],
   ['invalid', BACKUP_TEXT.replace('"ja"', '"de"'), /not valid: settings\.language/],
   ['rule-breaking', BACKUP_TEXT.replace('"seconds": 45', '"seconds": 5'), /“Lunch” must last 10 to 600/],
-])('a %s file gets a message that names the cause', async (_description, text, expectedMessage) => {
+])('the %s file gets a message that names the cause', async (_description, text, expectedMessage) => {
   await pickFile(text);
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.queryByText('Replace my data')).toBeNull();
