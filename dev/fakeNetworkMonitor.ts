@@ -14,6 +14,7 @@ export function createFakeNetworkMonitor(initialType: ConnectionType = 'wifi'): 
       return () => listeners.delete(listener);
     },
     setConnectionType(connectionType) {
+      if (connectionType === currentType) return;
       currentType = connectionType;
       for (const listener of listeners) listener(connectionType);
     },

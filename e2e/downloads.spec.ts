@@ -4,6 +4,7 @@ import type { DownloadFault } from '../dev/downloads/downloadFaults';
 import { setDownloadFaults } from './downloadFaults';
 import { expect, test, type AppDriver } from './support/fixtures';
 import { openCourse } from './support/openCourse';
+import { freezeClock } from './support/player';
 
 const COURSE_ID = 'strength-nap-time';
 const VIDEO_URL_PATTERN = '**/*.mp4';
@@ -82,7 +83,7 @@ for (const fault of ['notFound', 'corrupt', 'lowStorage'] as const) {
     const retryButton = page.getByRole('button', { name: 'Retry' });
     await expect(retryButton).toBeVisible();
     // Stops the automatic retries, so that only the button can restart the download.
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+    await freezeClock(page);
     await expect(retryButton).toBeVisible();
     await setDownloadFaults(page, []);
     await retryButton.click();

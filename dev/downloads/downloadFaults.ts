@@ -15,7 +15,7 @@ function loadFaults(): DownloadFault[] {
 
 /** The faults survive a reload. A test changes them by writing the key and dispatching a `storage` event. */
 export function createDownloadFaultStore(): DownloadFaultStore {
-  const store = createStore(() => ({ faults: loadFaults() as readonly DownloadFault[] }));
+  const store = createStore<{ faults: readonly DownloadFault[] }>(() => ({ faults: loadFaults() }));
   store.subscribe(({ faults }) => localStorage.setItem(FAULTS_STORAGE_KEY, faults.join(',')));
   window.addEventListener('storage', () => store.setState({ faults: loadFaults() }));
   return store;

@@ -9,8 +9,9 @@ export async function openCourse(app: AppDriver, courseId: string) {
   const card = page.getByRole('button', { name: `${catalogue.getCourseText(courseId).title} · ` });
   // The list is virtualized: a card exists only near the viewport.
   await expect(async () => {
-    await page.mouse.wheel(0, 200);
-    await card.click({ timeout: 1000 });
-  }).toPass({ intervals: [0] });
+    if ((await card.count()) === 0) await page.mouse.wheel(0, 150);
+    await expect(card).toBeAttached({ timeout: 1000 });
+  }).toPass();
+  await card.click();
   await expect(page.getByRole('button', { name: t('courses.playCourse') })).toBeVisible();
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { VideoIds } from '@/stores/downloadStore';
 import { useDownloadStore } from '@/stores/hooks';
+import { SPACING } from '@/theme/metrics';
 
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -36,7 +37,6 @@ export function DownloadProblemNote({ videoIds }: { videoIds: VideoIds }): React
         <Notice tone="info" icon="wifi" messages={[t('downloads.waitingForWifi')]}>
           <Button
             {...buttonProps}
-            icon="download"
             label={t('downloads.useMobileData', { size: format.bytes(remainingBytes) })}
             onPress={() => allowMobileData(videoIds)}
           />
@@ -55,5 +55,5 @@ export function DownloadProblemNote({ videoIds }: { videoIds: VideoIds }): React
 
 const styles = StyleSheet.create({
   // The button's padding overlaps the notice's, which aligns its label with the message and keeps the notice short.
-  button: { alignSelf: 'flex-start', marginVertical: -12, marginLeft: -12 },
+  button: { alignSelf: 'flex-start', marginVertical: -10, marginHorizontal: -SPACING.md },
 });

@@ -1,13 +1,9 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import { summarizeDownloads, type DownloadSummary } from '@/downloads/downloadSummary';
-import { getVideoStatus, type ReadyVideo, type VideoStatus } from '@/downloads/videoStatus';
+import { getVideoStatus, type ReadyVideo } from '@/downloads/videoStatus';
 import type { VideoIds } from '@/stores/downloadStore';
 import { useDownloadStore } from '@/stores/hooks';
-
-export function useVideoStatus(videoId: string | null): VideoStatus {
-  return useDownloadStore(useShallow((state) => getVideoStatus(state.statuses, videoId)));
-}
 
 /** Does not re-render on download progress. */
 export function useReadyVideo(videoId: string | null): ReadyVideo | null {

@@ -54,7 +54,9 @@ export const CourseCard = memo(function CourseCard({ course }: { course: Course 
           )}
         </View>
         <View style={styles.text}>
-          <Text variant="subheading">{title}</Text>
+          <Text variant="subheading" style={styles.title}>
+            {title}
+          </Text>
           <Text variant="caption" color="textSecondary">
             {facts}
           </Text>
@@ -79,4 +81,6 @@ const styles = StyleSheet.create({
   },
   downloadMark: { padding: 3, borderRadius: RADIUS.pill, backgroundColor: PICTURE_COLORS.surface },
   text: { gap: 2, padding: SPACING.md },
+  // Long French and Spanish words must fit one line of a card on a 320 dp screen.
+  title: { fontSize: 15, lineHeight: 21 },
 });
