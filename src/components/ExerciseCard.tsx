@@ -19,6 +19,9 @@ import { WrapRow } from './ui/WrapRow';
 import { useBlockLabel } from './useBlockLabel';
 import { useCatalogueText } from './useCatalogueText';
 
+/** The list recycles a card for another exercise on each keystroke, and most of its badges then stay the same. */
+const CardBadge = memo(Badge);
+
 /** A grid card that opens Exercise Detail. */
 export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise: Exercise }): ReactElement {
   const navigation = useNavigation();
@@ -46,14 +49,14 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise:
           style={[styles.picture, blockReason && styles.dimmed]}
         />
         <View style={styles.pictureBadge}>
-          {videoLabel && <Badge variant="onPicture" icon="play" label={videoLabel} />}
+          {videoLabel && <CardBadge variant="onPicture" icon="play" label={videoLabel} />}
         </View>
         <View style={styles.caption}>
           <Text variant="subheading">{name}</Text>
           <WrapRow gap={SPACING.xs}>
-            {blockLabel && <Badge variant="warning" icon="block" label={blockLabel} />}
-            <Badge variant="tonal" label={difficultyLabel} />
-            {lowImpactLabel && <Badge label={lowImpactLabel} />}
+            {blockLabel && <CardBadge variant="warning" icon="block" label={blockLabel} />}
+            <CardBadge variant="tonal" label={difficultyLabel} />
+            {lowImpactLabel && <CardBadge label={lowImpactLabel} />}
           </WrapRow>
         </View>
       </Touchable>

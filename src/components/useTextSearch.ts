@@ -19,5 +19,6 @@ function getSearchIndex(language: Language): SearchIndex {
 /** The exercises that match `query` in the app's language, best first. It includes blocked exercises. */
 export function useTextSearch(query: string): readonly Exercise[] {
   const language = useLanguage();
-  return useMemo(() => searchText(getSearchIndex(language), query), [language, query]);
+  // The first keystroke builds the index, so that opening a screen does not wait for it.
+  return useMemo(() => (query === '' ? EXERCISES : searchText(getSearchIndex(language), query)), [language, query]);
 }

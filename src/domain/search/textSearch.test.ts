@@ -4,53 +4,60 @@ import { getCatalogueReader } from '@/catalogue/text';
 import { LANGUAGES, type Language } from '../language';
 import { createSearchIndex, searchText } from './textSearch';
 
+interface MatchCase {
+  title: string;
+  query: string;
+  name: string;
+  language: Language;
+}
+
 /** Searches `aliasesByName` and returns the names that match. */
 function findNames(query: string, aliasesByName: Record<string, string[]>, language: Language = 'en') {
-  const exercises = Object.keys(aliasesByName).map((name) => ({ ...getExercise('squat'), id: name }));
+  const exercises = Object.keys(aliasesByName).map((name) => ({ ...getExercise('squat|plank'), id: name }));
   const index = createSearchIndex(exercises, (name) => ({ name, aliases: aliasesByName[name]! }), language);
   return searchText(index, query).map(({ id }) => id);
 }
 
 describe('a name matches', () => {
-  test.each<[string, string, string, Language]>([
-    ['in any case', 'wALL pLANK', 'Wall Plank', 'en'],
-    ['without accents', 'etirement', 'Étirement du cou', 'fr'],
-    ['with decomposed accents', 'e\u0301tirement', 'Étirement du cou', 'fr'],
-    ['with oe for œ', 'coeur', 'Ouverture du cœur', 'fr'],
-    ['with Œ for oe', 'CŒUR', 'Ouverture du coeur', 'fr'],
-    ['with ss for ß', 'fuss', 'Fuß', 'en'],
-    ['with n for ñ', 'muneca', 'Giros de muñeca', 'es'],
-    ['in full-width letters', 'ＳＱＵＡＴ', 'Squat', 'en'],
-    ['in half-width katakana', 'ﾌﾞﾘｯｼﾞ', 'ブリッジ', 'ja'],
-    ['with hiragana for katakana', 'すくわっと', 'スクワット', 'ja'],
-    ['with a dash for the long vowel mark', 'ポ-ズ', '猫のポーズ', 'ja'],
-    ['without its apostrophe', 'childs pose', 'Child’s Pose', 'en'],
-    ['with another apostrophe', "child's", 'Child’s Pose', 'en'],
-    ['without its hyphen', 'pushup', 'Wall Push-Up', 'en'],
-    ['with extra spaces', '  sit \u3000 to   stand ', 'Sit to Stand', 'en'],
-    ['without its spaces', '목돌리기', '목 돌리기', 'ko'],
-    ['with its words in another order', 'stretch neck', 'Side Neck Stretch', 'en'],
-    ['with unspaced Chinese words in another order', '拉伸肩部', '肩部拉伸', 'zh'],
-    ['in the plural', 'stretches', 'Calf Stretch', 'en'],
-    ['in a French plural', 'genoux', 'Genou à la poitrine', 'fr'],
-    ['by the middle of a word', 'shell', 'Clamshell', 'en'],
-  ])('%s', (_, query, name, language) => {
+  test.each<MatchCase>([
+    { title: 'in any case', query: 'wALL pLANK', name: 'Wall Plank', language: 'en' },
+    { title: 'without accents', query: 'etirement', name: 'Étirement du cou', language: 'fr' },
+    { title: 'with decomposed accents', query: 'e\u0301tirement', name: 'Étirement du cou', language: 'fr' },
+    { title: 'with oe for œ', query: 'coeur', name: 'Ouverture du cœur', language: 'fr' },
+    { title: 'with Œ for oe', query: 'CŒUR', name: 'Ouverture du coeur', language: 'fr' },
+    { title: 'with ss for ß', query: 'fuss', name: 'Fuß', language: 'en' },
+    { title: 'with n for ñ', query: 'muneca', name: 'Giros de muñeca', language: 'es' },
+    { title: 'in full-width letters', query: 'ＳＱＵＡＴ', name: 'Squat', language: 'en' },
+    { title: 'in half-width katakana', query: 'ﾌﾞﾘｯｼﾞ', name: 'ブリッジ', language: 'ja' },
+    { title: 'with hiragana for katakana', query: 'すくわっと', name: 'スクワット', language: 'ja' },
+    { title: 'with a dash for the long vowel mark', query: 'ポ-ズ', name: '猫のポーズ', language: 'ja' },
+    { title: 'without its apostrophe', query: 'childs pose', name: 'Child’s Pose', language: 'en' },
+    { title: 'with another apostrophe', query: "child's", name: 'Child’s Pose', language: 'en' },
+    { title: 'without its hyphen', query: 'pushup', name: 'Wall Push-Up', language: 'en' },
+    { title: 'with extra spaces', query: '  sit \u3000 to   stand ', name: 'Sit to Stand', language: 'en' },
+    { title: 'without its spaces', query: '목돌리기', name: '목 돌리기', language: 'ko' },
+    { title: 'with its words in another order', query: 'stretch neck', name: 'Side Neck Stretch', language: 'en' },
+    { title: 'with unspaced Chinese words in another order', query: '拉伸肩部', name: '肩部拉伸', language: 'zh' },
+    { title: 'in the plural', query: 'stretches', name: 'Calf Stretch', language: 'en' },
+    { title: 'in a French plural', query: 'genoux', name: 'Genou à la poitrine', language: 'fr' },
+    { title: 'by the middle of a word', query: 'shell', name: 'Clamshell', language: 'en' },
+  ])('$title', ({ query, name, language }) => {
     expect(findNames(query, { [name]: [], Other: [] }, language)).toEqual([name]);
   });
 });
 
 describe('during composition, a name still matches', () => {
-  test.each<[string, string, string, Language]>([
-    ['a lone Hangul consonant', 'ㅅ', '스트레칭', 'ko'],
-    ['a trailing Hangul consonant', '목 ㄷ', '목 돌리기', 'ko'],
-    ['a final consonant that will start the next syllable', '스틀', '스트레칭', 'ko'],
-    ['a compound final consonant that will split', '팗', '팔흔들기', 'ko'],
-    ['half of a compound vowel', '스쿠', '스쿼트', 'ko'],
-    ['a Cheonjiin vowel dot', '스트ㄹㆍ', '스트레칭', 'ko'],
-    ['a trailing romaji consonant', 'すくｗ', 'スクワット', 'ja'],
-    ['the first romaji consonant', 's', 'スクワット', 'ja'],
-    ['trailing pinyin', '肩部la sh', '肩部拉伸', 'zh'],
-  ])('%s', (_, query, name, language) => {
+  test.each<MatchCase>([
+    { title: 'a lone Hangul consonant', query: 'ㅅ', name: '스트레칭', language: 'ko' },
+    { title: 'a trailing Hangul consonant', query: '목 ㄷ', name: '목 돌리기', language: 'ko' },
+    { title: 'a final consonant that will start the next syllable', query: '스틀', name: '스트레칭', language: 'ko' },
+    { title: 'a compound final consonant that will split', query: '팛', name: '팔흔들기', language: 'ko' },
+    { title: 'half of a compound vowel', query: '스쿠', name: '스쿼트', language: 'ko' },
+    { title: 'a Cheonjiin vowel dot', query: '스트ㄹㆍ', name: '스트레칭', language: 'ko' },
+    { title: 'a trailing romaji consonant', query: 'すくｗ', name: 'スクワット', language: 'ja' },
+    { title: 'the first romaji consonant', query: 's', name: 'スクワット', language: 'ja' },
+    { title: 'trailing pinyin', query: '肩部la sh', name: '肩部拉伸', language: 'zh' },
+  ])('$title', ({ query, name, language }) => {
     expect(findNames(query, { [name]: [] }, language)).toEqual([name]);
   });
 });
@@ -79,7 +86,7 @@ test('the end of one word and the start of the next do not form a match', () => 
   expect(findNames('ear', { 'Side Arm Raise': [] })).toEqual([]);
 });
 
-test.each(['.*', 'sq.at', '[', '\\', '(?<', '💪'])('%s is plain text that matches nothing', (query) => {
+test.each(['.*', 'squat|plank', '[', '\\', '(?<', '💪'])('%s is plain text that matches nothing', (query) => {
   expect(findNames(query, { Squat: [] })).toEqual([]);
 });
 
@@ -88,7 +95,10 @@ test('a blank query returns every exercise in its own order', () => {
 });
 
 test('name matches rank before alias matches', () => {
-  expect(findNames('squat', { 'Sit to Stand': ['squat'], 'Mini Squat': [] })).toEqual(['Mini Squat', 'Sit to Stand']);
+  expect(findNames('squat|plank', { 'Sit to Stand': ['squat'], 'Mini Squat': [] })).toEqual([
+    'Mini Squat',
+    'Sit to Stand',
+  ]);
 });
 
 test('the start of a word ranks before the middle of one', () => {

@@ -17,7 +17,7 @@ const DOWNLOAD_DURATION_MS = 2000;
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 const getSquatPlayer = () => getVideoPlayers().find(({ uri }) => uri?.includes('/squat'));
 const blockSquat = (stores: AppStores) => stores.preference.getState().setBlocked('squat', true);
-const createOfflineServices = () => createTestServices({ networkMonitor: createFakeNetworkMonitor('none') });
+const createOfflineServices = () => createTestServices({ networkMonitor: createFakeNetworkMonitor('offline') });
 
 async function openSquatWithVideo() {
   const app = await openExercise('squat');

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getExercise } from '@/catalogue/exercises';
@@ -37,6 +37,8 @@ export function ExerciseDetailScreen({ route, navigation }: RootScreenProps<'Exe
   const coverHeight = Math.max(MIN_COVER_HEIGHT, useWindowDimensions().height * COVER_HEIGHT_RATIO);
   const videoIds = [exercise.videoId];
   useRequestVideos(videoIds);
+  // The sections after the steps start off screen, so they mount after the first paint.
+  const hasPainted = useDeferredValue(true, false);
 
   return (
     <Screen hasTopInset={false}>
@@ -57,12 +59,16 @@ export function ExerciseDetailScreen({ route, navigation }: RootScreenProps<'Exe
         <Section title={t('common.steps')}>
           <NumberedSteps steps={steps} />
         </Section>
-        <FormTips tips={formTips} />
-        <EasierAlternatives
-          exercise={exercise}
-          onOpen={(exerciseId) => navigation.push('ExerciseDetail', { exerciseId })}
-        />
-        <ExerciseTags exercise={exercise} />
+        {hasPainted && (
+          <>
+            <FormTips tips={formTips} />
+            <EasierAlternatives
+              exercise={exercise}
+              onOpen={(exerciseId) => navigation.push('ExerciseDetail', { exerciseId })}
+            />
+            <ExerciseTags exercise={exercise} />
+          </>
+        )}
       </CoverLayout>
       <ExerciseActions exercise={exercise} />
     </Screen>

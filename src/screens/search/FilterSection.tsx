@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
@@ -26,7 +26,7 @@ function FilterOption({ group, value }: { group: FilterGroup; value: FilterValue
   );
 }
 
-export const FilterSection = memo(function FilterSection({ group }: { group: FilterGroup }): ReactElement {
+export function FilterSection({ group }: { group: FilterGroup }): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t(`search.group.${group}`)} titleVariant="overline">
@@ -37,4 +37,4 @@ export const FilterSection = memo(function FilterSection({ group }: { group: Fil
       </WrapRow>
     </Section>
   );
-});
+}

@@ -11,32 +11,22 @@ import { useSearchStore } from '@/stores/hooks';
 import { SPACING } from '@/theme/metrics';
 
 import { FilterSection } from './FilterSection';
+import { useSearchResults } from './useSearchResults';
 
-interface FilterSheetProps {
-  /** The group that the sheet scrolls to when it opens. */
-  initialGroup: FilterGroup;
-  resultCount: number;
-  onClose: () => void;
+function LowImpactSwitch(): ReactElement {
+  const { t } = useTranslation();
+  const isOn = useSearchStore((state) => state.filters.isLowImpactOnly);
+  const toggleLowImpactOnly = useSearchStore((state) => state.toggleLowImpactOnly);
+  return <SwitchRow title={t('search.lowImpactOnly')} isOn={isOn} onChange={toggleLowImpactOnly} />;
 }
 
-/** Each tap applies at once, so closing the sheet in any way keeps the selection. */
-export function FilterSheet({ initialGroup, resultCount, onClose }: FilterSheetProps): ReactElement {
+function FilterFooter({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const hasFilters = useSearchStore((state) => countActiveFilters(state.filters) > 0);
-  const isLowImpactOnly = useSearchStore((state) => state.filters.isLowImpactOnly);
-  const toggleLowImpactOnly = useSearchStore((state) => state.toggleLowImpactOnly);
   const clearFilters = useSearchStore((state) => state.clearFilters);
-  const scrollRef = useRef<ScrollView>(null);
-  const hasScrolledRef = useRef(false);
-
-  function scrollToInitialGroup({ nativeEvent }: LayoutChangeEvent): void {
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
-    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
-  }
-
-  const footer = (
-    <WrapRow>
+  const resultCount = useSearchResults().exercises.length;
+  return (
+    <WrapRow style={styles.footer}>
       <Button
         variant="link"
         size="small"
@@ -53,16 +43,41 @@ export function FilterSheet({ initialGroup, resultCount, onClose }: FilterSheetP
       />
     </WrapRow>
   );
+}
+
+interface FilterSheetProps {
+  /** The group that the sheet scrolls to when it opens. */
+  initialGroup: FilterGroup;
+  onClose: () => void;
+}
+
+/** Each tap applies at once, so closing the sheet in any way keeps the selection. */
+export function FilterSheet({ initialGroup, onClose }: FilterSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
+
+  function scrollToInitialGroup({ nativeEvent }: LayoutChangeEvent): void {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+  }
 
   return (
-    <Sheet isVisible isScrollable={false} title={t('search.filters')} footer={footer} onClose={onClose}>
+    <Sheet
+      isVisible
+      isScrollable={false}
+      title={t('search.filters')}
+      footer={<FilterFooter onClose={onClose} />}
+      onClose={onClose}
+    >
       <ScrollView ref={scrollRef}>
         {FILTER_GROUPS.map((group) => (
           <View key={group} onLayout={group === initialGroup ? scrollToInitialGroup : undefined} style={styles.section}>
             <FilterSection group={group} />
           </View>
         ))}
-        <SwitchRow title={t('search.lowImpactOnly')} isOn={isLowImpactOnly} onChange={toggleLowImpactOnly} />
+        <LowImpactSwitch />
       </ScrollView>
     </Sheet>
   );
@@ -70,5 +85,6 @@ export function FilterSheet({ initialGroup, resultCount, onClose }: FilterSheetP
 
 const styles = StyleSheet.create({
   section: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  footer: { justifyContent: 'center' },
   resultButton: { flexGrow: 1, maxWidth: '100%' },
 });

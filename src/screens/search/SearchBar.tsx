@@ -8,23 +8,33 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { useSearchStore } from '@/stores/hooks';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
-export function SearchBar({ onOpenFilters }: { onOpenFilters: () => void }): ReactElement {
-  const { t } = useTranslation();
+function QueryField(): ReactElement {
   const query = useSearchStore((state) => state.query);
   const setQuery = useSearchStore((state) => state.setQuery);
+  return <SearchField query={query} onChangeQuery={setQuery} />;
+}
+
+function FilterButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
   const filterCount = useSearchStore((state) => countActiveFilters(state.filters));
+  return (
+    <IconButton
+      icon="filter"
+      variant={filterCount > 0 ? 'primary' : 'secondary'}
+      label={filterCount > 0 ? t('search.activeFilters', { count: filterCount }) : t('search.filters')}
+      onPress={onPress}
+      style={styles.filterButton}
+    />
+  );
+}
+
+export function SearchBar({ onOpenFilters }: { onOpenFilters: () => void }): ReactElement {
   return (
     <View style={styles.bar}>
       <View style={styles.field}>
-        <SearchField query={query} onChangeQuery={setQuery} />
+        <QueryField />
       </View>
-      <IconButton
-        icon="filter"
-        variant={filterCount > 0 ? 'primary' : 'secondary'}
-        label={filterCount > 0 ? t('search.activeFilters', { count: filterCount }) : t('search.filters')}
-        onPress={onOpenFilters}
-        style={styles.filterButton}
-      />
+      <FilterButton onPress={onOpenFilters} />
     </View>
   );
 }

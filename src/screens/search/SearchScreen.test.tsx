@@ -21,7 +21,7 @@ const getOption = (name: string) => screen.getByRole('checkbox', { name });
 const blockWallPushUp = (stores: AppStores) => stores.preference.getState().setBlocked('wall-push-up', true);
 
 test('acceptance 1: offline, Lower back and Easy show results with thumbnails and no network error', async () => {
-  const services = await createTestServices({ networkMonitor: createFakeNetworkMonitor('none') });
+  const services = await createTestServices({ networkMonitor: createFakeNetworkMonitor('offline') });
   const { user } = await openSearch({ services });
   const expected = EASY_EXERCISES.filter(({ bodyAreaIds }) => bodyAreaIds.includes('lower-back'));
 
