@@ -1,13 +1,49 @@
 import {
+  ARMS_CROSSED,
   PRONE,
   PRONE_HAND,
   QUADRUPED,
+  SIDE_LYING,
+  SUPINE_BENT_FOOT,
+  SUPINE_HAND,
+  SUPINE_KNEES_BENT,
+  SUPINE_LONG_FOOT,
+  SUPINE_RIGHT_LEG_LONG,
+  TALL_KNEELING,
   bendElbow,
   createRepetition,
   defineMovement,
   holdPose,
+  pinFoot,
+  placeAt,
+  placeHandOnFloor,
+  touchFloor,
   type Movement,
+  type Pose,
 } from '../authoring';
+
+const FEET_TOGETHER = { ...SUPINE_BENT_FOOT, x: 0.058, yaw: 0 };
+
+const BOOK_HALF_OPEN: Pose = { spineRotation: -20, neckRotation: -14, shoulderFlexionR: 42, shoulderAbductionR: 78 };
+
+const THREADING_UNDER_CHEST: Pose = {
+  spineRotation: 8,
+  pelvisPitch: bendElbow(30, { side: 'L', guess: 82 }),
+  shoulderFlexionR: 48,
+  shoulderAbductionR: 18,
+  shoulderExternalRotationR: -60,
+  elbowFlexionR: 100,
+};
+
+const THREADING_PAST_ARM: Pose = {
+  spineRotation: 42,
+  neckRotation: 14,
+  pelvisPitch: touchFloor('shoulder', { side: 'R', height: 0.22, guess: 98 }),
+  shoulderFlexionR: 62,
+  shoulderAbductionR: -12,
+  shoulderExternalRotationR: -60,
+  elbowFlexionR: 62,
+};
 
 export const MOBILITY_FLOOR: Record<string, Movement> = {
   'cat-cow': defineMovement(QUADRUPED, {
@@ -27,6 +63,138 @@ export const MOBILITY_FLOOR: Record<string, Movement> = {
     ...createRepetition(
       { pelvisPitch: 74, spineFlexion: bendElbow(58, { guess: -45 }), neckFlexion: 0, highlight: 1 },
       { out: 3, pause: 2, back: 2.6 },
+    ),
+  }),
+
+  'pelvic-tilt': defineMovement(SUPINE_KNEES_BENT, {
+    camera: { azimuth: -86, elevation: 4 },
+    highlights: ['abdomen', 'lowerBack'],
+    // Arms on the mat would hide the gap under the lower back.
+    base: ARMS_CROSSED,
+    duration: 7,
+    posterTime: 6.9,
+    keyframes: [
+      ...holdPose(0, 0.6, { lumbarFlexion: -29.5, thoracicFlexion: 4, highlight: 0.3 }),
+      ...holdPose(2.2, 5.2, { lumbarFlexion: 16, thoracicFlexion: -6, highlight: 1 }),
+    ],
+  }),
+  'knee-roll': defineMovement(SUPINE_KNEES_BENT, {
+    camera: { azimuth: 6, elevation: 26 },
+    highlights: ['obliques', 'lowerBack'],
+    base: { foot: FEET_TOGETHER, hand: { ...SUPINE_HAND, at: [0.45, 0, 0.02], fingers: [0.55, -0.08, 0.85] } },
+    duration: 11,
+    posterTime: 2.8,
+    appendMirroredHalf: true,
+    keyframes: holdPose(2.55, 2.95, {
+      footR: { ...FEET_TOGETHER, turnOut: 36 },
+      footL: { ...FEET_TOGETHER, y: 0.09, turnOut: -40 },
+      pelvisTurn: -16,
+      spineRotation: 16,
+      highlight: 1,
+    }),
+  }),
+  'open-book': defineMovement(SIDE_LYING, {
+    camera: { azimuth: 152, elevation: 26 },
+    highlights: ['chest', 'upperBack'],
+    props: { towel: { shape: 'folded', x: -0.05, z: -0.7, size: [0.36, 0.075, 0.22] } },
+    base: {
+      hipFlexion: 86,
+      pelvisPitch: -86,
+      spineSideBend: touchFloor('shoulder', { side: 'L' }),
+      spineFlexion: placeAt('shoulder', { x: 0.03 }, { side: 'L' }),
+      spineRotation: 8,
+      neckSideBend: 14,
+      handL: { at: [0.592, 0.04, -0.45], fingers: [1, 0, 0], palm: [0, 1, 0], elbow: [0, -0.2, 1], curl: 4 },
+      shoulderFlexionR: 88,
+      shoulderAbductionR: -37,
+      elbowFlexionR: 5,
+      wristFlexionR: -22,
+      knuckleFlexionR: 4,
+      fingerFlexionR: 4,
+    },
+    duration: 9,
+    posterTime: 4.7,
+    keyframes: [
+      ...holdPose(0, 0.4, {}),
+      [2.5, BOOK_HALF_OPEN],
+      ...holdPose(4.4, 5, {
+        spineRotation: -56,
+        neckRotation: -34,
+        neckFlexion: 26,
+        neckSideBend: 0,
+        shoulderFlexionR: -8,
+        shoulderAbductionR: 88,
+        wristFlexionR: 0,
+        highlight: 1,
+      }),
+      [6.9, BOOK_HALF_OPEN],
+    ],
+  }),
+  'heel-slide': defineMovement(SUPINE_RIGHT_LEG_LONG, {
+    camera: { azimuth: -68, elevation: 17 },
+    highlights: ['hamstrings'],
+    allowsSliding: true,
+    base: { footR: { ...SUPINE_LONG_FOOT, lift: 0 }, highlightL: 0 },
+    ...createRepetition(
+      { footR: { ...SUPINE_LONG_FOOT, z: 0.53, heelLift: -22, lift: 0 }, highlightR: 1 },
+      { out: 3, back: 3 },
+    ),
+    posterTime: 1.7,
+  }),
+  'thread-the-needle': defineMovement(QUADRUPED, {
+    camera: { azimuth: 32, elevation: 14 },
+    highlights: ['upperBack'],
+    base: { handL: placeHandOnFloor(0.57, 0.2), shoulderAbductionR: 88, elbowFlexionR: 6 },
+    duration: 9,
+    posterTime: 4.7,
+    keyframes: [
+      ...holdPose(0, 0.5, { spineRotation: -62, neckRotation: -35, shoulderFlexionR: -8 }),
+      [2.4, THREADING_UNDER_CHEST],
+      [3.5, THREADING_PAST_ARM],
+      ...holdPose(4.5, 5, {
+        spineRotation: 64,
+        neckRotation: 24,
+        neckSideBend: 10,
+        pelvisPitch: touchFloor('shoulder', { side: 'R', height: 0.07, guess: 112 }),
+        shoulderFlexionR: 70,
+        shoulderAbductionR: -27,
+        shoulderExternalRotationR: -30,
+        elbowFlexionR: 14,
+        highlight: 1,
+      }),
+      [6, THREADING_PAST_ARM],
+      [7.1, THREADING_UNDER_CHEST],
+    ],
+  }),
+  'lunge-with-turn': defineMovement(TALL_KNEELING, {
+    camera: { azimuth: -62, elevation: 10 },
+    highlights: ['upperBack', 'hipFlexors'],
+    base: {
+      footR: pinFoot({ x: 0.21, z: 0.72, yaw: 10 }),
+      handL: placeHandOnFloor(0.72, 0.08),
+      pelvisY: touchFloor('knee', { guess: 0.4 }),
+      pelvisZ: 0.2,
+      pelvisPitch: 44,
+      spineFlexion: bendElbow(8, { guess: 42 }),
+      spineRotation: -16,
+      neckFlexion: -14,
+      scapulaProtractionL: 10,
+      shoulderFlexionR: 72,
+      shoulderAbductionR: 22,
+      elbowFlexionR: 14,
+    },
+    ...createRepetition(
+      {
+        spineRotation: -72,
+        neckRotation: -38,
+        neckFlexion: 0,
+        shoulderFlexionR: -8,
+        shoulderAbductionR: 98,
+        shoulderExternalRotationR: 60,
+        elbowFlexionR: 5,
+        highlight: 1,
+      },
+      { out: 3, pause: 0.8, back: 2.6 },
     ),
   }),
 };

@@ -1,6 +1,7 @@
 import { pinFoot } from '../../rig/footPins';
 import { placeAt, touchFloor } from '../../rig/goals';
 import type { HandPin } from '../../rig/handPins';
+import type { Pose } from '../../rig/pose';
 import { type Posture, extendPosture } from '../define';
 import { HANDS, placeForearmOnFloor, placeHandOnFloor } from './hands';
 
@@ -30,6 +31,16 @@ export const SUPINE: Posture = {
 };
 
 export const SUPINE_KNEES_BENT = extendPosture(SUPINE, { foot: SUPINE_BENT_FOOT });
+
+export const SUPINE_RIGHT_LEG_LONG = extendPosture(SUPINE, { footL: SUPINE_BENT_FOOT });
+
+export const SUPINE_ARMS_PALMS_UP: Pose = {
+  shoulderFlexion: -6,
+  shoulderAbduction: 24,
+  shoulderExternalRotation: 30,
+  elbowFlexion: 5,
+  forearmPronation: -45,
+};
 
 export const PRONE_HAND: HandPin = { ...placeHandOnFloor(0.47, 0.26), elbow: [0.35, 0.5, -1] };
 
@@ -74,7 +85,7 @@ export const SIDE_LYING: Posture = {
     hipExternalRotationR: touchFloor('ankle', { height: 0.1 }),
     shoulderFlexionL: 166,
     shoulderAbductionL: 0,
-    elbowFlexionL: 8,
+    elbowFlexionL: 100,
     handR: { at: [-0.27, 0, -0.36], fingers: [-0.25, -0.08, -1], palm: [0, -1, 0], elbow: [0, 0.6, 1], curl: 0 },
   },
 };
