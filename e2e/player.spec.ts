@@ -74,6 +74,7 @@ test('after a reload with the video server unreachable, the course plays from th
   await app.open();
   await playFirstRecommendation(page);
   await waitForVideos(page, await listRunVideoIds(page));
+  await clickButton(app, 'Pause');
 
   await page.route(/^http.*\.mp4$/, (route) => route.abort());
   await app.reload();
@@ -136,6 +137,7 @@ test('acceptance 10: a finished course is under "Recently done" and stored as fi
 test('after a reload, Continue returns to the step that was playing', async ({ app, page }) => {
   await playCourse(app, SHORT_COURSE_ID);
   await page.clock.fastForward(125_000);
+  await page.clock.runFor(1000);
   await app.reload();
   await clickButton(app, 'Continue');
   await expect(page.getByRole('progressbar', { name: 'Progress' })).toHaveAttribute('aria-valuetext', 'Step 4 of 5');

@@ -4,7 +4,7 @@ import { advanceSeconds, launchPlayer, SHORT_COURSE } from '../../test/playerHar
 
 const HOUR_SECONDS = 3600;
 /** Into the fourth step of `SHORT_COURSE`, which has 100 s of movement before it. */
-const FOURTH_STEP_SECONDS = 125;
+const FOURTH_STEP_SECONDS = 126;
 
 afterEach(() => jest.clearAllTimers());
 

@@ -2,6 +2,7 @@ import type { Exercise } from '../exercise';
 import { advanceTime, completeRun, goToNextStep, goToStep, playStep, playStepAfterCountdown } from './phases';
 import {
   findPreviousStepIndex,
+  FIRST_PHASE_ID,
   getStep,
   isBeforeStep,
   type PlayerEvent,
@@ -25,7 +26,7 @@ export function createPlayerState(progress: RunProgress, options: PlayerOptions,
   const idleState: PlayerState = {
     ...progress,
     options,
-    phase: { id: 0, kind: 'countdown', durationMs: 0, isSecondSide: false },
+    phase: { id: FIRST_PHASE_ID - 1, kind: 'countdown', durationMs: 0, isSecondSide: false },
     remainingMs: 0,
     updatedAtMs: nowMs,
     pauseReason: null,

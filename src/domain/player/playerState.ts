@@ -11,6 +11,8 @@ export interface PlayerStep {
 
 export type PhaseKind = 'countdown' | 'playing' | 'switching' | 'resting' | 'complete';
 
+export const FIRST_PHASE_ID = 1;
+
 export interface Phase {
   /** Differs for every phase of a run, a restarted one included. */
   id: number;

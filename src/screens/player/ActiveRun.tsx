@@ -20,29 +20,39 @@ import { useRunState } from './useRunState';
 import { VideoPane } from './VideoPane';
 
 /** Every phase and orientation keeps `VideoPane` at one position in the tree, so that its players stay loaded. */
+function PhaseContent(): ReactElement {
+  const { isLandscape } = usePlayerLayout();
+  const isPreparing = useRunState((state) => isBeforeStep(state.phase));
+  const stepIndex = useRunState((state) => state.stepIndex);
+  const sheet = usePausingOverlay<StepSheetKind>();
+  const Panel = isPreparing ? PreparationPanel : MovementPanel;
+  return (
+    <>
+      {isPreparing && !isLandscape && <CountdownRing />}
+      <VideoPane style={isLandscape && styles.leftPane} />
+      <Panel key={stepIndex} onOpenSheet={sheet.open} />
+      {sheet.content && <StepSheet kind={sheet.content} onClose={sheet.close} />}
+    </>
+  );
+}
+
 export function ActiveRun(): ReactElement {
   // Android rejects the release when its activity is already gone.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { bottom } = useSafeAreaInsets();
   const { isLandscape, isCompact } = usePlayerLayout();
-  const isPreparing = useRunState((state) => isBeforeStep(state.phase));
-  const stepIndex = useRunState((state) => state.stepIndex);
-  const sheet = usePausingOverlay<StepSheetKind>();
+  const isHeldByCautions = useRunState((state) => state.pauseReason === 'cautions');
   const paddingBottom = Math.max(bottom, isCompact ? SPACING.sm : SPACING.lg);
-  const Panel = isPreparing ? PreparationPanel : MovementPanel;
 
   return (
     <View style={[styles.screen, isLandscape && styles.wideScreen, { paddingBottom }]}>
       <View style={[styles.column, isLandscape && styles.rightColumn]}>
         <PlayerHeader />
         <StepProgress />
-        {isPreparing && !isLandscape && <CountdownRing />}
-        <VideoPane style={isLandscape && styles.leftPane} />
-        <Panel key={stepIndex} onOpenSheet={sheet.open} />
+        <PhaseContent />
         <PlayerControls />
       </View>
-      <StepSheet kind={sheet.content} onClose={sheet.close} />
-      <CautionsSheet />
+      {isHeldByCautions && <CautionsSheet />}
     </View>
   );
 }

@@ -9,14 +9,13 @@ import { useSave } from '@/components/useSave';
 import { useTranslation } from '@/i18n/useTranslation';
 import { usePreferenceStore } from '@/stores/hooks';
 
-import { useCurrentExercise, useDispatch, useRunState } from './useRunState';
+import { useCurrentExercise, useDispatch } from './useRunState';
 
 /** Holds a single exercise until the user has seen its cautions. Closing it leaves the player. */
 export function CautionsSheet(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const exercise = useCurrentExercise();
-  const isVisible = useRunState((state) => state.pauseReason === 'cautions');
   const { name, cautions } = useCatalogueText().getExerciseText(exercise.id);
   const dismissCautions = usePreferenceStore((state) => state.dismissCautions);
   const dispatch = useDispatch();
@@ -28,7 +27,7 @@ export function CautionsSheet(): ReactElement {
 
   return (
     <Sheet
-      isVisible={isVisible}
+      isVisible
       title={t('player.cautionsTitle')}
       onClose={() => navigation.goBack()}
       footer={

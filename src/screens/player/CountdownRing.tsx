@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 import { resolveColor } from '@/components/ui/colorRole';
 import { Text } from '@/components/ui/Text';
+import { FIRST_PHASE_ID } from '@/domain/player/playerState';
 import { useTranslation } from '@/i18n/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { RADIUS, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
 
 import { getPhaseColor, PhaseClock } from './PhaseClock';
@@ -15,7 +15,19 @@ import { useRunState } from './useRunState';
 
 const REGULAR_SIZES = { diameter: 164, strokeWidth: 11, clockFontSize: 80, labelFontSize: 14 };
 const COMPACT_SIZES = { diameter: 116, strokeWidth: 8, clockFontSize: 52, labelFontSize: 11 };
-const TRACK_OPACITY = 0.16;
+
+/** The first arc of a run loads Reanimated, which must not hold up the screen's opening or the first video. */
+const FIRST_ARC_DELAY_MS = 400;
+
+function useIsArcDue(): boolean {
+  const isFirstPhase = useRunState((state) => state.phase.id === FIRST_PHASE_ID);
+  const [isDue, setIsDue] = useState(!isFirstPhase);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDue(true), FIRST_ARC_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isDue;
+}
 
 /** The clock of a rest or countdown. */
 export function CountdownRing(): ReactElement {
@@ -26,18 +38,13 @@ export function CountdownRing(): ReactElement {
   const { diameter, strokeWidth, clockFontSize, labelFontSize } = usePlayerLayout().isCompact
     ? COMPACT_SIZES
     : REGULAR_SIZES;
+  const color = resolveColor(colorRole, colors);
+  const isArcDue = useIsArcDue();
 
-  const centre = diameter / 2;
-  const stroke = resolveColor(colorRole, colors);
-  const circle = { cx: centre, cy: centre, r: centre - strokeWidth / 2, stroke, strokeWidth, fill: 'none' };
   return (
     <View style={[styles.ring, { width: diameter, height: diameter }]}>
-      <View aria-hidden style={styles.drawing}>
-        <Svg width={diameter} height={diameter}>
-          <Circle {...circle} strokeOpacity={TRACK_OPACITY} />
-          <RingArc {...circle} />
-        </Svg>
-      </View>
+      <View style={[styles.track, { borderWidth: strokeWidth, borderColor: color }]} />
+      {isArcDue && <RingArc diameter={diameter} strokeWidth={strokeWidth} color={color} />}
       <Text
         variant="overline"
         color={colorRole}
@@ -59,7 +66,6 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.md,
     paddingTop: SPACING.sm,
   },
-  // An SVG circle starts at three o'clock.
-  drawing: { ...StyleSheet.absoluteFill, transform: [{ rotate: '-90deg' }] },
+  track: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.pill, opacity: 0.16 },
   label: { lineHeight: 18, letterSpacing: 0.8 },
 });

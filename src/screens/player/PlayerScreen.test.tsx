@@ -133,7 +133,7 @@ describe('a course', () => {
 
   test('Home offers Continue at the same step after the process is killed', async () => {
     const { services, unmount } = await openPlayer(COURSE);
-    await advanceSeconds(125);
+    await advanceSeconds(126);
     unmount();
     const { user } = await renderApp({ services });
     await user.press(screen.getByRole('button', { name: 'Continue' }));

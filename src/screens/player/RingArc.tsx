@@ -1,25 +1,30 @@
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { Easing, useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
-import { Circle, type CircleProps } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 
 import { useReducedMotion } from '@/theme/reducedMotion';
 
+import { FadeIn } from './FadeIn';
 import { useIsPaused, useRunState } from './useRunState';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-interface RingArcProps extends CircleProps {
-  r: number;
+interface RingArcProps {
+  diameter: number;
+  strokeWidth: number;
+  color: string;
 }
 
 /** The remaining fraction of the phase. It moves on the UI thread between ticks, and each tick corrects it. */
-export function RingArc(props: RingArcProps): ReactElement {
+export function RingArc({ diameter, strokeWidth, color }: RingArcProps): ReactElement {
   const remainingMs = useRunState((state) => state.remainingMs);
   const durationMs = useRunState((state) => state.phase.durationMs);
   const isPaused = useIsPaused();
   const isReducedMotion = useReducedMotion();
   const fraction = useSharedValue(remainingMs / durationMs);
-  const circumference = 2 * Math.PI * props.r;
+  const radius = (diameter - strokeWidth) / 2;
+  const circumference = 2 * Math.PI * radius;
 
   useEffect(() => {
     fraction.set(remainingMs / durationMs);
@@ -28,6 +33,25 @@ export function RingArc(props: RingArcProps): ReactElement {
 
   const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - fraction.get()) }));
   return (
-    <AnimatedCircle {...props} strokeLinecap="round" strokeDasharray={circumference} animatedProps={animatedProps} />
+    <FadeIn style={styles.arc}>
+      <Svg aria-hidden width={diameter} height={diameter}>
+        <AnimatedCircle
+          cx={diameter / 2}
+          cy={diameter / 2}
+          r={radius}
+          fill="none"
+          stroke={color}
+          strokeWidth={strokeWidth}
+          strokeLinecap="round"
+          strokeDasharray={circumference}
+          animatedProps={animatedProps}
+        />
+      </Svg>
+    </FadeIn>
   );
 }
+
+const styles = StyleSheet.create({
+  // An SVG circle starts at three o'clock.
+  arc: { ...StyleSheet.absoluteFill, transform: [{ rotate: '-90deg' }] },
+});

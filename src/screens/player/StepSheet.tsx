@@ -12,7 +12,7 @@ import { useCurrentExercise } from './useRunState';
 export type StepSheetKind = 'howTo' | 'smallerVersion';
 
 interface StepSheetProps {
-  kind: StepSheetKind | null;
+  kind: StepSheetKind;
   onClose: () => void;
 }
 
@@ -23,7 +23,7 @@ export function StepSheet({ kind, onClose }: StepSheetProps): ReactElement {
 
   return (
     <Sheet
-      isVisible={kind !== null}
+      isVisible
       title={kind === 'howTo' ? name : t('player.smallerTitle')}
       onClose={onClose}
       footer={<Button size="large" label={t('player.gotIt')} onPress={onClose} />}

@@ -17,6 +17,9 @@ import { createCueScheduler, isSpeechAllowed } from './cueScheduler';
 import { createRunEngine } from './runEngine';
 import type { RunRecorder } from './runRecorder';
 
+/** Storage is synchronous, so the write for a step change waits until the new step has been drawn. */
+const STEP_RECORD_DELAY_MS = 300;
+
 export interface Run {
   identity: RunIdentity;
   state: PlayerState;
@@ -75,9 +78,8 @@ function forwardEvents(environment: RunEnvironment, dispatch: (event: PlayerEven
   ];
 }
 
-function isCheckpointDue(previous: PlayerState | null, state: PlayerState): boolean {
-  if (previous?.stepIndex !== state.stepIndex || previous.steps !== state.steps) return true;
-  return previous.pauseReason === null && state.pauseReason !== null;
+function hasStepChanged(previous: PlayerState | null, state: PlayerState): boolean {
+  return previous?.stepIndex !== state.stepIndex || previous.steps !== state.steps;
 }
 
 /** Starts one run and connects it to the cues, the record, the downloads and the rest of the app. */
@@ -88,6 +90,18 @@ export function startRunController(
 ): RunController {
   const { services, settings, recorder, download } = environment;
   const cueScheduler = createCueScheduler(services);
+  let recordTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function recordChange(state: PlayerState, previous: PlayerState | null): void {
+    const isComplete = state.phase.kind === 'complete';
+    const hasJustPaused = state.pauseReason !== null && !previous?.pauseReason;
+    if (!isComplete && !hasJustPaused && !hasStepChanged(previous, state)) return;
+
+    clearTimeout(recordTimer);
+    if (isComplete) recorder.recordEnd(identity, state);
+    else if (hasJustPaused) recorder.recordProgress(identity, state);
+    else recordTimer = setTimeout(() => recorder.recordProgress(identity, state), STEP_RECORD_DELAY_MS);
+  }
 
   const engine = createRunEngine(createInitialState(identity, progress, environment), {
     clock: services.clock,
@@ -95,11 +109,7 @@ export function startRunController(
     stopSpeech: cueScheduler.stopSpeech,
     onChange: (state, previous) => {
       environment.onChange({ identity, state });
-      if (state.phase.kind === 'complete') {
-        recorder.recordEnd(identity, state);
-        return;
-      }
-      if (isCheckpointDue(previous, state)) recorder.recordProgress(identity, state);
+      recordChange(state, previous);
       if (previous?.steps !== state.steps) {
         download.getState().requestVideos(listRemainingSteps(state).map((step) => step.exercise.videoId));
       }
@@ -118,6 +128,7 @@ export function startRunController(
     dispatch: engine.dispatch,
     stop: () => {
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      clearTimeout(recordTimer);
       engine.stop();
     },
   };

@@ -7,7 +7,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { useCurrentExercise, useIsPaused, useRunState } from './useRunState';
 
 /** Tells screen readers of each phase and pause. The seconds are read only on request. */
-export function usePhaseAnnouncements(): void {
+export function PhaseAnnouncer(): null {
   const { t } = useTranslation();
   const phaseId = useRunState((state) => state.phase.id);
   const phaseKind = useRunState((state) => state.phase.kind);
@@ -18,4 +18,5 @@ export function usePhaseAnnouncements(): void {
   const subject = phaseKind === 'resting' ? `${t('player.nextUp')}: ${name}` : name;
   const announcement = phaseKind === 'complete' ? status : `${status}. ${subject}`;
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement, phaseId]);
+  return null;
 }
