@@ -4,13 +4,14 @@ import { setDownloadFaults } from './downloadFaults';
 import { expect, test } from './support/fixtures';
 import { getExerciseCard, openExercise, searchForExercise } from './support/searchActions';
 
+const EASY_LOWER_BACK = EXERCISES.filter(
+  ({ bodyAreaIds, difficulty }) => bodyAreaIds.includes('lower-back') && difficulty === 1,
+);
+
 test('acceptance 1: offline, Lower back and Easy show results with thumbnails and no network error', async ({
   app,
   page,
 }) => {
-  const expected = EXERCISES.filter(
-    ({ bodyAreaIds, difficulty }) => bodyAreaIds.includes('lower-back') && difficulty === 1,
-  );
   await setDownloadFaults(page, ['offline']);
   await app.open();
   await app.openTab('search');
@@ -18,9 +19,9 @@ test('acceptance 1: offline, Lower back and Easy show results with thumbnails an
   await page.getByRole('button', { name: 'Body area' }).click();
   await page.getByRole('checkbox', { name: 'Lower back' }).click();
   await page.getByRole('checkbox', { name: 'Easy' }).click();
-  await page.getByRole('button', { name: `Show ${expected.length} exercises` }).click();
+  await page.getByRole('button', { name: `Show ${EASY_LOWER_BACK.length} exercises` }).click();
 
-  const thumbnail = getExerciseCard(app, expected[0]!.id).locator('img');
+  const thumbnail = getExerciseCard(app, EASY_LOWER_BACK[0]!.id).locator('img');
   await expect.poll(() => thumbnail.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
   await expect(page.getByText(/connect|network/i)).toHaveCount(0);
 });
@@ -101,6 +102,18 @@ test.describe('on a small phone', () => {
 
 test.describe('in Japanese', () => {
   test.use({ language: 'ja' });
+
+  test('rows of different heights do not overlap after the filters change', async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.open();
+    await app.openTab('search');
+    await page.evaluate(() => window.appStores.search.getState().toggleFilter('bodyAreaIds', 'lower-back'));
+    await page.evaluate(() => window.appStores.search.getState().toggleFilter('difficulties', 1));
+
+    const upperCard = (await getExerciseCard(app, EASY_LOWER_BACK[0]!.id).boundingBox())!;
+    const lowerCard = (await getExerciseCard(app, EASY_LOWER_BACK[2]!.id).boundingBox())!;
+    expect(lowerCard.y).toBeGreaterThan(upperCard.y + upperCard.height);
+  });
 
   test('results follow the text that an input method is composing, and the text is intact', async ({ app, page }) => {
     await app.open();

@@ -7,7 +7,7 @@ import type { Exercise } from '@/domain/exercise';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useBlockRules } from '@/stores/hooks';
 import { PICTURE_COLORS } from '@/theme/colors';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
 
 import { FavouriteButton } from './FavouriteButton';
 import { TrainerPicture } from './TrainerPicture';
@@ -43,13 +43,13 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise:
         onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: exercise.id })}
         style={styles.fill}
       >
-        <TrainerPicture
-          exerciseId={exercise.id}
-          inset={SPACING.md}
-          style={[styles.picture, blockReason && styles.dimmed]}
-        />
-        <View style={styles.pictureBadge}>
-          {videoLabel && <CardBadge variant="onPicture" icon="play" label={videoLabel} />}
+        <View style={styles.pictureArea}>
+          <TrainerPicture
+            exerciseId={exercise.id}
+            inset={SPACING.sm}
+            style={[styles.fill, blockReason && styles.dimmed]}
+          />
+          {videoLabel && <CardBadge variant="onPicture" icon="play" label={videoLabel} style={styles.videoBadge} />}
         </View>
         <View style={styles.caption}>
           <Text variant="subheading">{name}</Text>
@@ -67,9 +67,10 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise:
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  picture: { height: 144, backgroundColor: PICTURE_COLORS.background },
-  dimmed: { opacity: 0.6 },
-  pictureBadge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, right: MIN_TOUCH_SIZE },
+  // The top padding keeps the trainer's head clear of the badge and the heart.
+  pictureArea: { height: 152, paddingTop: SPACING.xl, backgroundColor: PICTURE_COLORS.background },
+  dimmed: { opacity: 0.4 },
+  videoBadge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
   caption: { flexGrow: 1, justifyContent: 'space-between', padding: SPACING.md, paddingTop: 10, gap: 6 },
-  favourite: { position: 'absolute', top: -2, right: -2 },
+  favourite: { position: 'absolute', top: -SPACING.xs, right: 0 },
 });

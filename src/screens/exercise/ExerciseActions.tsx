@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
     minWidth: 60,
+    maxWidth: 100,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.tile,
