@@ -34,6 +34,11 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx', `${DEVICE_ADAPTER_TESTS}**/*.test.ts`],
+    moduleNameMapper: {
+      ...sharedOptions.moduleNameMapper,
+      // The package's "react-native" entry, which Metro bundles. Its "main" has worklets in an outdated format.
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+    },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['<rootDir>/test/setUpNativeModules.ts'],
     transformIgnorePatterns: [

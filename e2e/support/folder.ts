@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { AppDriver } from './fixtures';
 
 export interface FolderData {
@@ -37,15 +37,4 @@ export async function openMenu(app: AppDriver, name: string) {
   await getButton(app.page, new RegExp(`^${name}\\s`))
     .first()
     .click();
-}
-
-const DRAG_STEP_COUNT = 12;
-
-/** Holds the mouse button on `handle` and moves it level with the top of `target`. The caller releases the button. */
-export async function dragToRow(handle: Locator, target: Locator) {
-  const { mouse } = handle.page();
-  await handle.hover();
-  const [from, to] = [(await handle.boundingBox())!, (await target.boundingBox())!];
-  await mouse.down();
-  await mouse.move(from.x + from.width / 2, to.y, { steps: DRAG_STEP_COUNT });
 }

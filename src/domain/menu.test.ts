@@ -1,4 +1,14 @@
-import { cleanMenuName, countCharacters, getMenuNameKey, validateMenuName, validateMenuSteps } from './menu';
+import {
+  cleanMenuName,
+  countCharacters,
+  getMenuNameKey,
+  ITEM_SECONDS_RANGE,
+  offsetSeconds,
+  parseSeconds,
+  REST_SECONDS_RANGE,
+  validateMenuName,
+  validateMenuSteps,
+} from './menu';
 
 const NO_NAMES = new Set<string>();
 const STEP = { exerciseId: 'tree-pose', seconds: 30, restSeconds: 10 };
@@ -87,4 +97,26 @@ test.each([
   [51, 'tooManyItems'],
 ])('%i steps give %s', (stepCount, expectedError) => {
   expect(validateMenuSteps(Array(stepCount).fill(STEP))).toBe(expectedError);
+});
+
+test.each(['45', ' 45 ', '４５', '045'])('"%s" is read as 45 seconds', (text) => {
+  expect(parseSeconds(text, ITEM_SECONDS_RANGE)).toBe(45);
+});
+
+test.each(['', '9', '601', '45.5', '-45', '1e2', '0x20', '4 5'])('"%s" is not a valid exercise time', (text) => {
+  expect(parseSeconds(text, ITEM_SECONDS_RANGE)).toBeNull();
+});
+
+test('an empty field is not a rest of 0', () => {
+  expect(parseSeconds('', REST_SECONDS_RANGE)).toBeNull();
+});
+
+test.each([
+  ['３０', 5, 35],
+  ['598', 5, 600],
+  ['12', -5, 10],
+  ['700', -5, 600],
+  ['', 5, 10],
+])('"%s" offset by %d is %d within the range', (text, offset, expectedSeconds) => {
+  expect(offsetSeconds(text, offset, ITEM_SECONDS_RANGE)).toBe(expectedSeconds);
 });

@@ -54,7 +54,13 @@ function OpenAddToMenuSheet({ exerciseId, onClose }: AddToMenuSheetProps): React
       footer={
         <>
           <MenuNameField form={form} label={t('folder.newNameLabel')} autoFocus={!hasMenus} />
-          <Button size="large" icon="add" label={t('folder.createAndAdd')} onPress={form.submit} />
+          <Button
+            size="large"
+            icon="add"
+            label={t('folder.createAndAdd')}
+            onPress={form.submit}
+            style={styles.createButton}
+          />
         </>
       }
     >
@@ -81,5 +87,6 @@ export function AddToMenuSheet(props: AddToMenuSheetProps): ReactElement | null 
 
 const useStyles = createStyles(({ colors }) => ({
   list: { flexGrow: 0, borderBottomWidth: 1, borderColor: colors.border },
+  createButton: { marginTop: SPACING.xs },
   rows: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
 }));

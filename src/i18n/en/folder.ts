@@ -34,7 +34,7 @@ export const folder = {
     other: '%{count} skipped',
   },
   skipped: 'Skipped',
-  itemsHint: 'Tap an exercise to change its time. Drag the handle to reorder.',
+  itemsHint: 'Tap to change a time. Drag a handle to reorder.',
   add: 'Add',
   addExercises: 'Add exercises',
   favourite: 'Favourite',
