@@ -7,6 +7,7 @@ export { type Pose, mergePoses, mirrorPose } from '../rig/pose';
 export * from './capture';
 export * from './define';
 export * from './keyframes';
+export * from './postures/fingertips';
 export * from './postures/hands';
 export * from './postures/kneeling';
 export * from './postures/lying';

@@ -1,10 +1,12 @@
 import type { Movement } from '../rig/movement';
 import { BALANCE_SEATED } from './balance/seated';
 import { BALANCE_STANDING } from './balance/standing';
+import { BALANCE_WALKING } from './balance/walking';
 import { BREATHING_RELAXATION_FLOOR } from './breathingRelaxation/floor';
 import { BREATHING_RELAXATION_SEATED } from './breathingRelaxation/seated';
 import { BREATHING_RELAXATION_STANDING } from './breathingRelaxation/standing';
 import { CARDIO_FLOOR } from './cardio/floor';
+import { CARDIO_JACKS_AND_JUMPS } from './cardio/jacksAndJumps';
 import { CARDIO_SEATED } from './cardio/seated';
 import { CARDIO_STANDING } from './cardio/standing';
 import { CORE_STABILITY_FLOOR } from './coreStability/floor';
@@ -18,6 +20,7 @@ import { STRENGTH_SEATED } from './strength/seated';
 import { STRENGTH_STANDING } from './strength/standing';
 import { STRETCHING_FLOOR } from './stretching/floor';
 import { STRETCHING_SEATED } from './stretching/seated';
+import { STRETCHING_SEATED_LEGS } from './stretching/seatedLegs';
 import { STRETCHING_STANDING } from './stretching/standing';
 import { YOGA_TAI_CHI_FLOOR } from './yogaTaiChi/floor';
 import { YOGA_TAI_CHI_STANDING } from './yogaTaiChi/standing';
@@ -26,10 +29,12 @@ import { YOGA_TAI_CHI_STANDING } from './yogaTaiChi/standing';
 export const MOVEMENTS: Record<string, Movement> = {
   ...BALANCE_SEATED,
   ...BALANCE_STANDING,
+  ...BALANCE_WALKING,
   ...BREATHING_RELAXATION_FLOOR,
   ...BREATHING_RELAXATION_SEATED,
   ...BREATHING_RELAXATION_STANDING,
   ...CARDIO_FLOOR,
+  ...CARDIO_JACKS_AND_JUMPS,
   ...CARDIO_SEATED,
   ...CARDIO_STANDING,
   ...CORE_STABILITY_FLOOR,
@@ -43,6 +48,7 @@ export const MOVEMENTS: Record<string, Movement> = {
   ...STRENGTH_STANDING,
   ...STRETCHING_FLOOR,
   ...STRETCHING_SEATED,
+  ...STRETCHING_SEATED_LEGS,
   ...STRETCHING_STANDING,
   ...YOGA_TAI_CHI_FLOOR,
   ...YOGA_TAI_CHI_STANDING,
