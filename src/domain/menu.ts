@@ -5,7 +5,7 @@ export const MAX_MENU_NAME_LENGTH = 40;
 export const MAX_MENU_ITEM_COUNT = 50;
 export const ITEM_SECONDS_RANGE = { min: 10, max: 600 } as const;
 export const REST_SECONDS_RANGE = { min: 0, max: 120 } as const;
-export const DEFAULT_REST_SECONDS = 10;
+const DEFAULT_REST_SECONDS = 10;
 
 export interface SecondsRange {
   min: number;
