@@ -1,6 +1,7 @@
 import { pinFoot } from '../../rig/footPins';
+import type { Pose } from '../../rig/pose';
 import { type Posture, extendPosture } from '../define';
-import { HANDS } from './hands';
+import { HANDS, placeHandOnSeatEdge } from './hands';
 
 export const SEAT_Z = -0.38;
 export const SEATED_PELVIS_Y = 0.515;
@@ -20,3 +21,8 @@ export const SEATED_BACK = extendPosture(SEATED, {
   neckFlexion: 4,
   foot: pinFoot({ x: 0.11, z: -0.05 }),
 });
+
+export const HAND_ON_SEAT_EDGE = placeHandOnSeatEdge(SEAT_Z + 0.05);
+
+/** Abducted enough for the hands to clear the seat. */
+export const ARMS_BESIDE_SEAT: Pose = { shoulderAbduction: 13, elbowFlexion: 10 };
