@@ -8,7 +8,8 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 interface ScreenHeaderProps {
-  title: string;
+  /** Omitted when the content starts with the title. */
+  title?: string;
   /** Shows the back button and a smaller title. Tab screens omit it. */
   onBack?: () => void;
   /** Icon buttons at the end. */
@@ -20,9 +21,13 @@ export function ScreenHeader({ title, onBack, actions }: ScreenHeaderProps): Rea
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
-      <Text isHeading variant={onBack ? 'heading' : 'title'} numberOfLines={2} style={styles.title}>
-        {title}
-      </Text>
+      {title === undefined ? (
+        <View style={styles.title} />
+      ) : (
+        <Text isHeading variant={onBack ? 'heading' : 'title'} numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+      )}
       {actions}
     </View>
   );

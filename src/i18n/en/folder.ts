@@ -19,7 +19,6 @@ export const folder = {
   savedAs: '%{name} is saved in My Folder',
   alreadyAdded: 'Already in this menu',
   full: 'Full: a menu holds up to %{max} exercises',
-  menu: 'Menu',
   editMenu: 'Edit menu',
   optionsFor: 'Options for %{name}',
   rename: 'Rename menu',
@@ -27,7 +26,7 @@ export const folder = {
   menuDeleted: '%{name} deleted',
   playMenu: 'Play menu',
   noItems: 'No exercises yet',
-  noItemsMessage: 'Pick a few you like. You can set their order and times afterwards.',
+  noItemsMessage: 'Pick a few exercises you like. You can set their order and times afterwards.',
   needsItem: 'Add at least one exercise to play this menu',
   skippedCount: {
     one: '%{count} skipped',

@@ -21,7 +21,6 @@ export const folder: Messages['folder'] = {
   savedAs: 'Has guardado %{name} en Mi carpeta',
   alreadyAdded: 'Ya está en este plan',
   full: 'Completo: admite hasta %{max} ejercicios',
-  menu: 'Plan',
   editMenu: 'Editar el plan',
   optionsFor: 'Opciones de %{name}',
   rename: 'Cambiar el nombre',
@@ -29,7 +28,7 @@ export const folder: Messages['folder'] = {
   menuDeleted: 'Has eliminado %{name}',
   playMenu: 'Empezar el plan',
   noItems: 'Aún no hay ejercicios',
-  noItemsMessage: 'Elige los que te gusten. Después podrás ajustar el orden y los tiempos.',
+  noItemsMessage: 'Elige los ejercicios que te gusten. Después podrás ajustar el orden y los tiempos.',
   needsItem: 'Añade al menos un ejercicio para empezar',
   skippedCount: {
     one: '%{count} omitido',

@@ -2,7 +2,7 @@ import type { Messages } from '../messages';
 
 export const folder: Messages['folder'] = {
   favourites: 'Favoris',
-  myMenus: 'Mes programmes',
+  myMenus: 'Programmes',
   noFavourites: 'Touchez le cœur d’un exercice pour le retrouver ici',
   browse: 'Voir les exercices',
   noMenus: 'Créez votre premier programme',
@@ -21,7 +21,6 @@ export const folder: Messages['folder'] = {
   savedAs: '« %{name} » est enregistré dans Mon dossier',
   alreadyAdded: 'Déjà dans ce programme',
   full: 'Complet : %{max} exercices au maximum',
-  menu: 'Programme',
   editMenu: 'Modifier le programme',
   optionsFor: 'Options de %{name}',
   rename: 'Renommer le programme',
@@ -29,7 +28,7 @@ export const folder: Messages['folder'] = {
   menuDeleted: 'Programme supprimé : %{name}',
   playMenu: 'Lancer le programme',
   noItems: 'Pas encore d’exercice',
-  noItemsMessage: 'Choisissez-en quelques-uns. Vous réglerez ensuite l’ordre et les durées.',
+  noItemsMessage: 'Choisissez quelques exercices. Vous réglerez ensuite l’ordre et les durées.',
   needsItem: 'Ajoutez au moins un exercice pour commencer',
   skippedCount: {
     one: '%{count} ignoré',

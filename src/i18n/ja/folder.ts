@@ -21,7 +21,6 @@ export const folder: Messages['folder'] = {
   savedAs: '「%{name}」をマイフォルダに保存しました',
   alreadyAdded: '追加済み',
   full: '上限の%{max}種目に達しています',
-  menu: 'メニュー',
   editMenu: 'メニューを編集',
   optionsFor: '%{name}のオプション',
   rename: 'メニュー名を変更',

@@ -21,7 +21,6 @@ export const folder: Messages['folder'] = {
   savedAs: '내 폴더에 저장했어요: %{name}',
   alreadyAdded: '이미 들어 있어요',
   full: '가득 찼어요: 최대 %{max}개',
-  menu: '루틴',
   editMenu: '루틴 편집',
   optionsFor: '%{name} 옵션',
   rename: '루틴 이름 바꾸기',

@@ -21,7 +21,6 @@ export const folder: Messages['folder'] = {
   savedAs: '“%{name}”已保存到我的收藏夹',
   alreadyAdded: '已在此计划中',
   full: '已满：最多%{max}个动作',
-  menu: '计划',
   editMenu: '编辑计划',
   optionsFor: '%{name}的选项',
   rename: '重命名计划',

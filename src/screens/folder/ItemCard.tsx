@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { findExercise } from '@/catalogue/exercises';
 import { PictureRow } from '@/components/PictureRow';
@@ -25,11 +25,15 @@ interface ItemCardProps {
   onEdit: () => void;
 }
 
+/** Above this font scale the time moves below the name, which needs the row's width. */
+const LARGE_FONT_SCALE = 1.3;
+
 export function ItemCard({ row, position, isLastPlayed, onEdit }: ItemCardProps): ReactElement {
   const { exerciseId, seconds, restSeconds } = row.item;
   const { t, format } = useTranslation();
   const getBlockLabel = useBlockLabel();
   const rules = useBlockRules();
+  const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
   const name = useItemName(row.item);
   const exercise = findExercise(exerciseId);
   const blockReason = exercise ? getBlockReason(exercise, rules) : null;
@@ -42,7 +46,7 @@ export function ItemCard({ row, position, isLastPlayed, onEdit }: ItemCardProps)
 
   const facts = isSkipped
     ? [blockReason && getBlockLabel(blockReason), t('folder.skipped')]
-    : [exercise.isUnilateral && t('courses.bothSides'), describeRest()];
+    : [hasLargeText && format.clock(seconds), exercise.isUnilateral && t('courses.bothSides'), describeRest()];
 
   return (
     <SortableCard isDragged={row.isDragged}>
@@ -52,7 +56,7 @@ export function ItemCard({ row, position, isLastPlayed, onEdit }: ItemCardProps)
           title={name}
           description={format.facts(facts)}
           isSkipped={isSkipped}
-          trailing={!isSkipped && <Text variant="numeralSmall">{format.clock(seconds)}</Text>}
+          trailing={!isSkipped && !hasLargeText && <Text variant="numeralSmall">{format.clock(seconds)}</Text>}
           onPress={onEdit}
           style={styles.exercise}
         />

@@ -24,12 +24,7 @@ function EmptyMenu({ menu, onAddExercises }: { menu: Menu; onAddExercises: () =>
   const { coverExerciseIds, tint } = useMenuSummary(menu);
   return (
     <ScreenBody hasBottomInset={false} contentContainerStyle={styles.centred}>
-      <EmptyState
-        exerciseId={coverExerciseIds[0]}
-        tint={tint}
-        title={t('folder.noItems')}
-        message={t('folder.noItemsMessage')}
-      >
+      <EmptyState exerciseId={coverExerciseIds[0]} tint={tint} title={menu.name} message={t('folder.noItemsMessage')}>
         <Button icon="add" label={t('folder.addExercises')} onPress={onAddExercises} />
       </EmptyState>
     </ScreenBody>
@@ -48,17 +43,15 @@ export function MenuEditorScreen({ route, navigation }: RootScreenProps<'MenuEdi
   if (!menu) {
     return (
       <Screen>
-        <ScreenHeader title={t('folder.menu')} onBack={goBack} />
+        <ScreenHeader onBack={goBack} />
       </Screen>
     );
   }
 
-  const isEmpty = menu.items.length === 0;
-  const Body = isEmpty ? EmptyMenu : ItemList;
+  const Body = menu.items.length === 0 ? EmptyMenu : ItemList;
   return (
     <Screen>
       <ScreenHeader
-        title={isEmpty ? menu.name : t('folder.menu')}
         onBack={goBack}
         actions={
           <>

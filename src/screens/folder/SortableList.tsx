@@ -1,6 +1,6 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
@@ -33,7 +33,14 @@ export function SortableList<Item extends { id: string }>(props: SortableListPro
   // The library leaves dropped rows displaced until their layout changes, so a failed move remounts it.
   const [failedMoveCount, setFailedMoveCount] = useState(0);
   const dropIndexRef = useRef(0);
-  const shownItems = itemsAtDragStart ?? items;
+
+  // With a stable callback, the start of a drag renders only the dragged row.
+  const renderCell = useCallback(
+    ({ item, drag, isActive }: RenderItemParams<Item>) => (
+      <View style={styles.cell}>{renderRow({ item, isDragged: isActive, startDrag: drag })}</View>
+    ),
+    [renderRow],
+  );
 
   function storeMove(fromIndex: number, toIndex: number): void {
     const item = itemsAtDragStart?.[fromIndex];
@@ -46,7 +53,7 @@ export function SortableList<Item extends { id: string }>(props: SortableListPro
     <GestureHandlerRootView style={styles.root}>
       <DraggableFlatList
         key={failedMoveCount}
-        data={[...shownItems]}
+        data={[...(itemsAtDragStart ?? items)]}
         keyExtractor={(item) => item.id}
         activationDistance={ACTIVATION_DISTANCE}
         dragHitSlop={HANDLE_COLUMN}
@@ -55,9 +62,7 @@ export function SortableList<Item extends { id: string }>(props: SortableListPro
         containerStyle={styles.list}
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
-        renderItem={({ item, drag, isActive }) => (
-          <View style={styles.cell}>{renderRow({ item, isDragged: isActive, startDrag: drag })}</View>
-        )}
+        renderItem={renderCell}
         onDragBegin={(index) => {
           dropIndexRef.current = index;
           setItemsAtDragStart(items);
