@@ -36,10 +36,13 @@ test('a cached file that no longer decodes is fetched again and plays', async ({
     const fileStore = window.previewControls.services.videoFileStore as WritableVideoFileStore;
     fileStore.writeFile(remotePath, new Uint8Array(bytes));
   }, HOLD);
+  // The clip then starts paused. expo-video's web build leaves the rejection of a failed play() unhandled.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.reload();
 
   const secondRequest = page.waitForRequest(`**/${HOLD.remotePath}`);
   await openExercise(app, HOLD.id);
   await secondRequest;
+  await page.getByRole('button', { name: 'Play the video' }).click();
   await expectVideoToAdvance(page);
 });
