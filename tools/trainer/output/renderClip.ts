@@ -18,34 +18,17 @@ const MAXIMUM_CRF = 36;
 const CRF_PER_HALVING = 9;
 
 const ENCODER_OPTIONS = [
-  [
-    '-c:v',
-    'libx264',
-    '-threads',
-    '1',
-    '-preset',
-    'medium',
-    '-tune',
-    'animation',
-    '-profile:v',
-    'high',
-    '-level',
-    '4.0',
-  ],
-  ['-refs', '3', '-x264-params', 'aq-mode=3:scenecut=0:keyint=infinite', '-forced-idr', '1'],
+  ['-c:v', 'libx264', '-threads', '1', '-preset', 'slower', '-tune', 'animation'],
+  ['-profile:v', 'high', '-level', '4.0', '-refs', '6', '-forced-idr', '1'],
+  // The picture has no grain or texture for psychovisual tuning to preserve.
+  ['-x264-params', 'psy=0:bframes=8:scenecut=0:keyint=infinite'],
   ['-an', '-movflags', '+faststart', '-fflags', '+bitexact'],
 ].flat();
 
 const COLOR_OPTIONS = [
-  '-colorspace',
-  'bt709',
-  '-color_primaries',
-  'bt709',
-  '-color_trc',
-  'iec61966-2-1',
-  '-color_range',
-  'tv',
-];
+  ['-colorspace', 'bt709', '-color_primaries', 'bt709'],
+  ['-color_trc', 'iec61966-2-1', '-color_range', 'tv'],
+].flat();
 
 function* generateFrames(movement: Movement, renderFrame: RenderFrame): Generator<Uint8Array> {
   const convertToYuv = createYuvConverter(CLIP_SIZE);
