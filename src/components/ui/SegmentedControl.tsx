@@ -13,6 +13,9 @@ interface SegmentedControlProps<Value extends string> {
   onSelect: (value: Value) => void;
 }
 
+/** The labels share one line, so they grow less than other text. */
+const MAX_LABEL_FONT_SCALE = 1.3;
+
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>): ReactElement {
   const { segments, selectedValue, onSelect } = props;
   const styles = useStyles();
@@ -29,7 +32,12 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             onPress={() => onSelect(value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text variant="bodyStrong" color={isSelected ? 'onPrimary' : 'textSecondary'} align="center">
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'onPrimary' : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            >
               {label}
             </Text>
           </Touchable>

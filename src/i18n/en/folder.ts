@@ -33,6 +33,7 @@ export const folder = {
     other: '%{count} skipped',
   },
   skipped: 'Skipped',
+  itemsTitle: 'Exercises',
   itemsHint: 'Tap to change a time. Drag a handle to reorder.',
   add: 'Add',
   addExercises: 'Add exercises',

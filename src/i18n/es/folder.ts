@@ -35,6 +35,7 @@ export const folder: Messages['folder'] = {
     other: '%{count} omitidos',
   },
   skipped: 'Se omite',
+  itemsTitle: 'Ejercicios',
   itemsHint: 'Toca un ejercicio para cambiar su tiempo. Arrástralo desde la derecha para moverlo.',
   add: 'Añadir',
   addExercises: 'Añadir ejercicios',

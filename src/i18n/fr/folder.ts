@@ -35,6 +35,7 @@ export const folder: Messages['folder'] = {
     other: '%{count} ignorés',
   },
   skipped: 'Ignoré',
+  itemsTitle: 'Exercices',
   itemsHint: 'Touchez un exercice pour régler sa durée. Faites glisser la poignée pour le déplacer.',
   add: 'Ajouter',
   addExercises: 'Ajouter des exercices',

@@ -35,6 +35,7 @@ export const folder: Messages['folder'] = {
     other: '%{count}種目をスキップ',
   },
   skipped: 'スキップします',
+  itemsTitle: '種目',
   itemsHint: 'タップで時間を変更、右端をドラッグで並べ替えできます。',
   add: '追加',
   addExercises: '種目を追加',

@@ -35,6 +35,7 @@ export const folder: Messages['folder'] = {
     other: '%{count}개 건너뜀',
   },
   skipped: '건너뛰어요',
+  itemsTitle: '운동',
   itemsHint: '운동을 누르면 시간을, 손잡이를 끌면 순서를 바꿀 수 있어요.',
   add: '추가',
   addExercises: '운동 추가',

@@ -35,6 +35,7 @@ export const folder: Messages['folder'] = {
     other: '跳过%{count}个',
   },
   skipped: '将跳过',
+  itemsTitle: '动作',
   itemsHint: '点按动作可调整时长，拖动右侧手柄可排序。',
   add: '添加',
   addExercises: '添加动作',

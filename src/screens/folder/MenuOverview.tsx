@@ -39,7 +39,7 @@ export function MenuOverview({ menu, summary, onAddExercises }: MenuOverviewProp
         </WrapRow>
       </View>
       <Section
-        title={t('courses.stepsTitle')}
+        title={t('folder.itemsTitle')}
         action={
           <Button
             variant="link"
