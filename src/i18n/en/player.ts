@@ -47,7 +47,7 @@ export const player = {
   sound: {
     title: 'Sound and pace',
     mute: 'Mute',
-    muteHint: 'Guidance plays even when your phone is on silent',
+    muteHint: 'Otherwise guidance plays even when your phone is on silent',
     voice: 'Voice',
     voiceHint: 'Says what is next and how to do it safely',
     noVoice:

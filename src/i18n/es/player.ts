@@ -49,7 +49,7 @@ export const player: Messages['player'] = {
   sound: {
     title: 'Sonido y ritmo',
     mute: 'Silenciar',
-    muteHint: 'La guía suena aunque el teléfono esté en silencio',
+    muteHint: 'Si no, la guía suena aunque el teléfono esté en silencio',
     voice: 'Voz',
     voiceHint: 'Te dice qué sigue y cómo hacerlo con seguridad',
     noVoice:

@@ -49,7 +49,7 @@ export const player: Messages['player'] = {
   sound: {
     title: 'Son et rythme',
     mute: 'Couper le son',
-    muteHint: 'Le guidage s’entend même en mode silencieux',
+    muteHint: 'Sinon, le guidage s’entend même en mode silencieux',
     voice: 'Voix',
     voiceHint: 'Annonce la suite et les précautions',
     noVoice:

@@ -49,7 +49,7 @@ export const player: Messages['player'] = {
   sound: {
     title: '音とペース',
     mute: 'ミュート',
-    muteHint: 'マナーモード中でもガイドの音は鳴ります',
+    muteHint: 'オフの場合、マナーモード中でもガイドの音が鳴ります',
     voice: '音声ガイド',
     voiceHint: '次の動きと注意点を読み上げます',
     noVoice: 'この端末には日本語の音声がないため、合図音でお知らせします。端末の読み上げ設定から音声を追加できます。',

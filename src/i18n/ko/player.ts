@@ -49,7 +49,7 @@ export const player: Messages['player'] = {
   sound: {
     title: '소리와 속도',
     mute: '음소거',
-    muteHint: '휴대폰이 무음이어도 안내 소리는 나와요',
+    muteHint: '끄면 휴대폰이 무음이어도 안내 소리가 나와요',
     voice: '음성 안내',
     voiceHint: '다음 동작과 주의할 점을 알려 줘요',
     noVoice:

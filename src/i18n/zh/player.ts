@@ -49,7 +49,7 @@ export const player: Messages['player'] = {
   sound: {
     title: '声音与节奏',
     mute: '静音',
-    muteHint: '手机静音时，引导音仍会播放',
+    muteHint: '关闭时，即使手机静音也会播放引导音',
     voice: '语音引导',
     voiceHint: '播报下一个动作和注意事项',
     noVoice: '这部手机没有中文语音，将改用提示音引导。你可以在手机的文字转语音设置中添加。',

@@ -10,7 +10,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { DARK_COLORS, PICTURE_COLORS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
-import { useCurrentExercise, useIsPaused, useRunState } from './useRunState';
+import { useCurrentExercise, useRunState } from './useRunState';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -19,7 +19,8 @@ export function PaneStatus({ isAboveTextGuide }: { isAboveTextGuide: boolean }):
   const { t } = useTranslation();
   const exercise = useCurrentExercise();
   const phase = useRunState((state) => state.phase);
-  const isPaused = useIsPaused();
+  // A sheet or dialog that pauses the run explains itself.
+  const isPaused = useRunState(({ pauseReason }) => pauseReason === 'user' || pauseReason === 'interruption');
 
   const hasSide = exercise.isUnilateral && !isBeforeStep(phase);
   const sideLabel = t(phase.isSecondSide ? 'player.secondSide' : 'player.firstSide');

@@ -43,7 +43,7 @@ export function TextGuide({ exercise, isMirrored }: TextGuideProps): ReactElemen
       >
         {steps.map((step, index) => (
           <View key={step} accessible style={styles.step}>
-            <Text variant="label" color="onPictureSecondary" style={textStyle}>
+            <Text variant="label" color="onPictureSecondary" style={[textStyle, styles.number]}>
               {index + 1}
             </Text>
             <Text color="onPicture" style={[textStyle, styles.instruction]}>
@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: SPACING.sm },
   text: { fontSize: 14, lineHeight: 19 },
   largeText: { fontSize: 16, lineHeight: 22, marginVertical: 2 },
+  number: { minWidth: 11 },
   instruction: { flex: 1 },
 });
