@@ -35,6 +35,14 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'filtered',
+    arrange: async ({ open, openTab, page, t }) => {
+      await open();
+      await openTab('courses');
+      await page.getByRole('checkbox', { name: t('courses.durationBand', { min: 6, max: 10 }) }).click();
+    },
+  },
+  {
     name: 'empty',
     arrange: async ({ open, openTab, page, catalogue, t }) => {
       await open();

@@ -17,8 +17,6 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { COURSE_TINTS, PICTURE_COLORS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
-export const CARD_MARGIN = 6;
-
 export const CourseCard = memo(function CourseCard({ course }: { course: Course }): ReactElement {
   const navigation = useNavigation();
   const { t, format } = useTranslation();
@@ -34,11 +32,11 @@ export const CourseCard = memo(function CourseCard({ course }: { course: Course 
   ]);
 
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false} style={styles.fill}>
       <Touchable
         aria-label={format.facts([title, minutes, facts, isDownloaded && t('downloads.downloaded')])}
         onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
-        style={styles.content}
+        style={styles.fill}
       >
         <TrainerPicture
           exerciseId={course.coverExerciseId}
@@ -67,8 +65,7 @@ export const CourseCard = memo(function CourseCard({ course }: { course: Course 
 });
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, margin: CARD_MARGIN },
-  content: { flexGrow: 1 },
+  fill: { flexGrow: 1 },
   cover: { aspectRatio: 4 / 3 },
   marks: {
     position: 'absolute',

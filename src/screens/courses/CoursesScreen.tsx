@@ -1,47 +1,35 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { COURSES } from '@/catalogue/courses';
 import { EmptyState } from '@/components/EmptyState';
 import { Button } from '@/components/ui/Button';
+import { CardGrid, type CardGridHandle } from '@/components/ui/CardGrid';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useColumnCount } from '@/components/ui/useColumnCount';
 import type { Course } from '@/domain/course';
 import { alternateThemes, EMPTY_COURSE_FILTER, filterCourses } from '@/domain/courseFilter';
 import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/metrics';
 
-import { CARD_MARGIN, CourseCard } from './CourseCard';
+import { CourseCard } from './CourseCard';
 import { CourseFilters } from './CourseFilters';
-
-const LIST_PADDING = SPACING.lg - CARD_MARGIN;
-
-function renderCourse({ item }: { item: Course }): ReactElement {
-  return <CourseCard course={item} />;
-}
 
 export function CoursesScreen(): ReactElement {
   const { t } = useTranslation();
-  const columnCount = useColumnCount();
   const [filter, setFilter] = useState(EMPTY_COURSE_FILTER);
   const courses = useMemo(() => alternateThemes(filterCourses(COURSES, filter)), [filter]);
-  const listRef = useRef<FlashListRef<Course>>(null);
+  const listRef = useRef<CardGridHandle<Course>>(null);
   useScrollToTop(listRef);
 
   return (
     <Screen>
       <ScreenHeader title={t('common.tabs.courses')} />
-      <FlashList
+      <CardGrid
         ref={listRef}
-        data={courses}
-        numColumns={columnCount}
-        keyExtractor={(course) => course.id}
-        renderItem={renderCourse}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
+        items={courses}
+        renderCard={(course) => <CourseCard course={course} />}
         ListHeaderComponent={<CourseFilters filter={filter} courseCount={courses.length} onChange={setFilter} />}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
@@ -55,7 +43,6 @@ export function CoursesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: LIST_PADDING, paddingBottom: SPACING.lg },
   // The theme row scrolls from edge to edge.
-  header: { marginHorizontal: -LIST_PADDING },
+  header: { marginHorizontal: -SPACING.lg },
 });
