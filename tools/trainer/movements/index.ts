@@ -13,10 +13,12 @@ import { CORE_STABILITY_FLOOR } from './coreStability/floor';
 import { CORE_STABILITY_SEATED } from './coreStability/seated';
 import { CORE_STABILITY_STANDING } from './coreStability/standing';
 import { MOBILITY_FLOOR } from './mobility/floor';
+import { MOBILITY_INCHWORM } from './mobility/inchworm';
 import { MOBILITY_SEATED } from './mobility/seated';
 import { MOBILITY_STANDING } from './mobility/standing';
 import { STRENGTH_FLOOR } from './strength/floor';
 import { STRENGTH_SEATED } from './strength/seated';
+import { STRENGTH_SQUATS_AND_LUNGES } from './strength/squatsAndLunges';
 import { STRENGTH_STANDING } from './strength/standing';
 import { STRETCHING_FLOOR } from './stretching/floor';
 import { STRETCHING_SEATED } from './stretching/seated';
@@ -41,10 +43,12 @@ export const MOVEMENTS: Record<string, Movement> = {
   ...CORE_STABILITY_SEATED,
   ...CORE_STABILITY_STANDING,
   ...MOBILITY_FLOOR,
+  ...MOBILITY_INCHWORM,
   ...MOBILITY_SEATED,
   ...MOBILITY_STANDING,
   ...STRENGTH_FLOOR,
   ...STRENGTH_SEATED,
+  ...STRENGTH_SQUATS_AND_LUNGES,
   ...STRENGTH_STANDING,
   ...STRETCHING_FLOOR,
   ...STRETCHING_SEATED,

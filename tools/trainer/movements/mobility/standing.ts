@@ -1,48 +1,138 @@
 import {
   HANDS,
+  HAND_SHAPES,
   STANDING,
   bendKnee,
   createCircles,
+  createRepetition,
   defineMovement,
-  keepBodyStraight,
+  holdPose,
   pinFoot,
   placeAt,
-  placeHandOnFloor,
-  type Pose,
+  placeHandOnDesk,
+  placeHandOnFrontWall,
+  standAtDesk,
+  standBesideWall,
+  standFacingWall,
   type Movement,
+  type Pose,
 } from '../authoring';
 
-function walkHandsTo(leftZ: number, rightZ: number, { heelLift, knee }: { heelLift: number; knee: number }): Pose {
-  const shoulderZ = (leftZ + rightZ) / 2 - 0.06;
-  return {
-    handL: placeHandOnFloor(leftZ),
-    handR: placeHandOnFloor(rightZ),
-    foot: pinFoot({ heelLift }),
-    pelvisY: bendKnee(knee, { guess: 0.72 }),
-    pelvisZ: placeAt('shoulder', { z: shoulderZ }, { guess: shoulderZ - 0.42 }),
-    pelvisPitch: placeAt('shoulder', { y: leftZ === rightZ ? 0.53 : 0.51 }, { guess: 100 }),
-    spineFlexion: 14,
-  };
-}
-
-const INCHWORM_WALK_OUT: [number, Pose][] = [
-  [1.1, { pelvisY: bendKnee(45), pelvisPitch: 62, spineFlexion: 18, shoulderFlexion: 80, forearmPronation: 70 }],
-  [2.3, { ...walkHandsTo(0.52, 0.52, { heelLift: 0, knee: 66 }), spineFlexion: 36 }],
-  [3.1, walkHandsTo(0.52, 0.85, { heelLift: 8, knee: 50 })],
-  [3.9, walkHandsTo(1.12, 0.85, { heelLift: 30, knee: 28 })],
-  [4.7, walkHandsTo(1.12, 1.37, { heelLift: 52, knee: 14 })],
-  [
-    5.6,
-    {
-      ...walkHandsTo(1.37, 1.37, { heelLift: 72, knee: 5 }),
-      ...keepBodyStraight({ y: 0.4, z: 0.9 }),
-      spineFlexion: 0,
-      highlight: 1,
-    },
-  ],
-];
+const KNEE_RAISED: Pose = { footR: pinFoot({ y: 0.39, z: 0.33, pitch: 18 }), highlightR: 0.8 };
+const KNEE_OPENED: Pose = { footR: pinFoot({ x: 0.32, y: 0.37, z: 0.17, yaw: 56, pitch: 18 }), highlightR: 1 };
+const TOES_TAPPED_OUTSIDE: Pose = { footR: pinFoot({ x: 0.22, z: 0.04, yaw: 46, heelLift: 30 }), footLoadR: 0 };
+const LEG_PASSING: Pose = { hipFlexionR: 15, hipAbductionR: 5, kneeFlexionR: 26, ankleDorsiflexionR: 14 };
 
 export const MOBILITY_STANDING: Record<string, Movement> = {
+  'arm-circle': defineMovement(STANDING, {
+    camera: { azimuth: 32, elevation: 7 },
+    highlights: ['shoulders', 'chest'],
+    duration: 4,
+    posterTime: 2.45,
+    keyframes: [
+      [0, { shoulderFlexion: 12, shoulderAbduction: 12 }],
+      [0.8, { shoulderFlexion: 85, shoulderAbduction: 10, elbowFlexion: 8 }],
+      [1.55, { shoulderFlexion: 150, shoulderAbduction: 36, shoulderExternalRotation: 20, highlight: 0.8 }],
+      [
+        2,
+        {
+          shoulderFlexion: 98,
+          shoulderAbduction: 118,
+          shoulderExternalRotation: 66,
+          forearmPronation: -10,
+          highlight: 1,
+        },
+      ],
+      [
+        2.45,
+        {
+          shoulderFlexion: 12,
+          shoulderAbduction: 128,
+          shoulderExternalRotation: 78,
+          forearmPronation: -15,
+          highlight: 1,
+        },
+      ],
+      [2.95, { shoulderFlexion: -16, shoulderAbduction: 84, shoulderExternalRotation: 48, scapulaProtraction: -8 }],
+      [3.5, { shoulderFlexion: -14, shoulderAbduction: 36, shoulderExternalRotation: 16 }],
+    ],
+  }),
+  'shoulder-pendulum': defineMovement(standAtDesk(0.48), {
+    camera: { azimuth: -84, elevation: 9 },
+    highlights: ['shoulders'],
+    base: {
+      footL: pinFoot({ z: 0.16 }),
+      footR: pinFoot({ z: -0.26, yaw: 10 }),
+      handL: placeHandOnDesk(0.54),
+      handR: null,
+      pelvisY: bendKnee(12),
+      pelvisZ: -0.1,
+      pelvisPitch: 45,
+      highlightL: 0,
+      highlightR: 1,
+    },
+    duration: 4,
+    posterTime: 0.9,
+    keyframes: createCircles({ period: 2, count: 2 }, (cosine, sine) => ({
+      shoulderFlexionR: 43 + 14 * cosine,
+      shoulderAbductionR: 6 + 15 * sine,
+      elbowFlexionR: 6,
+      scapulaProtractionR: 8,
+    })),
+  }),
+  'standing-side-bend': defineMovement(STANDING, {
+    camera: { azimuth: 8, elevation: 6 },
+    highlights: ['obliques'],
+    base: { shoulderAbduction: 6, elbowFlexion: 6, knuckleFlexion: 4, fingerFlexion: 6 },
+    duration: 11,
+    posterTime: 2.8,
+    appendMirroredHalf: true,
+    keyframes: [
+      [0, {}],
+      ...holdPose(1.8, 3.8, {
+        pelvisRoll: -3,
+        spineSideBend: -25,
+        neckSideBend: -4,
+        shoulderAbductionR: 22,
+        shoulderAbductionL: -3,
+        shoulderExternalRotationL: -45,
+        forearmPronationL: -40,
+        elbowFlexionL: 34,
+        highlightL: 1,
+      }),
+    ],
+  }),
+  'arm-swing-twist': defineMovement(STANDING, {
+    camera: { azimuth: 8, elevation: 8 },
+    highlights: ['obliques', 'upperBack'],
+    base: { foot: pinFoot({ x: 0.17, yaw: 8 }), pelvisY: bendKnee(18) },
+    duration: 4,
+    posterTime: 1,
+    appendMirroredHalf: true,
+    keyframes: [
+      [0, { shoulderAbduction: 28, shoulderExternalRotation: -25, elbowFlexion: 14 }],
+      [
+        1,
+        {
+          footL: pinFoot({ x: 0.17, yaw: 8, heelLift: 30, pivot: -34 }),
+          footLoadL: 0.5,
+          pelvisYaw: -32,
+          spineRotation: -16,
+          neckRotation: -12,
+          shoulderFlexionL: 28,
+          shoulderAbductionL: -4,
+          shoulderExternalRotationL: -84,
+          elbowFlexionL: 78,
+          wristFlexionL: 16,
+          shoulderFlexionR: -32,
+          shoulderAbductionR: 12,
+          shoulderExternalRotationR: -88,
+          elbowFlexionR: 74,
+          highlight: 1,
+        },
+      ],
+    ],
+  }),
   'hip-circle': defineMovement(STANDING, {
     camera: { azimuth: 24, elevation: 12 },
     highlights: ['outerHips', 'lowerBack'],
@@ -53,25 +143,97 @@ export const MOBILITY_STANDING: Record<string, Movement> = {
       pelvisRoll: placeAt('head', { x: 0 }),
       pelvisPitch: placeAt('head', { z: 0.06 }),
     },
-    duration: 8,
+    isSequence: true,
+    duration: 16,
     posterTime: 1,
     keyframes: [false, true].flatMap((isReversed) =>
-      createCircles({ start: isReversed ? 4 : 0, period: 4, isReversed }, (cosine, sine) => ({
+      createCircles({ start: isReversed ? 8 : 0, period: 4, count: 2, isReversed }, (cosine, sine) => ({
         pelvisX: 0.11 * sine,
         pelvisZ: 0.03 + 0.09 * cosine,
       })),
     ),
   }),
-  inchworm: defineMovement(STANDING, {
-    camera: { azimuth: 80, elevation: 9 },
-    highlights: ['hamstrings', 'abdomen'],
-    props: { mat: true },
-    duration: 12,
-    posterTime: 3.3,
+  'standing-back-extension': defineMovement(STANDING, {
+    camera: { azimuth: 84, elevation: 6 },
+    highlights: ['lowerBack', 'hipFlexors'],
+    base: {
+      foot: pinFoot({ x: 0.15, yaw: 8 }),
+      hand: { ...HANDS.onBackOfPelvis, fingers: [-0.28, -0.95, -0.12] },
+      scapulaProtraction: -8,
+    },
+    ...createRepetition(
+      { pelvisPitch: -5, spineFlexion: -18, neckFlexion: 13, scapulaProtraction: -14, highlight: 1 },
+      { out: 2, pause: 2, back: 2 },
+    ),
+  }),
+  'wall-angel': defineMovement(STANDING, {
+    camera: { azimuth: 28, elevation: 6 },
+    highlights: ['shoulders', 'chest'],
+    props: { wall: { side: 'back', distance: 0.2 } },
+    base: {
+      pelvisY: bendKnee(16),
+      pelvisZ: -0.095,
+      shoulderFlexion: -8,
+      shoulderAbduction: 55,
+      shoulderExternalRotation: 92,
+      elbowFlexion: 115,
+      scapulaProtraction: -10,
+      ...HAND_SHAPES.flat,
+    },
+    ...createRepetition({ shoulderAbduction: 138, elbowFlexion: 16, highlight: 1 }, { out: 3, back: 3 }),
+    posterTime: 1,
+  }),
+  'leg-swing': defineMovement(standBesideWall('L', 0.6), {
+    camera: { azimuth: -68, elevation: 7 },
+    highlights: ['hipFlexors', 'hamstrings'],
+    base: {
+      ...LEG_PASSING,
+      handR: HANDS.onHip,
+      pelvisZ: 0.03,
+      pelvisRoll: 3,
+      spineSideBend: -3,
+      highlightL: 0,
+      highlightR: 1,
+    },
+    duration: 2,
+    posterTime: 0.5,
     keyframes: [
       [0, {}],
-      ...INCHWORM_WALK_OUT,
-      ...INCHWORM_WALK_OUT.map(([time, pose]) => [12.2 - time, pose] as const).reverse(),
+      [0.5, { hipFlexionR: 40, kneeFlexionR: 6, ankleDorsiflexionR: 0, pelvisPitch: -2 }],
+      [1, {}],
+      [1.5, { hipFlexionR: -13, kneeFlexionR: 16, ankleDorsiflexionR: 4, pelvisPitch: 3 }],
     ],
+  }),
+  'standing-hip-opener': defineMovement(standBesideWall('L', 0.6), {
+    camera: { azimuth: -24, elevation: 8 },
+    highlights: ['outerHips', 'hipFlexors'],
+    base: { handR: HANDS.onHip, footLoadR: 0.1, highlightL: 0 },
+    duration: 9,
+    posterTime: 3,
+    keyframes: [
+      ...holdPose(0, 0.3, {}),
+      [1.4, KNEE_RAISED],
+      [3.2, KNEE_OPENED],
+      ...holdPose(4.4, 4.7, TOES_TAPPED_OUTSIDE),
+      [5.9, KNEE_OPENED],
+      [7.8, KNEE_RAISED],
+    ],
+  }),
+  'knee-to-wall-rock': defineMovement(standFacingWall(0.27), {
+    camera: { azimuth: -106, elevation: 6 },
+    highlights: ['calves'],
+    base: {
+      hand: placeHandOnFrontWall(0.27, { x: 0.22, y: 1.26 }),
+      footR: pinFoot({ yaw: 0 }),
+      footL: pinFoot({ z: -0.38 }),
+      pelvisY: bendKnee(18, { side: 'R' }),
+      pelvisZ: bendKnee(8, { side: 'L', guess: -0.18 }),
+      pelvisPitch: 4,
+      highlightL: 0,
+    },
+    ...createRepetition(
+      { pelvisY: bendKnee(60, { side: 'R' }), pelvisZ: bendKnee(16, { side: 'L' }), pelvisPitch: 2, highlightR: 1 },
+      { out: 1.6, pause: 2, back: 1.6 },
+    ),
   }),
 };

@@ -5,55 +5,38 @@ import {
   bendKnee,
   createRepetition,
   defineMovement,
-  holdPose,
   keepBodyStraight,
   pinFoot,
+  placeHandOnDesk,
   placeHandOnFrontWall,
   standAtDesk,
+  standBesideWall,
   standFacingWall,
-  touchFloor,
-  type Pose,
+  type HandPin,
   type Movement,
+  type Pose,
 } from '../authoring';
 
-const LUNGE_STANCE: Pose = {
-  footR: pinFoot({ z: -0.8, yaw: 0, heelLift: 42 }),
-  footLoadR: 0.5,
-  pelvisPitch: 8,
-  pelvisY: bendKnee(16),
+/** Joint angles keep the knee straight as the leg leaves the floor; a pinned foot would lift in an arc. */
+const RIGHT_LEG_UNLOADED: Pose = {
+  hipFlexionR: 0,
+  hipAbductionR: 5,
+  kneeFlexionR: 4,
+  ankleDorsiflexionR: 7,
+  pelvisRoll: 3.5,
+  spineSideBend: -3.5,
 };
-const LUNGE_BOTTOM: Pose = {
-  footR: pinFoot({ z: -0.8, yaw: 0, heelLift: 66 }),
-  footLoadR: 0.8,
-  pelvisPitch: 6,
-  pelvisY: touchFloor('knee', { height: 0.08, guess: 0.55 }),
-  highlightL: 1,
+
+const HAND_IN_HIP_CREASE: HandPin = {
+  space: 'pelvis',
+  at: [0.135, 0.055, 0.058],
+  fingers: [-0.62, -0.5, 0.6],
+  palm: [-0.7, 0, -0.7],
+  elbow: [1, 0, -0.6],
+  curl: 8,
 };
 
 export const STRENGTH_STANDING: Record<string, Movement> = {
-  squat: defineMovement(STANDING, {
-    camera: { azimuth: 58, elevation: 9 },
-    highlights: ['quadriceps', 'glutes'],
-    base: { foot: pinFoot({ x: 0.15, yaw: 12 }) },
-    ...createRepetition(
-      {
-        pelvisY: bendKnee(85),
-        pelvisPitch: 38,
-        spineFlexion: -4,
-        neckFlexion: -16,
-        shoulderFlexion: 116,
-        elbowFlexion: 4,
-        forearmPronation: 60,
-        highlight: 1,
-      },
-      { out: 3, back: 2 },
-    ),
-  }),
-  'heel-raise': defineMovement(standFacingWall(), {
-    camera: { azimuth: 116, elevation: 6 },
-    highlights: ['calves'],
-    ...createRepetition({ foot: pinFoot({ heelLift: 34 }), highlight: 1 }, { out: 2, pause: 1, back: 3 }),
-  }),
   'wall-push-up': defineMovement(standFacingWall(0.66), {
     camera: { azimuth: 112, elevation: 8 },
     highlights: ['chest', 'shoulders'],
@@ -64,25 +47,67 @@ export const STRENGTH_STANDING: Record<string, Movement> = {
     },
     ...createRepetition({ pelvisPitch: bendElbow(90), highlight: 1 }, { out: 2, back: 1.8 }),
   }),
-  'mini-squat': defineMovement(standAtDesk(), {
-    camera: { azimuth: 96, elevation: 8 },
-    highlights: ['quadriceps', 'glutes'],
-    ...createRepetition({ pelvisY: bendKnee(42), pelvisPitch: 32, highlight: 1 }, { out: 2, back: 2 }),
+  'desk-push-up': defineMovement(standAtDesk(), {
+    camera: { azimuth: 82, elevation: 8 },
+    highlights: ['chest', 'shoulders'],
+    base: {
+      hand: { ...placeHandOnDesk(0.305, 0.22), elbow: [0.6, 0.1, -0.8] },
+      foot: pinFoot({ z: -0.5, yaw: 0, heelLift: 18 }),
+      ...keepBodyStraight({ y: 0.8, z: -0.15 }),
+      pelvisPitch: bendElbow(10, { guess: 30 }),
+    },
+    ...createRepetition(
+      { foot: pinFoot({ z: -0.5, yaw: 0, heelLift: 28 }), pelvisPitch: bendElbow(98), highlight: 1 },
+      { out: 2, back: 1.8 },
+    ),
   }),
-  'reverse-lunge': defineMovement(STANDING, {
-    camera: { azimuth: 68, elevation: 8 },
-    highlights: ['quadriceps', 'glutes'],
-    base: { hand: HANDS.onHip },
-    duration: 12,
-    posterTime: 3.2,
-    appendMirroredHalf: true,
-    keyframes: [
-      [0, {}],
-      [0.4, { footLoadR: 0.2 }],
-      [1.4, LUNGE_STANCE],
-      ...holdPose(3, 3.3, LUNGE_BOTTOM),
-      [4.6, LUNGE_STANCE],
-      [5.6, { footLoadR: 0.2 }],
-    ],
+  'heel-raise': defineMovement(standFacingWall(), {
+    camera: { azimuth: 107, elevation: 6 },
+    highlights: ['calves'],
+    ...createRepetition({ foot: pinFoot({ heelLift: 34 }), highlight: 1 }, { out: 2, pause: 1, back: 3 }),
+  }),
+  'single-leg-heel-raise': defineMovement(standFacingWall(), {
+    camera: { azimuth: -106, elevation: 6 },
+    highlights: ['calves'],
+    base: { hipFlexionL: 4, kneeFlexionL: 76, ankleDorsiflexionL: -20, highlightL: 0 },
+    ...createRepetition({ footR: pinFoot({ heelLift: 34 }), highlightR: 1 }, { out: 2, back: 3 }),
+  }),
+  'toe-raise': defineMovement(standBesideWall('L'), {
+    camera: { azimuth: -78, elevation: 4 },
+    highlights: ['shins'],
+    ...createRepetition({ foot: pinFoot({ heelLift: -26 }), highlight: 1 }, { out: 2, back: 3 }),
+  }),
+  'standing-side-leg-lift': defineMovement(standBesideWall('L', 0.6), {
+    camera: { azimuth: -20, elevation: 6 },
+    highlights: ['outerHips'],
+    base: { ...RIGHT_LEG_UNLOADED, handR: HANDS.onHip, highlightL: 0 },
+    ...createRepetition({ hipAbductionR: 27, highlightR: 1 }, { out: 2, back: 3 }),
+  }),
+  'standing-leg-curl': defineMovement(standFacingWall(), {
+    camera: { azimuth: -106, elevation: 6 },
+    highlights: ['hamstrings'],
+    base: { footR: pinFoot({ z: -0.06, heelLift: 24 }), footLoadR: 0.1, highlightL: 0 },
+    ...createRepetition(
+      { hipFlexionR: 2, kneeFlexionR: 92, ankleDorsiflexionR: 0, highlightR: 1 },
+      { out: 1.6, pause: 2, back: 3 },
+    ),
+  }),
+  'standing-hip-extension': defineMovement(standFacingWall(), {
+    camera: { azimuth: -106, elevation: 6 },
+    highlights: ['glutes'],
+    base: { ...RIGHT_LEG_UNLOADED, highlightL: 0 },
+    ...createRepetition(
+      { hipFlexionR: -18, ankleDorsiflexionR: 14, pelvisPitch: 5, highlightR: 1 },
+      { out: 2, pause: 2, back: 2 },
+    ),
+  }),
+  'hip-hinge': defineMovement(STANDING, {
+    camera: { azimuth: 76, elevation: 7 },
+    highlights: ['glutes', 'hamstrings'],
+    base: { hand: HAND_IN_HIP_CREASE, pelvisY: bendKnee(12) },
+    ...createRepetition(
+      { pelvisY: bendKnee(24), pelvisPitch: 50, spineFlexion: -2, neckFlexion: -5, highlight: 1 },
+      { out: 3, back: 2 },
+    ),
   }),
 };
