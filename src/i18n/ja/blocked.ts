@@ -6,6 +6,7 @@ export const blocked: Messages['blocked'] = {
   onlyAvoidedTitle: '個別のブロックはなし',
   unblockExercise: '%{name}のブロックを解除',
   avoidTitle: '動きの種類で避ける',
-  avoidMessage: 'その動きを含む種目はすべてブロック扱いになり、検索に表示されず、コースやメニューでも飛ばされます。',
+  avoidMessage:
+    'その動きを含む種目はすべてブロック扱いになり、検索に表示されず、コースやメニューでもスキップされます。',
   availableCount: '全%{total}種目のうち%{available}種目を利用できます',
 };

@@ -28,7 +28,7 @@ export const common: Messages['common'] = {
   },
   video: '動画',
   textGuideOnly: 'テキストガイドのみ',
-  lowImpact: '低負荷',
+  lowImpact: '低衝撃',
   steps: 'やり方',
   formTips: 'フォームのコツ',
   cautions: '注意点',
@@ -51,7 +51,7 @@ export const common: Messages['common'] = {
   favouriteRemoved: 'お気に入りから外しました',
   saveAsMenu: 'メニューとして保存',
   unknownExercise: 'この種目は現在ありません',
-  allStepsBlocked: 'すべてのステップがブロックされています',
+  allStepsBlocked: 'すべての種目がブロックされています',
   saveFailed: '変更を保存できませんでした。空き容量を確認して、もう一度お試しください。',
   failure: {
     bootTitle: 'データを開けませんでした',

@@ -3,7 +3,7 @@ import type { Messages } from '../messages';
 export const downloads: Messages['downloads'] = {
   notDownloaded: '動画は未ダウンロードです。ネットに接続するとダウンロードできます。',
   waitingForWifi: 'Wi-Fiに接続するとダウンロードします。',
-  useMobileData: 'モバイル通信を使う（%{size}）',
+  useMobileData: '今回だけモバイル通信（%{size}）',
   lowStorage:
     '空き容量が少ないため、ダウンロードを停止しました。設定で動画のキャッシュを削除するか、空き容量を増やしてください。',
   downloadingVideo: '動画をダウンロード中 · %{percent}%',

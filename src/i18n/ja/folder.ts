@@ -3,8 +3,8 @@ import type { Messages } from '../messages';
 export const folder: Messages['folder'] = {
   favourites: 'お気に入り',
   myMenus: 'マイメニュー',
-  noFavourites: 'エクササイズのハートをタップすると、ここに保存されます',
-  browse: 'エクササイズを探す',
+  noFavourites: '種目のハートをタップすると、ここに保存されます',
+  browse: '種目をさがす',
   noMenus: '最初のメニューを作りましょう',
   noMenusMessage: '好きな種目を、好きな順番とペースで。',
   menuCount: {
@@ -41,7 +41,7 @@ export const folder: Messages['folder'] = {
   addExercises: '種目を追加',
   favourite: 'お気に入り',
   addedCount: '追加済み ×%{count}',
-  tryAnotherName: '別の名前や短い言葉で探してみてください。',
+  tryAnotherName: '別の名前や短い言葉でさがしてみてください。',
   secondsLabel: '運動時間（秒）',
   restLabel: 'このあとの休憩（秒）',
   increase: '%{label}を増やす',

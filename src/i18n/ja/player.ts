@@ -14,7 +14,7 @@ export const player: Messages['player'] = {
   firstSide: '片側',
   secondSide: '反対側',
   nextUp: '次は',
-  lastStep: '最後のエクササイズ',
+  lastStep: '最後の種目',
   almostThere: 'あと少しです',
   paused: '一時停止中',
   pausedByInterruption: 'アプリを離れたため一時停止しました。準備ができたら再開してください。',
@@ -43,7 +43,7 @@ export const player: Messages['player'] = {
   },
   minutesMoved: '動いた時間',
   doneOf: '%{done}/%{total}',
-  exercisesDone: 'エクササイズ',
+  exercisesDone: '種目',
   repeat: 'もう一度',
   saveFailed: '今回の記録をまだ保存できていません。空き容量を確認して、もう一度お試しください。',
   sound: {

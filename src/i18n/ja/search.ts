@@ -16,7 +16,7 @@ export const search: Messages['search'] = {
     difficulties: '難易度',
     postures: '姿勢',
   },
-  lowImpactOnly: '低負荷のみ',
+  lowImpactOnly: '低衝撃のみ',
   removeFilter: '絞り込みを解除：%{label}',
   clearFilters: 'すべて解除',
   showResults: {

@@ -7,8 +7,8 @@ export const settings: Messages['settings'] = {
     data: 'マイデータ',
   },
   skipBlocked: {
-    title: 'ブロック中のステップを飛ばす',
-    description: 'コースでの設定です。マイメニューでは常に飛ばします。',
+    title: 'ブロック中の種目をスキップ',
+    description: 'コースでの設定です。マイメニューでは常にスキップします。',
   },
   backup: {
     export: 'バックアップを書き出す',
@@ -22,7 +22,7 @@ export const settings: Messages['settings'] = {
     menus: 'メニュー',
     sessions: '運動の記録',
     blocked: 'ブロック中の種目',
-    replaceWarning: 'この端末のお気に入り、メニュー、記録、ブロックリスト、設定はすべて置き換えられます。',
+    replaceWarning: 'この端末のお気に入り、メニュー、履歴、ブロックリスト、設定はすべて置き換えられます。',
     confirm: 'データを置き換える',
     restoring: '復元しています…',
     restored: 'バックアップを復元しました',
@@ -52,7 +52,7 @@ export const settings: Messages['settings'] = {
     title: 'データをリセット',
     confirmTitle: 'データをリセットしますか？',
     confirmMessage:
-      'お気に入り、メニュー、記録、ブロックリスト、設定、ダウンロードした動画を削除します。元には戻せません。残しておきたい場合は、先にバックアップを書き出してください。',
+      'お気に入り、メニュー、履歴、ブロックリスト、設定、ダウンロードした動画を削除します。元には戻せません。残しておきたい場合は、先にバックアップを書き出してください。',
     confirm: 'すべて削除',
     done: 'データをリセットしました',
   },
@@ -68,7 +68,7 @@ export const settings: Messages['settings'] = {
     notTreatment:
       'Yururiが紹介するのは一般的な運動で、治療ではありません。種目、コース、翻訳はAIモデルが作成したもので、医療の専門家による確認は受けていません。',
     emergency: {
-      title: 'すぐに中止して、直ちに受診してください',
+      title: '中止して、ただちに受診してください',
       chest: '胸の痛み、めまい、強い息切れ',
       nerves: '陰部やお尻のしびれ、または新たな排尿・排便の異常を伴う腰や背中の痛み',
       legs: '両脚の痛み・脱力・しびれを伴う、または大きな事故の後の腰や背中の痛み',
@@ -77,7 +77,7 @@ export const settings: Messages['settings'] = {
       title: '中止して、早めに受診してください',
       joints: '関節や筋肉の痛みが続くとき（翌日の軽い筋肉痛は正常です）',
       back: '発熱を伴う、または横になると悪化して眠りを妨げる腰や背中の痛み',
-      knee: '膝をけがした、膝に熱・赤み・腫れがある、または体重をかけられないとき',
+      knee: 'ひざをけがした、ひざに熱・赤み・腫れがある、または体重をかけられないとき',
     },
     askFirst: {
       title: '始める前に医師に相談してください',
@@ -92,7 +92,7 @@ export const settings: Messages['settings'] = {
     privacy: {
       title: 'プライバシー',
       localTitle: 'アカウントも追跡もありません',
-      local: 'お気に入り、メニュー、記録、設定はこの端末に保存されます。Yururiが送信することはありません。',
+      local: 'お気に入り、メニュー、履歴、設定はこの端末に保存されます。Yururiが送信することはありません。',
       videosTitle: '通信は動画のダウンロードだけ',
       videos: '一般的なダウンロードと同様に、動画サーバーにはIPアドレスと取得したファイル名が伝わります。',
       backupsTitle: 'バックアップ',

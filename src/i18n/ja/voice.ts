@@ -20,7 +20,7 @@ export const voice: Messages['voice'] = {
   },
   support: {
     chair: '安定した椅子を使います。',
-    wall: '壁を使います。',
+    wall: '壁のそばで行います。',
     desk: '動かない机を使います。',
     towel: 'タオルを使います。',
   },

@@ -178,7 +178,7 @@ export const courses: CourseTextById = {
     description: '助産師や医師の許可が出てから、呼吸、骨盤底筋、軽いお腹の運動を行います。',
   },
   'back-evening-ease': {
-    title: '夜の腰いたわり',
+    title: '腰をいたわる夜の体操',
     description: '座り仕事や力仕事のあとの腰を、動かし、伸ばし、休ませます。',
   },
   'back-steady-core': {
