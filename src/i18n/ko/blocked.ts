@@ -2,7 +2,7 @@ import type { Messages } from '../messages';
 
 export const blocked: Messages['blocked'] = {
   emptyTitle: '차단한 운동이 없어요',
-  emptyMessage: '맞지 않는 운동은 해당 페이지에서 ‘차단’을 탭하면 더 이상 나오지 않아요.',
+  emptyMessage: '맞지 않는 운동은 해당 페이지에서 ‘차단’을 누르면 더 이상 나오지 않아요.',
   onlyAvoidedTitle: '따로 차단한 운동이 없어요',
   unblockExercise: '%{name} 차단 해제',
   avoidTitle: '동작 종류로 피하기',

@@ -51,7 +51,7 @@ export const common: Messages['common'] = {
   favouriteRemoved: '즐겨찾기에서 삭제했어요',
   saveAsMenu: '내 루틴으로 저장',
   unknownExercise: '더 이상 제공되지 않는 운동',
-  allStepsBlocked: '모든 단계가 차단되어 있어요',
+  allStepsBlocked: '모든 운동이 차단되어 있어요',
   saveFailed: '변경 내용을 저장하지 못했어요. 저장 공간을 확인하고 다시 시도해 주세요.',
   failure: {
     bootTitle: '데이터를 열 수 없어요',

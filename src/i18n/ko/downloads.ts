@@ -13,7 +13,7 @@ export const downloads: Messages['downloads'] = {
   title: '영상 다운로드',
   downloadAll: '모두 다운로드',
   downloadingAll: '모두 다운로드 중',
-  paused: '다운로드 일시 중지',
+  paused: '다운로드 일시정지',
   cancelDownloadAll: '다운로드 취소',
   allDownloaded: '모든 영상 다운로드 완료',
   videoCount: {
@@ -26,7 +26,7 @@ export const downloads: Messages['downloads'] = {
   cacheSize: '캐시 크기',
   clearCache: '캐시 삭제',
   clearTitle: '영상 캐시를 삭제할까요?',
-  clearMessage: '%{size}를 비우고 모든 다운로드를 멈춰요. 코스나 운동을 열면 영상을 다시 다운로드해요.',
+  clearMessage: '%{size}의 공간을 비우고 모든 다운로드를 멈춰요. 코스나 운동을 열면 영상을 다시 다운로드해요.',
   clearConfirm: '삭제',
   cacheCleared: '영상 캐시를 삭제했어요',
 };

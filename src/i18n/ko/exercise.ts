@@ -12,7 +12,7 @@ export const exercise: Messages['exercise'] = {
     one: '좌우 %{count}회씩',
     other: '좌우 %{count}회씩',
   },
-  bothSides: '좌우 한 번씩',
+  bothSides: '한쪽씩 차례로',
   alternatives: '더 쉬운 방법',
   about: '운동 정보',
   equipment: '준비물',

@@ -7,7 +7,7 @@ export const settings: Messages['settings'] = {
     data: '내 데이터',
   },
   skipBlocked: {
-    title: '차단한 단계 건너뛰기',
+    title: '차단한 운동 건너뛰기',
     description: '코스에 적용돼요. 내 루틴에서는 항상 건너뛰어요.',
   },
   backup: {
@@ -51,7 +51,7 @@ export const settings: Messages['settings'] = {
     title: '내 데이터 초기화',
     confirmTitle: '데이터를 초기화할까요?',
     confirmMessage:
-      '즐겨찾기, 루틴, 기록, 차단 목록, 설정, 다운로드한 동영상을 삭제해요. 되돌릴 수 없으니 남겨 두려면 먼저 백업을 내보내 주세요.',
+      '즐겨찾기, 루틴, 기록, 차단 목록, 설정, 다운로드한 영상을 삭제해요. 되돌릴 수 없으니 남겨 두려면 먼저 백업을 내보내 주세요.',
     confirm: '모두 삭제',
     done: '데이터를 초기화했어요',
   },
@@ -61,7 +61,7 @@ export const settings: Messages['settings'] = {
     subtitle: '홈 트레이닝 가이드',
     version: '버전 %{version}',
     exercises: '운동',
-    videos: '동영상',
+    videos: '영상',
     courses: '코스',
     safety: '안전하게 운동하기',
     notTreatment:
@@ -75,11 +75,11 @@ export const settings: Messages['settings'] = {
     seeDoctor: {
       title: '멈추고 빠른 시일 안에 진료를 받으세요',
       joints: '관절이나 근육 통증이 계속될 때(다음 날 가벼운 근육통은 정상이에요)',
-      back: '열이 나거나, 누우면 심해져 잠을 방해하는 허리 통증',
+      back: '열을 동반하거나, 누우면 심해져 잠을 방해하는 허리 통증',
       knee: '무릎을 다쳤거나, 열감·붉어짐·부기가 있거나, 체중을 실을 수 없을 때',
     },
     askFirst: {
-      title: '시작하기 전에 의사와 상담하세요',
+      title: '시작하기 전에 의사와 상의하세요',
       conditions: '원인 모를 새 증상, 부정맥, 혈전, 통증이 있는 탈장이 있을 때',
       recovery: '최근 넘어졌거나, 최근 눈 수술을 받았거나, 인공 고관절 수술을 받았을 때',
       bonesAndEyes: '골다공증이나 녹내장이 있을 때(맞지 않는 동작이 있어요)',
@@ -91,8 +91,8 @@ export const settings: Messages['settings'] = {
       title: '개인정보',
       localTitle: '계정도 추적도 없어요',
       local: '즐겨찾기, 루틴, 기록, 설정은 이 휴대폰에 저장되며 Yururi는 이를 업로드하지 않아요.',
-      videosTitle: '동영상을 받을 때만 연결해요',
-      videos: '다른 다운로드와 마찬가지로 동영상 서버는 IP 주소와 요청한 파일을 알 수 있어요.',
+      videosTitle: '영상을 받을 때만 연결해요',
+      videos: '다른 다운로드와 마찬가지로 영상 서버는 IP 주소와 요청한 파일을 알 수 있어요.',
       backupsTitle: '백업',
       backups:
         '내보낸 백업은 암호화되지 않으며 직접 선택한 곳으로만 전송돼요. iPhone과 iPad에서는 iCloud나 컴퓨터 백업에도 데이터가 포함될 수 있어요.',
@@ -100,6 +100,6 @@ export const settings: Messages['settings'] = {
   },
   licences: {
     title: '라이선스',
-    introduction: 'Yururi는 다음 글꼴과 오픈 소스 라이브러리를 사용해요. 탭하면 라이선스를 볼 수 있어요.',
+    introduction: 'Yururi는 다음 글꼴과 오픈 소스 라이브러리를 사용해요. 누르면 라이선스를 볼 수 있어요.',
   },
 };
