@@ -1,3 +1,297 @@
 import type { ExerciseTextById } from '../../catalogueText';
 
-export const coreStability: ExerciseTextById = {};
+export const coreStability: ExerciseTextById = {
+  'pelvic-floor-hold': {
+    name: 'Kegel lentos',
+    aliases: ['suelo pélvico', 'piso pélvico', 'ejercicios de Kegel'],
+    steps: [
+      'Siéntate cómodamente, con los pies apoyados y las rodillas algo separadas.',
+      'Contrae y eleva los músculos con los que retendrías los gases y la orina.',
+      'Mantén de 3 a 10 segundos, respirando con normalidad.',
+      'Suelta del todo y descansa el mismo tiempo.',
+    ],
+    formTips: ['Eleva por dentro, sin tensar glúteos ni muslos.', 'Soltar del todo importa tanto como elevar.'],
+    cautions: [
+      'Nunca lo practiques mientras orinas.',
+      'Para y consulta si te duele o si después no logras relajar los músculos.',
+      'Tras el parto, consulta si notas pesadez pélvica o pérdidas, y si llevas sonda, espera a que te la retiren.',
+    ],
+    smallerVersion: 'Eleva suavemente 2 segundos y descansa 5.',
+  },
+  'pelvic-floor-quick-squeeze': {
+    name: 'Kegel rápidos',
+    aliases: ['suelo pélvico', 'piso pélvico', 'contracciones rápidas'],
+    steps: [
+      'Siéntate con la espalda recta y los muslos y glúteos relajados.',
+      'Eleva con firmeza durante 1 segundo los músculos que retienen los gases y la orina.',
+      'Suelta del todo durante 2 segundos.',
+      'Repite a un ritmo constante.',
+    ],
+    formTips: [
+      'Suelta del todo antes de cada contracción.',
+      'Lleva hacia arriba y adentro, sin empujar hacia abajo, y sigue respirando.',
+    ],
+    cautions: [
+      'No lo uses para cortar el chorro de orina.',
+      'Si te duele al contraer, para y consulta a un médico o fisioterapeuta.',
+      'Tras el parto, si llevas sonda, espera a que te la retiren, y consulta si siguen la pesadez o las pérdidas.',
+    ],
+    smallerVersion: 'Haz tres contracciones suaves y descansa más tiempo.',
+  },
+  'abdominal-brace': {
+    name: 'Activación del abdomen profundo',
+    aliases: ['transverso abdominal'],
+    steps: [
+      'Acuéstate boca arriba, con las rodillas dobladas y los dedos justo por dentro de los huesos de la cadera.',
+      'Exhala y activa suavemente el abdomen bajo.',
+      'Mantén de 5 a 10 segundos sin dejar de respirar.',
+      'Relaja del todo antes de repetir.',
+    ],
+    formTips: ['Activa tan suave que puedas hablar.', 'Nota una ligera tensión bajo los dedos, sin mover la espalda.'],
+    cautions: [
+      'Tras el parto, afloja y consulta si se abulta el abdomen o notas pesadez pélvica o dolor en la herida.',
+      'Pasadas las 16 semanas de embarazo, practica en una silla o acuéstate de lado.',
+      'Con prótesis de cadera, acuéstate en una cama firme o quédate en una silla.',
+    ],
+    smallerVersion: 'Activa el abdomen durante una sola exhalación.',
+  },
+  'bent-knee-fall-out': {
+    name: 'Apertura de una rodilla',
+    aliases: ['caída lateral de rodilla', 'control pélvico'],
+    steps: [
+      'Acuéstate boca arriba con las rodillas dobladas, los pies apoyados y las manos en los huesos de la cadera.',
+      'Abre la rodilla derecha hacia el lado, más o menos hasta la mitad, en 3 segundos.',
+      'Vuelve a subirla sin mover la rodilla izquierda.',
+      'Haz lo mismo con la rodilla izquierda y alterna.',
+    ],
+    formTips: ['Las caderas no se mueven bajo tus manos.', 'Exhala al bajar la rodilla, con el abdomen algo activo.'],
+    cautions: [
+      'Abre menos si te duele la ingle o la pelvis; con prótesis de cadera, consulta antes a tu equipo médico.',
+      'Pasadas las 16 semanas de embarazo, eleva el tronco con almohadas.',
+    ],
+    smallerVersion: 'Abre la rodilla solo el ancho de una mano.',
+  },
+  'lying-march': {
+    name: 'Marcha boca arriba',
+    aliases: ['marcha supina', 'marcha acostado'],
+    steps: [
+      'Acuéstate boca arriba, con las rodillas dobladas y los pies apoyados, y activa un poco el abdomen.',
+      'Sube la rodilla derecha en 2 segundos hasta que quede sobre la cadera.',
+      'Apoya el pie con suavidad.',
+      'Sube la rodilla izquierda y sigue, una pierna cada vez.',
+    ],
+    formTips: ['No muevas la espalda al cambiar de pierna.', 'Exhala en cada subida.'],
+    cautions: [
+      'Sube menos con dolor de espalda o prótesis de cadera; para si el dolor baja por la pierna.',
+      'Tras el parto, afloja y consulta si se abulta el abdomen o notas pesadez pélvica.',
+      'Pasadas las 16 semanas de embarazo, haz la marcha en una silla.',
+    ],
+    smallerVersion: 'Levanta solo el talón, con la punta en la colchoneta.',
+  },
+  'all-fours-leg-slide': {
+    name: 'Pierna atrás en cuatro apoyos',
+    aliases: ['deslizamiento en cuadrupedia'],
+    steps: [
+      'Apóyate en manos y rodillas con la espalda plana.',
+      'Desliza el pie derecho atrás en 3 segundos hasta estirar la pierna, con la punta en la colchoneta.',
+      'Deslízalo de vuelta.',
+      'Desliza igual el pie izquierdo y alterna.',
+    ],
+    formTips: ['Espalda plana como una mesa.', 'Mira la colchoneta y mantén el peso en el centro.'],
+    cautions: [
+      'Arrodíllate sobre una toalla doblada y para si te duele estar de rodillas.',
+      'Si te duelen las muñecas, apoya los puños o los antebrazos.',
+      'Con prótesis de cadera o rodilla, consulta a tu equipo médico antes de ponerte en cuatro apoyos.',
+    ],
+    smallerVersion: 'Desliza el pie solo hasta la mitad.',
+  },
+  'wall-plank': {
+    name: 'Plancha en la pared',
+    aliases: ['plancha de pie'],
+    steps: [
+      'Apoya los antebrazos en vertical en una pared, con los codos a la altura de los hombros.',
+      'Retrocede hasta que el cuerpo quede inclinado en línea recta.',
+      'Mantén 10 segundos con el abdomen firme.',
+      'Acércate para descansar y repite.',
+    ],
+    formTips: ['Orejas, caderas y talones en línea.', 'Empuja la pared con los antebrazos y respira con regularidad.'],
+    cautions: [
+      'Si te duelen los hombros, baja los codos y acércate.',
+      'Asegúrate de que los pies no pueden resbalar hacia atrás.',
+    ],
+    smallerVersion: 'Retrocede solo la mitad y mantén 5 segundos.',
+  },
+  'bird-dog': {
+    name: 'Perro de caza',
+    aliases: ['bird dog', 'superman en cuadrupedia'],
+    steps: [
+      'Ponte en cuatro apoyos con la espalda plana y la mirada hacia abajo.',
+      'Estira el brazo derecho al frente y la pierna izquierda atrás, en línea con el cuerpo.',
+      'Mantén 5 segundos y regresa.',
+      'Estira el brazo izquierdo y la pierna derecha, y sigue alternando.',
+    ],
+    formTips: [
+      'Alarga en vez de subir, con las caderas niveladas.',
+      'Activa el abdomen y sigue respirando mientras mantienes.',
+    ],
+    cautions: [
+      'Sube menos la pierna si te molesta la espalda; para si el dolor baja por la pierna.',
+      'Pon algo blando bajo las rodillas; si te duele una muñeca o un hombro, deja las dos manos apoyadas.',
+      'Tras el parto, para si se abulta el abdomen o notas pesadez pélvica.',
+    ],
+    smallerVersion: 'Levanta solo un brazo o una pierna cada vez.',
+  },
+  'curl-up': {
+    name: 'Abdominal corto',
+    aliases: ['curl-up de McGill', 'crunch'],
+    steps: [
+      'Acuéstate boca arriba, con la rodilla derecha doblada, la pierna izquierda estirada y las manos bajo la zona lumbar.',
+      'Despega apenas la cabeza y los hombros a la vez.',
+      'Mantén 7 segundos sin dejar de respirar y baja.',
+      'Repite y cambia la rodilla doblada.',
+    ],
+    formTips: ['Sube muy poco, sin meter la barbilla.', 'Conserva la pequeña curva lumbar sobre las manos.'],
+    cautions: [
+      'No lo hagas con osteoporosis, en el embarazo o si se abulta el abdomen tras el parto.',
+      'Baja la cabeza si se te carga el cuello, y para si notas mareo u hormigueo.',
+      'Para si te duele la espalda o el dolor se extiende a la pierna.',
+    ],
+    smallerVersion: 'Activa el abdomen y aligera el peso de la cabeza sin levantarla.',
+  },
+  'knee-side-plank': {
+    name: 'Plancha lateral de rodillas',
+    aliases: ['puente lateral'],
+    steps: [
+      'Acuéstate sobre el lado derecho y apoya el antebrazo, con las rodillas dobladas una sobre otra.',
+      'Eleva las caderas hasta alinear cabeza, caderas y rodillas.',
+      'Mantén 8 segundos, baja y descansa 3.',
+      'Repite, date la vuelta y cambia de lado.',
+    ],
+    formTips: ['El codo queda justo bajo el hombro.', 'Siéntelo en el costado de abajo y sigue respirando.'],
+    cautions: [
+      'Baja si te duele el hombro de apoyo.',
+      'Pon algo blando bajo la rodilla de abajo si te molesta.',
+      'Con prótesis de cadera o tras el parto, consulta antes a tu equipo médico; para si se abulta el abdomen.',
+    ],
+    smallerVersion: 'Empuja la colchoneta con la mano de arriba y sube solo 3 segundos.',
+  },
+  'knee-plank': {
+    name: 'Plancha de rodillas',
+    aliases: ['plancha modificada'],
+    steps: [
+      'Acuéstate boca abajo y apóyate en los antebrazos, con los codos bajo los hombros.',
+      'Eleva las caderas hasta alinear cabeza, caderas y rodillas.',
+      'Mantén 10 segundos.',
+      'Baja, descansa 3 segundos y vuelve a subir.',
+    ],
+    formTips: ['Aprieta abdomen y glúteos, y respira.', 'Mira la colchoneta entre las manos.'],
+    cautions: [
+      'Baja si la espalda se hunde o te duele; para si el dolor baja por la pierna.',
+      'Pon algo blando bajo las rodillas y descansa si te duelen los hombros.',
+      'No la hagas en el embarazo; tras el parto, para si se abulta el abdomen o notas pesadez pélvica.',
+    ],
+    smallerVersion: 'Deja las caderas un poco más altas y mantén 5 segundos.',
+  },
+  'dead-bug': {
+    name: 'Bicho muerto',
+    aliases: ['dead bug', 'brazo y pierna contrarios'],
+    steps: [
+      'Acuéstate boca arriba, con los brazos hacia el techo, las rodillas dobladas sobre las caderas y las espinillas horizontales.',
+      'En 3 segundos, baja el brazo derecho tras la cabeza y estira la pierna izquierda sin tocar la colchoneta.',
+      'Lleva ambos a la posición inicial.',
+      'Usa el brazo izquierdo y la pierna derecha, y sigue alternando.',
+    ],
+    formTips: ['Estira solo mientras la espalda no se mueva.', 'Exhala despacio en cada extensión.'],
+    cautions: [
+      'Deja la pierna más alta si la espalda se arquea o te molesta; para si el dolor baja por la pierna.',
+      'Acorta el movimiento del brazo si te duele el hombro.',
+      'No lo hagas con prótesis de cadera, pasadas las 16 semanas de embarazo o si se abulta el abdomen tras el parto.',
+    ],
+    smallerVersion: 'Apoya los brazos y toca el suelo con un talón, con la rodilla doblada.',
+  },
+  'seated-lean-back': {
+    name: 'Inclinación atrás en silla',
+    aliases: ['abdominales en silla'],
+    steps: [
+      'Siéntate en la mitad delantera del asiento, con los pies apoyados y los brazos cruzados sobre el pecho.',
+      'Inclínate hacia atrás en 2 segundos con la columna larga, sin llegar al respaldo.',
+      'Mantén 3 segundos.',
+      'Usa el abdomen para enderezarte.',
+    ],
+    formTips: ['Pecho alto y pies en el suelo.', 'Inclínate en bloque desde las caderas, sin contener la respiración.'],
+    cautions: [
+      'Inclínate menos si te molesta la espalda y para si el dolor baja por la pierna.',
+      'Con osteoporosis, mantén la espalda recta en todo momento.',
+      'Durante o después del embarazo, para si aparece un bulto a lo largo del abdomen.',
+    ],
+    smallerVersion: 'Sujeta los bordes del asiento e inclínate la mitad.',
+  },
+  'forearm-plank': {
+    name: 'Plancha de antebrazos',
+    aliases: ['plancha abdominal', 'plank'],
+    steps: [
+      'Acuéstate boca abajo con los codos bajo los hombros y los dedos de los pies afirmados en el suelo.',
+      'Eleva caderas y rodillas hasta alinear cabeza, caderas y talones.',
+      'Mantén hasta 20 segundos, respirando con regularidad.',
+      'Baja primero las rodillas y descansa.',
+    ],
+    formTips: ['Caderas al nivel de los hombros.', 'Empuja el suelo y aprieta los glúteos.'],
+    cautions: [
+      'Apoya las rodillas si te duelen la espalda o los hombros; para si el dolor baja por la pierna.',
+      'Respira en todo momento, sobre todo si tienes hipertensión.',
+      'No la hagas en el embarazo, ni tras el parto si se abulta el abdomen o notas pesadez pélvica.',
+    ],
+    smallerVersion: 'Deja las rodillas en la colchoneta y mantén 10 segundos.',
+  },
+  'side-plank': {
+    name: 'Plancha lateral',
+    aliases: ['side plank', 'oblicuos'],
+    steps: [
+      'Acuéstate sobre el lado derecho y apoya el antebrazo, con las piernas estiradas y el pie de arriba delante.',
+      'Pon la mano izquierda en la cadera y sube hasta alinear cabeza, caderas y pies.',
+      'Mantén 10 segundos y baja durante 3.',
+      'Repite, date la vuelta y cambia de lado.',
+    ],
+    formTips: ['Empuja el suelo y mantén altas las caderas.', 'Deja el codo bajo el hombro y el pecho al frente.'],
+    cautions: [
+      'Baja si te duele el hombro o la espalda; para si el dolor baja por la pierna.',
+      'Durante o después del embarazo, para si se abulta el abdomen o te duele la pelvis.',
+      'No la hagas con prótesis de cadera, porque la pierna de arriba cruza por delante.',
+    ],
+    smallerVersion: 'Dobla la rodilla de abajo y déjala en la colchoneta.',
+  },
+  'bear-hold': {
+    name: 'Plancha del oso',
+    aliases: ['bear plank', 'cuadrupedia con rodillas elevadas'],
+    steps: [
+      'Ponte en cuatro apoyos, con los dedos de los pies afirmados y la espalda plana.',
+      'Despega apenas las dos rodillas de la colchoneta.',
+      'Mantén 8 segundos, con respiraciones cortas y regulares.',
+      'Baja las rodillas con suavidad y descansa 3 segundos.',
+    ],
+    formTips: ['Rodillas bajas y espalda plana.', 'Abre los dedos y siente cómo trabajan el abdomen y los muslos.'],
+    cautions: [
+      'Baja si te duelen las muñecas, los hombros o las rodillas, y deja algo blando bajo las rodillas.',
+      'Durante o después del embarazo, para si notas pesadez pélvica, pérdidas de orina o el abdomen abultado.',
+      'Con prótesis de cadera o rodilla, consulta a tu equipo médico antes de ponerte en cuatro apoyos.',
+    ],
+    smallerVersion: 'Empuja con las manos y los dedos de los pies sin levantar las rodillas.',
+  },
+  'plank-shoulder-tap': {
+    name: 'Plancha con toque de hombros',
+    aliases: ['shoulder taps'],
+    steps: [
+      'Desde cuatro apoyos, pasa a una plancha con brazos estirados y los pies bien separados.',
+      'Toca el hombro izquierdo con la mano derecha y vuelve a apoyarla.',
+      'Toca el hombro derecho con la mano izquierda.',
+      'Sigue alternando, unos 2 segundos por toque.',
+    ],
+    formTips: ['Evita que las caderas se balanceen.', 'Separar más los pies da estabilidad; exhala en cada toque.'],
+    cautions: [
+      'Para si te duele una muñeca o un hombro al cargar el peso.',
+      'Descansa si la zona lumbar se hunde o te molesta; para si el dolor baja por la pierna.',
+      'No la hagas en el embarazo, ni tras el parto si se abulta el abdomen.',
+    ],
+    smallerVersion: 'Toca los hombros con las rodillas en la colchoneta.',
+  },
+};

@@ -1,3 +1,627 @@
 import type { ExerciseTextById } from '../../catalogueText';
 
-export const strength: ExerciseTextById = {};
+export const strength: ExerciseTextById = {
+  'shoulder-blade-squeeze': {
+    name: 'Juntar los omóplatos',
+    aliases: ['retracción escapular', 'escápulas'],
+    steps: [
+      'Siéntate con la espalda recta, los codos doblados a los lados y las palmas hacia arriba.',
+      'Abre los antebrazos hacia fuera mientras juntas los omóplatos.',
+      'Mantén 3 segundos.',
+      'Vuelve a llevar las manos al frente.',
+    ],
+    formTips: ['Hombros bajos y codos junto al cuerpo.', 'Siéntelo entre los omóplatos, sin sacar las costillas.'],
+    cautions: ['Si notas un pinchazo en el hombro, abre menos y aprieta con más suavidad.'],
+    smallerVersion: 'Deja las manos en el regazo y lleva suavemente los omóplatos atrás.',
+  },
+  'towel-pull-down': {
+    name: 'Jalón con toalla',
+    aliases: ['jalón al pecho', 'dorsales con toalla'],
+    steps: [
+      'Siéntate con la espalda recta y sujeta una toalla sobre la cabeza, con las manos más abiertas que los hombros.',
+      'Tira de los extremos para mantenerla tensa.',
+      'Bájala por delante de la cara hasta las clavículas en 2 segundos.',
+      'Súbela de nuevo sin perder la tensión.',
+    ],
+    formTips: ['Guía con los codos, hacia abajo y afuera.', 'Exhala al tirar y siente cómo bajan los omóplatos.'],
+    cautions: [
+      'Empieza más abajo si te duelen los hombros al subir los brazos.',
+      'Mantén la toalla por delante, nunca detrás de la nuca.',
+    ],
+    smallerVersion: 'Empieza con la toalla a la altura de los ojos y bájala hasta el pecho.',
+  },
+  'wall-push-up': {
+    name: 'Flexiones en la pared',
+    aliases: ['lagartijas en la pared', 'flexiones de pie'],
+    steps: [
+      'Ponte a un brazo de distancia de una pared, con las palmas en ella a la altura del pecho.',
+      'Dobla los codos en 2 segundos para acercar el pecho a la pared.',
+      'Empuja hasta estirar los brazos.',
+    ],
+    formTips: ['Cuerpo en línea y talones apoyados.', 'Inhala al acercarte y exhala al empujar.'],
+    cautions: [
+      'Si te duelen las muñecas, acércate para que carguen menos peso.',
+      'Si te duele un hombro, baja las manos y dobla menos los codos.',
+    ],
+    smallerVersion: 'Acércate medio paso e inclínate solo un poco.',
+  },
+  'seated-knee-extension': {
+    name: 'Extensión de rodilla en silla',
+    aliases: ['cuádriceps sentado', 'estirar la rodilla'],
+    steps: [
+      'Siéntate al fondo de la silla, con la espalda y los muslos apoyados.',
+      'Estira la rodilla derecha en 2 segundos, con la punta del pie hacia ti.',
+      'Mantén 2 segundos y baja el pie en 3 segundos.',
+      'Repite y cambia de pierna.',
+    ],
+    formTips: ['Deja el muslo apoyado y baja despacio.', 'Siente cómo se tensa el muslo por encima de la rodilla.'],
+    cautions: [
+      'Si te duele la rodilla, muévete solo en el tramo que te resulte cómodo.',
+      'Si la rodilla está caliente, roja o hinchada, ve al médico antes de ejercitarla.',
+    ],
+    smallerVersion: 'Sube el pie hasta la mitad y no lo mantengas arriba.',
+  },
+  'quad-set': {
+    name: 'Contracción de cuádriceps',
+    aliases: ['isométrico de cuádriceps', 'apretar el muslo'],
+    steps: [
+      'Acuéstate boca arriba con la rodilla izquierda doblada y la pierna derecha estirada.',
+      'Tensa la parte delantera del muslo derecho, empujando la rodilla hacia la colchoneta.',
+      'Mantén 5 segundos y relaja durante 3.',
+      'Repite varias veces y cambia de pierna.',
+    ],
+    formTips: ['Siente cómo la rótula sube hacia la cadera.', 'Cuenta en voz alta para no dejar de respirar.'],
+    cautions: [
+      'Si te duele la rodilla al presionar, pon debajo una toalla pequeña enrollada y haz menos fuerza.',
+      'Pasadas las 16 semanas de embarazo, siéntate con la espalda apoyada para hacerlo.',
+      'Con prótesis de cadera, usa una cama firme en vez del suelo.',
+    ],
+    smallerVersion: 'Tensa a media fuerza solo 2 segundos.',
+  },
+  'short-arc-quad': {
+    name: 'Extensión de rodilla con toalla',
+    aliases: ['cuádriceps en arco corto', 'extensión terminal'],
+    steps: [
+      'Acuéstate boca arriba con la rodilla izquierda doblada y un rollo grueso de toalla bajo la derecha.',
+      'Levanta el talón derecho hasta estirar esa rodilla.',
+      'Mantén 5 segundos y baja en 2 segundos.',
+      'Repite, mueve el rollo y cambia de pierna.',
+    ],
+    formTips: [
+      'La rodilla no se despega del rollo.',
+      'Lleva la punta del pie hacia ti y siente cómo se tensa el muslo.',
+    ],
+    cautions: [
+      'Si te duele al estirar del todo la rodilla, detente justo antes.',
+      'Pasadas las 16 semanas de embarazo, recuéstate sobre almohadas en vez de quedar en horizontal.',
+      'Con prótesis de cadera, usa una cama firme en vez del suelo.',
+    ],
+    smallerVersion: 'Usa un rollo más fino y mantén solo 2 segundos.',
+  },
+  'glute-squeeze': {
+    name: 'Contracción de glúteos',
+    aliases: ['apretar los glúteos', 'isométrico de glúteos'],
+    steps: [
+      'Siéntate con la espalda recta y los dos pies apoyados.',
+      'Aprieta los dos glúteos y mantén 5 segundos.',
+      'Suelta del todo durante 3 segundos y repite.',
+    ],
+    formTips: [
+      'Respira con normalidad mientras aprietas.',
+      'Puede que subas un poco en el asiento; deja los muslos sueltos.',
+    ],
+    cautions: ['Aprieta menos si te duele la cadera o el coxis, y para si el dolor baja por la pierna.'],
+    smallerVersion: 'Aprieta suavemente 2 segundos y descansa más tiempo.',
+  },
+  'towel-knee-squeeze': {
+    name: 'Presión de toalla con rodillas',
+    aliases: ['aductores sentado', 'isométrico de aductores'],
+    steps: [
+      'Siéntate con los pies apoyados y una toalla gruesa enrollada entre las rodillas.',
+      'Apriétala con las rodillas, más o menos a media fuerza, durante 5 segundos.',
+      'Afloja 3 segundos sin dejarla caer.',
+    ],
+    formTips: ['Aprieta igual de ambos lados y respira.', 'Siéntelo en la cara interna de los muslos.'],
+    cautions: [
+      'Para si te duele la ingle o el pubis, sobre todo durante o después del embarazo.',
+      'Con prótesis de cadera, consulta antes a tu equipo médico y separa las rodillas con un rollo grueso.',
+    ],
+    smallerVersion: 'Aprieta solo lo justo para sostener la toalla.',
+  },
+  'towel-toe-curl': {
+    name: 'Arrugar la toalla con el pie',
+    aliases: ['dedos de los pies', 'arco plantar'],
+    steps: [
+      'Siéntate con el pie derecho descalzo sobre una toalla extendida.',
+      'Encoge los dedos para arrastrar la toalla hacia el talón.',
+      'Abre los dedos y vuelve a arrastrarla.',
+      'Alisa la toalla y cambia de pie.',
+    ],
+    formTips: ['Apoya el talón y usa los cinco dedos.', 'Siente cómo sube el arco del pie; un suelo liso ayuda.'],
+    cautions: [
+      'Si te da un calambre en el pie, para y lleva suavemente los dedos hacia arriba.',
+      'Aparta la toalla antes de levantarte para no resbalar.',
+    ],
+    smallerVersion: 'Encoge y abre los dedos sin mover la toalla.',
+  },
+  'assisted-sit-to-stand': {
+    name: 'Levantarse con ayuda de las manos',
+    aliases: ['sentarse y levantarse', 'pararse de la silla'],
+    steps: [
+      'Siéntate cerca del borde delantero, con los pies un poco por detrás de las rodillas.',
+      'Inclínate hacia delante y empuja los bordes del asiento hasta ponerte de pie del todo.',
+      'Nota la silla detrás de las piernas y busca el asiento con las manos.',
+      'Siéntate despacio, en 3 segundos.',
+    ],
+    formTips: [
+      'Lleva la nariz sobre los pies antes de subir.',
+      'Empuja sobre todo con las piernas y exhala al levantarte.',
+    ],
+    cautions: [
+      'Pon la silla contra una pared, ten un apoyo fijo cerca y siéntate si te mareas.',
+      'Si te duelen las rodillas o las muñecas, usa un asiento más alto y empuja sobre los muslos.',
+      'Con prótesis de cadera, consulta a tu equipo médico la altura del asiento y cuánto puedes inclinarte.',
+    ],
+    smallerVersion: 'Pon un cojín firme en el asiento para acortar la subida.',
+  },
+  'mini-squat': {
+    name: 'Minisentadilla con apoyo',
+    aliases: ['mini sentadilla', 'sentadilla asistida'],
+    steps: [
+      'Ponte de pie con las manos en una mesa estable y los pies al ancho de las caderas.',
+      'Lleva las caderas atrás y dobla un poco las rodillas, en 2 segundos.',
+      'Empuja con los pies para enderezarte.',
+    ],
+    formTips: [
+      'Rodillas alineadas con las puntas de los pies.',
+      'Deja los talones apoyados, como si fueras a sentarte en un taburete alto.',
+    ],
+    cautions: [
+      'Si te duelen las rodillas, dóblalas menos; para si una se bloquea o te falla.',
+      'Usa una mesa que no pueda deslizarse ni volcarse.',
+    ],
+    smallerVersion: 'Baja apenas y carga más peso en las manos.',
+  },
+  'heel-raise': {
+    name: 'Elevación de talones',
+    aliases: ['ponerse de puntillas', 'gemelos', 'pantorrillas'],
+    steps: [
+      'Ponte frente a una pared, con las manos en ella y los pies al ancho de las caderas.',
+      'Sube de puntillas con los dos pies en 2 segundos.',
+      'Espera un segundo arriba.',
+      'Baja los talones en 3 segundos.',
+    ],
+    formTips: [
+      'Sube en vertical y baja despacio.',
+      'Carga el peso sobre los dedos gordos para que los tobillos no se vayan hacia fuera.',
+    ],
+    cautions: [
+      'Mantén las dos manos en la pared y no uses calcetines que resbalen.',
+      'Para si notas un dolor agudo en la pantorrilla o encima del talón.',
+    ],
+    smallerVersion: 'Levanta los talones solo un dedo del suelo.',
+  },
+  'toe-raise': {
+    name: 'Elevación de puntas',
+    aliases: ['tibial anterior', 'levantar las puntas'],
+    steps: [
+      'Ponte de lado con una mano en la pared y los pies al ancho de las caderas.',
+      'Levanta las puntas de los dos pies en 2 segundos, con los talones apoyados.',
+      'Bájalas sin ruido en 3 segundos.',
+    ],
+    formTips: ['Tronco recto, sin echar las caderas atrás.', 'Siéntelo a lo largo de las espinillas.'],
+    cautions: [
+      'Puedes irte hacia atrás, así que mantén la mano en la pared y el suelo despejado.',
+      'Si notas inestabilidad, sujétate a una mesa fija o hazlo en una silla.',
+    ],
+    smallerVersion: 'Levanta la punta de un solo pie cada vez.',
+  },
+  'standing-side-leg-lift': {
+    name: 'Elevación lateral de pierna de pie',
+    aliases: ['abducción de cadera de pie', 'abductores'],
+    steps: [
+      'Ponte de lado a la pared, con la espalda recta y la mano izquierda en ella.',
+      'Levanta un poco hacia el lado la pierna derecha estirada, en 2 segundos.',
+      'Bájala en 3 segundos y repite.',
+      'Date la vuelta y cambia de pierna.',
+    ],
+    formTips: ['Punta del pie al frente y tronco recto.', 'Basta con subir poco; siéntelo en el lado de la cadera.'],
+    cautions: [
+      'No sueltes el apoyo y baja el pie siempre que notes inestabilidad.',
+      'Con prótesis de cadera, consulta a tu equipo médico antes de levantar la pierna de lado.',
+    ],
+    smallerVersion: 'Desliza el pie hacia fuera y de vuelta sin despegarlo del suelo.',
+  },
+  'standing-leg-curl': {
+    name: 'Flexión de rodilla de pie',
+    aliases: ['curl femoral de pie', 'talón al glúteo'],
+    steps: [
+      'Ponte frente a la pared y apoya las dos manos.',
+      'Dobla la rodilla derecha y sube el talón por detrás, más o menos hasta la altura de la rodilla.',
+      'Mantén 2 segundos y baja en 3 segundos.',
+      'Repite y trabaja la otra pierna.',
+    ],
+    formTips: ['Mantén un muslo junto al otro.', 'Siéntelo detrás del muslo y deja suelta la rodilla de apoyo.'],
+    cautions: [
+      'Sube menos el talón si te duele la rodilla o te da un calambre en el muslo.',
+      'Mantén las manos en la pared mientras estés sobre una pierna y evita los calcetines que resbalen.',
+    ],
+    smallerVersion: 'Sube el talón solo hasta la altura del otro tobillo.',
+  },
+  'standing-hip-extension': {
+    name: 'Extensión de cadera de pie',
+    aliases: ['patada de glúteo de pie', 'pierna atrás'],
+    steps: [
+      'Ponte frente a la pared con las dos manos en ella.',
+      'Lleva la pierna derecha estirada un poco hacia atrás, despegándola del suelo.',
+      'Mantén 2 segundos y bájala.',
+      'Repite despacio y cambia de pierna.',
+    ],
+    formTips: ['Sube con el glúteo, sin arquear la espalda.', 'Mantén el tronco recto; el movimiento es pequeño.'],
+    cautions: [
+      'Sube menos si te molesta la zona lumbar y para si el dolor baja por la pierna.',
+      'No sueltes la pared y usa un suelo que no resbale.',
+      'Con prótesis de cadera, consulta a tu equipo médico antes de llevar la pierna atrás.',
+    ],
+    smallerVersion: 'Desliza la punta del pie hacia atrás en vez de levantarla.',
+  },
+  'glute-bridge': {
+    name: 'Puente de glúteos',
+    aliases: ['elevación de cadera', 'elevación de pelvis'],
+    steps: [
+      'Acuéstate boca arriba, con las rodillas dobladas, los pies al ancho de las caderas y los brazos a los lados.',
+      'Eleva las caderas en 2 segundos hasta alinear hombros, caderas y rodillas.',
+      'Mantén 2 segundos.',
+      'Baja a la colchoneta en 3 segundos.',
+    ],
+    formTips: [
+      'Empuja con los talones y aprieta los glúteos.',
+      'Mantén las costillas abajo y no cargues el cuello.',
+      'Si te dan calambres en los muslos, acerca los pies.',
+    ],
+    cautions: [
+      'Sube menos si notas un pinchazo en la espalda y para si el dolor baja por la pierna.',
+      'Pasadas las 16 semanas de embarazo, pasa poco tiempo boca arriba y ponte de lado si sientes que te desmayas.',
+      'Con prótesis de cadera, consulta a tu equipo médico antes de elevar las caderas o bajar al suelo.',
+    ],
+    smallerVersion: 'Despega apenas las caderas de la colchoneta.',
+  },
+  clamshell: {
+    name: 'La almeja',
+    aliases: ['clamshell', 'concha', 'glúteo medio'],
+    steps: [
+      'Acuéstate sobre el lado izquierdo, con la cabeza en el brazo y las caderas y rodillas flexionadas.',
+      'Con los pies juntos, sube la rodilla derecha en 2 segundos.',
+      'Bájala con control y repite.',
+      'Ponte del otro lado y cambia de pierna.',
+    ],
+    formTips: ['Una cadera sobre la otra, sin irte atrás.', 'Siéntelo en la parte lateral y alta del glúteo.'],
+    cautions: [
+      'Con prótesis de cadera, consulta antes a tu equipo médico y mantén una almohada entre las rodillas.',
+      'Si te duele apoyar la cadera, pon algo blando debajo o para.',
+    ],
+    smallerVersion: 'Separa las rodillas solo unos dedos.',
+  },
+  'neck-press': {
+    name: 'Presión suave de cuello',
+    aliases: ['isométricos cervicales', 'fortalecer el cuello'],
+    steps: [
+      'Siéntate con la espalda recta y pon una palma en la frente.',
+      'Empuja suavemente la cabeza contra ella 5 segundos, sin moverte.',
+      'Relaja y empuja igual contra la palma con la parte de atrás de la cabeza.',
+      'Repite en el lado derecho de la cabeza y luego en el izquierdo.',
+    ],
+    formTips: [
+      'Usa solo una cuarta parte de tu fuerza.',
+      'Mantén la cabeza quieta, la mandíbula suelta y la respiración fluida.',
+    ],
+    cautions: [
+      'Para de inmediato si notas mareo, dolor de cabeza u hormigueo en un brazo.',
+      'Con una lesión de cuello o hipertensión, consulta antes a un médico.',
+    ],
+    smallerVersion: 'Empuja contra las yemas de dos dedos solo 2 segundos.',
+  },
+  'sit-to-stand': {
+    name: 'Levantarse sin manos',
+    aliases: ['sentadilla en silla', 'sentarse y pararse'],
+    steps: [
+      'Siéntate con los brazos cruzados sobre el pecho y los pies un poco por detrás de las rodillas.',
+      'Inclínate hacia delante y ponte de pie del todo en 2 segundos.',
+      'Lleva las caderas atrás, hacia el asiento.',
+      'Siéntate con suavidad en 3 segundos.',
+    ],
+    formTips: [
+      'Baja con suavidad, sin dejarte caer.',
+      'Mantén las rodillas separadas, en la misma dirección que los pies.',
+    ],
+    cautions: [
+      'Pon la silla contra una pared, cerca de un apoyo fijo; usa las manos si notas inestabilidad.',
+      'Si te duelen las rodillas, eleva el asiento con un cojín firme.',
+      'Con prótesis de cadera, respeta los límites de flexión que te indicó tu equipo médico.',
+    ],
+    smallerVersion: 'Usa un asiento más alto y empuja sobre los muslos al subir.',
+  },
+  squat: {
+    name: 'Sentadilla',
+    aliases: ['squat', 'sentadillas', 'cuclillas'],
+    steps: [
+      'Ponte de pie con los pies al ancho de los hombros.',
+      'Estira los brazos al frente y lleva las caderas atrás en 3 segundos, sin bajar más que a una silla.',
+      'Mantén los talones apoyados y la espalda larga.',
+      'Sube en 2 segundos.',
+    ],
+    formTips: ['Caderas atrás y rodillas en línea con los pies.', 'Inhala al bajar y exhala al subir.'],
+    cautions: [
+      'Si te duelen las rodillas, baja menos.',
+      'Inclínate menos si te molesta la espalda; para si el dolor baja por la pierna.',
+      'Con prótesis de cadera, pregunta a tu equipo médico hasta dónde puedes bajar.',
+    ],
+    smallerVersion: 'Sujétate a una mesa fija y baja solo la mitad.',
+  },
+  'wall-sit': {
+    name: 'Sentadilla en la pared',
+    aliases: ['sentadilla isométrica', 'silla invisible'],
+    steps: [
+      'Apoya la espalda en una pared, con los pies al ancho de las caderas y un paso por delante.',
+      'Deslízate hasta medio camino de sentarte, con las espinillas verticales.',
+      'Mantén 10 segundos.',
+      'Sube y descansa 3 segundos antes de repetir.',
+    ],
+    formTips: ['Rodillas sobre los tobillos, y respira.', 'Empuja con los talones y siente cómo trabajan los muslos.'],
+    cautions: [
+      'Quédate más arriba si te duelen las rodillas.',
+      'Usa calzado antideslizante para que los pies no resbalen.',
+      'Nunca contengas la respiración, sobre todo si tienes hipertensión.',
+    ],
+    smallerVersion: 'Baja solo el ancho de una mano y mantén 5 segundos.',
+  },
+  'straight-leg-raise': {
+    name: 'Elevación de pierna recta',
+    aliases: ['elevación de pierna estirada', 'cuádriceps acostado'],
+    steps: [
+      'Acuéstate boca arriba con la rodilla izquierda doblada y la pierna derecha estirada.',
+      'Tensa el muslo derecho y sube la pierna en 2 segundos, sin llegar a la altura de la rodilla doblada.',
+      'Mantén 3 segundos y baja en 3 segundos.',
+      'Repite y cambia a la pierna izquierda.',
+    ],
+    formTips: ['Estira del todo la rodilla antes de subir.', 'Activa el abdomen para que la espalda no se mueva.'],
+    cautions: [
+      'Sube menos si la espalda se arquea o te molesta; para si un dolor punzante baja por la pierna.',
+      'Con prótesis de cadera, hazlo solo si tu equipo médico lo aprueba.',
+      'Pasadas las 16 semanas de embarazo, elige un ejercicio de piernas en silla.',
+    ],
+    smallerVersion: 'Despega apenas el talón y bájalo enseguida.',
+  },
+  'side-lying-leg-lift': {
+    name: 'Elevación lateral en el suelo',
+    aliases: ['abducción de cadera acostado', 'elevación de pierna de lado'],
+    steps: [
+      'Acuéstate sobre el lado izquierdo, con la cabeza en el brazo y la rodilla de abajo doblada.',
+      'Sube la pierna derecha estirada a media altura, en línea con el cuerpo.',
+      'Mantén 2 segundos y baja en 3 segundos.',
+      'Repite, date la vuelta y cambia de pierna.',
+    ],
+    formTips: [
+      'La punta del pie mira al frente, no al techo.',
+      'Mantén una cadera sobre la otra y siente cómo trabaja su parte externa.',
+    ],
+    cautions: [
+      'Con prótesis de cadera, consulta antes a tu equipo médico y no dejes que la pierna de arriba se cruce.',
+      'Para si notas un dolor agudo en el lado de cualquiera de las caderas.',
+    ],
+    smallerVersion: 'Dobla la rodilla de arriba y súbela solo hasta la altura de la cadera.',
+  },
+  'inner-thigh-lift': {
+    name: 'Elevación de aductores',
+    aliases: ['aducción de cadera', 'muslo interno'],
+    steps: [
+      'Acuéstate sobre el lado derecho con la cabeza en el brazo.',
+      'Apoya el pie izquierdo delante del muslo derecho.',
+      'Sube la pierna derecha estirada más o menos un palmo, mantén 2 segundos y bájala.',
+      'Repite, date la vuelta y cambia de pierna.',
+    ],
+    formTips: ['Guía con el talón interno, sin mover las caderas.', 'Exhala al subir; el movimiento es pequeño.'],
+    cautions: [
+      'No lo hagas con prótesis de cadera, porque las piernas se cruzan.',
+      'Para si te duele la ingle o el pubis, sobre todo durante o después del embarazo.',
+    ],
+    smallerVersion: 'Apoya la rodilla de arriba en un cojín y levanta apenas la pierna de abajo.',
+  },
+  'hip-hinge': {
+    name: 'Bisagra de cadera',
+    aliases: ['buenos días', 'peso muerto sin peso'],
+    steps: [
+      'Ponte de pie con los pies al ancho de las caderas, las rodillas sueltas y las manos en el pliegue de la cadera.',
+      'Lleva las caderas atrás en 3 segundos hasta inclinar el tronco a medias.',
+      'Aprieta los glúteos y enderézate en 2 segundos.',
+    ],
+    formTips: [
+      'Muévete desde las caderas, con la espalda larga.',
+      'Siéntelo detrás de los muslos, con el cuello alineado con la espalda.',
+    ],
+    cautions: [
+      'Inclínate menos si te duele la espalda y para si el dolor baja por la pierna.',
+      'Con osteoporosis o prótesis de cadera, haz un movimiento pequeño y nunca redondees la espalda.',
+    ],
+    smallerVersion: 'Desliza las manos por los muslos e inclínate solo un poco.',
+  },
+  'desk-push-up': {
+    name: 'Flexiones en la mesa',
+    aliases: ['flexiones inclinadas', 'lagartijas en el escritorio'],
+    steps: [
+      'Apoya las manos al ancho de los hombros en el borde de una mesa fija.',
+      'Retrocede hasta que el cuerpo forme una línea inclinada.',
+      'Dobla los codos en 2 segundos, acercando el pecho al borde.',
+      'Empuja para subir.',
+    ],
+    formTips: [
+      'Baja el pecho y las caderas a la vez.',
+      'Dirige los codos hacia atrás, no hacia fuera, y exhala al empujar.',
+    ],
+    cautions: [
+      'Comprueba que ni la mesa ni tus pies pueden deslizarse.',
+      'Si te duelen las muñecas o los hombros, acércate y baja menos.',
+    ],
+    smallerVersion: 'Usa una superficie fija más alta y dobla los codos solo a medias.',
+  },
+  'knee-push-up': {
+    name: 'Flexiones de rodillas',
+    aliases: ['lagartijas de rodillas', 'flexiones con rodillas apoyadas'],
+    steps: [
+      'Desde cuatro apoyos, adelanta las manos hasta alinear cabeza, caderas y rodillas.',
+      'Baja el pecho en 2 segundos, hasta más o menos un palmo de la colchoneta.',
+      'Empuja hasta estirar los brazos.',
+    ],
+    formTips: ['Mantén las caderas alineadas al bajar.', 'Dirige los codos atrás en diagonal y exhala al subir.'],
+    cautions: [
+      'Si te duelen las muñecas o los hombros, baja menos o usa una pared.',
+      'Pon una toalla doblada bajo las rodillas.',
+      'Durante o después del embarazo, para si se abulta la línea media del abdomen.',
+    ],
+    smallerVersion: 'Deja las caderas sobre las rodillas y baja solo un poco.',
+  },
+  'prone-w-lift': {
+    name: 'Elevación en W boca abajo',
+    aliases: ['W en el suelo', 'trapecio inferior'],
+    steps: [
+      'Acuéstate boca abajo con la frente en una toalla doblada y los brazos en forma de W.',
+      'Junta los omóplatos para levantar un poco las manos y los codos.',
+      'Mantén 3 segundos y bájalos.',
+    ],
+    formTips: ['Deja la cabeza y las piernas apoyadas.', 'Aleja los hombros de las orejas al subir.'],
+    cautions: [
+      'Sube menos si notas un pinchazo en el hombro, y para si te duele el cuello o notas mareo u hormigueo.',
+      'En el embarazo, cámbialo por juntar los omóplatos en una silla.',
+      'Con prótesis de cadera, consulta a tu equipo médico antes de acostarte boca abajo en el suelo.',
+    ],
+    smallerVersion: 'Deja las manos en la colchoneta y mueve solo los omóplatos.',
+  },
+  'split-squat': {
+    name: 'Zancada estática con apoyo',
+    aliases: ['sentadilla dividida', 'estocada fija', 'desplante estático'],
+    steps: [
+      'Ponte de lado con la mano izquierda en la pared.',
+      'Coloca el pie derecho un paso largo por delante del izquierdo y levanta el talón de atrás.',
+      'Dobla las dos rodillas para bajar a media altura en 2 segundos y sube.',
+      'Repite, date la vuelta y cambia de pierna.',
+    ],
+    formTips: [
+      'Baja en vertical, con la rodilla delantera sobre el pie.',
+      'Mantén los pies al ancho de las caderas y empuja con el talón delantero.',
+    ],
+    cautions: [
+      'Si te duele alguna rodilla, baja menos.',
+      'Mantén la mano en la pared y acorta el paso si te tambaleas.',
+      'Con prótesis de cadera o rodilla, consulta a tu equipo médico antes de hacer zancadas.',
+    ],
+    smallerVersion: 'Da un paso más corto y dobla apenas las rodillas.',
+  },
+  'push-up': {
+    name: 'Flexiones completas',
+    aliases: ['lagartijas', 'flexiones de brazos', 'push-up'],
+    steps: [
+      'Desde cuatro apoyos, lleva los pies atrás hasta una plancha con brazos estirados.',
+      'Baja el cuerpo en línea en 2 segundos, hasta que los codos formen un ángulo recto.',
+      'Empuja el suelo para subir.',
+    ],
+    formTips: ['Una línea recta de la cabeza a los talones.', 'Mantén los codos hacia atrás y exhala al empujar.'],
+    cautions: [
+      'Apoya las rodillas si la espalda se hunde o te molesta; para si el dolor baja por la pierna.',
+      'Si te duelen las muñecas o los hombros, usa una mesa o una pared.',
+      'Durante o después del embarazo, para si se abulta el abdomen o notas pesadez pélvica.',
+    ],
+    smallerVersion: 'Apoya las rodillas en la colchoneta y baja solo hasta la mitad.',
+  },
+  'reverse-lunge': {
+    name: 'Zancada hacia atrás',
+    aliases: ['estocada hacia atrás', 'desplante inverso'],
+    steps: [
+      'Ponte de pie con la espalda recta y las manos en las caderas.',
+      'Da un paso largo hacia atrás con el pie derecho.',
+      'Dobla las dos rodillas en 2 segundos, sin que la de atrás toque el suelo.',
+      'Empuja con el pie delantero para subir y da el paso atrás con el izquierdo.',
+    ],
+    formTips: [
+      'Talón delantero apoyado y pecho alto.',
+      'Retrocede en línea recta para mantener los pies al ancho de las caderas.',
+    ],
+    cautions: [
+      'Si te duelen las rodillas, acorta el paso y baja menos.',
+      'Despeja el suelo detrás de ti y ten una pared a mano.',
+      'Con prótesis de cadera o rodilla, no lo hagas salvo que tu equipo médico lo apruebe.',
+    ],
+    smallerVersion: 'Apóyate en una pared y toca atrás con el pie, doblando apenas las rodillas.',
+  },
+  'side-lunge': {
+    name: 'Zancada lateral',
+    aliases: ['estocada lateral', 'desplante lateral'],
+    steps: [
+      'Ponte de pie con las manos juntas delante del pecho.',
+      'Da un paso amplio a la derecha y lleva las caderas atrás sobre el pie derecho, con la pierna izquierda estirada.',
+      'Empuja para volver al centro.',
+      'Da el paso a la izquierda y alterna, unos 4 segundos por lado.',
+    ],
+    formTips: ['Caderas atrás y los dos pies apoyados.', 'La rodilla doblada apunta en la misma dirección que su pie.'],
+    cautions: [
+      'Si te duele la rodilla o la ingle, acorta el paso; con prótesis de cadera, consulta antes a tu equipo médico.',
+      'Mantén el pecho más alto si te molesta la espalda; para si el dolor baja por la pierna.',
+      'Usa un suelo despejado que no resbale, con un apoyo fijo a mano.',
+    ],
+    smallerVersion: 'Deja los pies separados y pasa el peso suavemente de un lado a otro.',
+  },
+  'single-leg-bridge': {
+    name: 'Puente a una pierna',
+    aliases: ['puente de glúteos unilateral'],
+    steps: [
+      'Acuéstate boca arriba con la rodilla derecha doblada y ese pie apoyado.',
+      'Estira la pierna izquierda, con un muslo junto al otro.',
+      'Empuja con el talón derecho para elevar las caderas en línea con el cuerpo.',
+      'Baja en 3 segundos y repite.',
+      'Apoya los dos pies y cambia de pierna.',
+    ],
+    formTips: ['Mantén la pelvis nivelada.', 'Sube con el glúteo y exhala al hacerlo.'],
+    cautions: [
+      'Usa los dos pies si te molesta la espalda o te da un calambre en el muslo; para si el dolor baja por la pierna.',
+      'No lo hagas pasadas las 16 semanas de embarazo; tras el parto, para si se abulta el abdomen.',
+      'Con prótesis de cadera, consulta a tu equipo médico antes de elevar las caderas o bajar al suelo.',
+    ],
+    smallerVersion: 'Deja la punta del pie libre en la colchoneta y sube menos.',
+  },
+  'single-leg-heel-raise': {
+    name: 'Elevación de talón a una pierna',
+    aliases: ['gemelos a una pierna', 'pantorrilla unilateral'],
+    steps: [
+      'Ponte frente a la pared con las dos manos en ella y levanta el pie izquierdo hacia atrás.',
+      'Sube de puntillas sobre el pie derecho en 2 segundos, con la rodilla recta.',
+      'Baja el talón en 3 segundos y repite.',
+      'Apoya los dos pies y cambia de pierna.',
+    ],
+    formTips: ['Sube sobre el dedo gordo y baja con control.', 'Usa la pared para equilibrarte, no para empujar.'],
+    cautions: [
+      'Mantén las manos en la pared y apoya el otro pie si el tobillo se tambalea.',
+      'Para ante cualquier dolor agudo de pantorrilla o talón; tras una lesión del tendón de Aquiles, consulta antes.',
+    ],
+    smallerVersion: 'Sube con los dos pies y carga un poco más uno al bajar.',
+  },
+  'half-kneel-to-stand': {
+    name: 'Levantarse desde una rodilla',
+    aliases: ['levantarse del suelo', 'posición de caballero'],
+    steps: [
+      'Arrodíllate frente a una silla apoyada contra la pared, con las manos en el asiento.',
+      'Apoya delante el pie derecho y afirma en el suelo los dedos del izquierdo.',
+      'Inclínate hacia delante y empuja hasta ponerte de pie en 3 segundos.',
+      'Lleva atrás el pie izquierdo y baja esa rodilla en 4 segundos.',
+      'Repite y cambia de pierna.',
+    ],
+    formTips: [
+      'Lleva primero el peso al pie delantero.',
+      'Reparte el esfuerzo entre manos y piernas, y apoya la rodilla con suavidad.',
+    ],
+    cautions: [
+      'Hazlo en compañía si dudas de poder levantarte, y haz una pausa si te mareas.',
+      'Pon algo blando bajo la rodilla y apoya los antebrazos si te duelen las muñecas.',
+      'Con dolor de rodilla, una prótesis articular o una caída reciente, consulta antes a un fisioterapeuta.',
+    ],
+    smallerVersion: 'Arrodíllate sobre un cojín grueso y firme para acortar la subida.',
+  },
+};

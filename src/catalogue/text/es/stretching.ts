@@ -1,3 +1,416 @@
 import type { ExerciseTextById } from '../../catalogueText';
 
-export const stretching: ExerciseTextById = {};
+export const stretching: ExerciseTextById = {
+  'side-neck-stretch': {
+    name: 'Estiramiento lateral de cuello',
+    aliases: ['trapecio', 'cervicales'],
+    steps: [
+      'Siéntate con la espalda recta, la mano derecha sujeta al asiento y la izquierda en el muslo.',
+      'Acerca la oreja izquierda al hombro izquierdo, mirando al frente.',
+      'Mantén un estiramiento suave unos 15 segundos.',
+      'Sube la cabeza despacio y cambia de lado.',
+    ],
+    formTips: [
+      'Hombros bajos al inclinar la cabeza.',
+      'Siéntelo en el lado del cuello; basta con el peso de la cabeza.',
+    ],
+    cautions: ['Nunca tires de la cabeza, y para si te mareas o notas hormigueo en un brazo.'],
+    smallerVersion: 'Suelta el asiento e inclina la cabeza solo hasta la mitad.',
+  },
+  'diagonal-neck-stretch': {
+    name: 'Estiramiento diagonal de cuello',
+    aliases: ['elevador de la escápula', 'nuca'],
+    steps: [
+      'Siéntate con la espalda recta y sujeta el borde del asiento con la mano derecha.',
+      'Gira la cabeza a medias hacia la izquierda.',
+      'Bájala para mirar hacia la cadera izquierda y mantén unos 15 segundos.',
+      'Sube la cabeza, mira al frente y cambia de lado.',
+    ],
+    formTips: ['Espalda recta: baja solo la cabeza.', 'Siéntelo desde la nuca hasta el omóplato.'],
+    cautions: [
+      'Deja bajar la cabeza sin tirar; súbela si notas mareo u hormigueo.',
+      'Con osteoporosis, baja poco la cabeza y mantén recta la espalda alta.',
+    ],
+    smallerVersion: 'Gira la cabeza y baja la barbilla solo un dedo.',
+  },
+  'cross-body-shoulder-stretch': {
+    name: 'Estiramiento cruzado de hombro',
+    aliases: ['deltoides', 'brazo cruzado'],
+    steps: [
+      'Siéntate con la espalda recta y cruza el brazo derecho estirado ante el pecho, justo por debajo del hombro.',
+      'Sujétalo por encima del codo con la mano izquierda y acércalo.',
+      'Mantén unos 20 segundos, con el pecho al frente.',
+      'Suelta y cambia de brazo.',
+    ],
+    formTips: [
+      'Baja el hombro que estiras, lejos de la oreja.',
+      'Siéntelo detrás del hombro y presiona sobre el brazo, no sobre el codo.',
+    ],
+    cautions: [
+      'Si notas un pinchazo delante o encima del hombro, baja el brazo o para.',
+      'Tras una luxación u operación de hombro, consulta antes a tu equipo médico.',
+    ],
+    smallerVersion: 'Dobla el codo y sujeta el brazo más abajo, ante el abdomen.',
+  },
+  'seated-chest-stretch': {
+    name: 'Apertura de pecho en silla',
+    aliases: ['estiramiento de pectorales sentado'],
+    steps: [
+      'Siéntate con la espalda recta, sin tocar el respaldo.',
+      'Abre los brazos estirados y bajos, a los lados y un poco atrás, con las palmas al frente.',
+      'Eleva el esternón y mantén, respirando despacio.',
+      'Deja que los brazos vuelvan a los lados.',
+    ],
+    formTips: ['Abre las clavículas y baja los hombros.', 'Siéntelo en el pecho, sin arquear la zona lumbar.'],
+    cautions: ['Si te duele la parte delantera del hombro o notas hormigueo en los dedos, baja y adelanta los brazos.'],
+    smallerVersion: 'Deja los brazos a los lados y gira solo las palmas al frente.',
+  },
+  'upper-back-stretch': {
+    name: 'Estiramiento de espalda alta',
+    aliases: ['romboides', 'estiramiento dorsal'],
+    steps: [
+      'Siéntate con los pies apoyados y entrelaza las manos delante, a la altura del pecho.',
+      'Aleja las manos para separar los omóplatos y redondear un poco la espalda alta.',
+      'Baja un poco la barbilla y mantén.',
+      'Suelta las manos y endereza la espalda.',
+    ],
+    formTips: ['Respira hacia el espacio entre los omóplatos.', 'Mantén los hombros bajos al estirarte.'],
+    cautions: [
+      'Con osteoporosis, mantén la espalda recta y estira solo los brazos.',
+      'Baja las manos si a la altura del pecho te duelen los hombros.',
+    ],
+    smallerVersion: 'Lleva las manos hacia las rodillas con los codos algo doblados.',
+  },
+  'overhead-reach': {
+    name: 'Estiramiento hacia el techo',
+    aliases: ['brazos arriba', 'desperezarse'],
+    steps: [
+      'Ponte de pie con los pies al ancho de las caderas.',
+      'Sube los brazos por delante hasta encima de la cabeza en 3 segundos.',
+      'Estírate hacia arriba 5 segundos, con los talones apoyados.',
+      'Baja los brazos por los lados en 3 segundos.',
+    ],
+    formTips: ['Crece sin arquear la espalda.', 'Sigue respirando mientras te estiras.'],
+    cautions: [
+      'Si te duele un hombro al subir, detente antes de esa altura.',
+      'Mira al frente y no hacia arriba, y baja los brazos si te mareas.',
+    ],
+    smallerVersion: 'Sube un brazo cada vez, solo hasta la altura de la cara.',
+  },
+  'seated-side-stretch': {
+    name: 'Estiramiento lateral en silla',
+    aliases: ['estiramiento de costado', 'oblicuos'],
+    steps: [
+      'Siéntate con la espalda recta y la mano izquierda en el borde del asiento.',
+      'Sube el brazo derecho junto a la oreja.',
+      'Inclínate un poco a la izquierda y mantén, respirando hacia las costillas derechas.',
+      'Enderézate, baja el brazo y cambia de lado.',
+    ],
+    formTips: [
+      'Los dos glúteos siguen en el asiento.',
+      'Estírate primero hacia arriba y luego al lado, con el pecho al frente.',
+    ],
+    cautions: [
+      'Con osteoporosis o dolor de espalda, inclínate apenas; para si el dolor baja por la pierna.',
+      'Si te duele el hombro elevado, pon esa mano en la cadera.',
+    ],
+    smallerVersion: 'Apoya la mano en el hombro e inclínate la mitad.',
+  },
+  'inner-forearm-stretch': {
+    name: 'Estiramiento de antebrazo interno',
+    aliases: ['flexores de muñeca'],
+    steps: [
+      'Siéntate y estira el brazo derecho al frente, a la altura del pecho, con los dedos hacia arriba.',
+      'Lleva suavemente la palma hacia ti con la mano izquierda.',
+      'Mantén unos 15 segundos.',
+      'Suelta y cambia de brazo.',
+    ],
+    formTips: ['Presiona la palma, no las yemas.', 'Siéntelo en la cara interna del antebrazo.'],
+    cautions: ['Dobla menos la muñeca si duele, y para si notas hormigueo o se te duermen los dedos.'],
+    smallerVersion: 'Dobla el codo y levanta la mano sin ayuda de la otra.',
+  },
+  'outer-forearm-stretch': {
+    name: 'Estiramiento de antebrazo externo',
+    aliases: ['extensores de muñeca'],
+    steps: [
+      'Siéntate y estira el brazo derecho al frente, a la altura del pecho, con la palma hacia abajo.',
+      'Deja caer la mano, con los dedos hacia el suelo.',
+      'Presiona suavemente el dorso con la mano izquierda unos 15 segundos.',
+      'Suelta la mano y cambia de brazo.',
+    ],
+    formTips: ['Codo recto y dedos sueltos.', 'Siéntelo en la parte de arriba del antebrazo.'],
+    cautions: ['Presiona menos si te duele la muñeca o el codo; para si notas hormigueo en la mano.'],
+    smallerVersion: 'Deja colgar la mano por su propio peso, sin presionar.',
+  },
+  'seated-hamstring-stretch': {
+    name: 'Estiramiento de isquios en silla',
+    aliases: ['isquiotibiales sentado', 'femorales'],
+    steps: [
+      'Siéntate cerca del borde delantero con la pierna derecha estirada, el talón apoyado y la punta arriba.',
+      'Apoya las dos manos en el muslo izquierdo.',
+      'Inclínate un poco desde las caderas, con la espalda larga, y mantén.',
+      'Enderézate y cambia de pierna.',
+    ],
+    formTips: [
+      'Guía con el pecho y alarga la espalda.',
+      'Siéntelo detrás del muslo; puedes doblar un poco la rodilla.',
+    ],
+    cautions: [
+      'Para si un dolor punzante o un hormigueo baja de la espalda por la pierna.',
+      'Con osteoporosis o prótesis de cadera, mantén el tronco vertical en vez de inclinarte.',
+      'Asegúrate de que la silla no se desliza antes de sentarte cerca del borde.',
+    ],
+    smallerVersion: 'Mantén el tronco vertical, con la pierna estirada y el pie relajado.',
+  },
+  'wall-calf-stretch': {
+    name: 'Estiramiento de pantorrilla',
+    aliases: ['gemelos en la pared', 'tendón de Aquiles'],
+    steps: [
+      'Ponte frente a una pared y apoya las manos a la altura del pecho.',
+      'Lleva el pie derecho bien atrás, con la rodilla recta y el talón apoyado.',
+      'Dobla un poco la rodilla izquierda para inclinarte y mantén.',
+      'Da un paso adelante y cambia de pierna.',
+    ],
+    formTips: [
+      'Talón de atrás apoyado y punta al frente.',
+      'Siéntelo en la pantorrilla de atrás y mantén sin rebotar.',
+    ],
+    cautions: [
+      'No estires una pantorrilla caliente, hinchada o dolorida; consulta hoy a un médico.',
+      'Afloja si notas un dolor agudo justo encima del talón.',
+    ],
+    smallerVersion: 'Da un paso atrás más corto e inclínate menos.',
+  },
+  'standing-hip-stretch': {
+    name: 'Estiramiento de psoas de pie',
+    aliases: ['flexores de cadera de pie'],
+    steps: [
+      'Ponte de lado con la mano izquierda en la pared y lleva atrás el pie derecho, con el talón levantado.',
+      'Mete el coxis hacia dentro.',
+      'Dobla un poco la rodilla izquierda para adelantar la pelvis y mantén, con el tronco vertical.',
+      'Junta los pies, date la vuelta y cambia de lado.',
+    ],
+    formTips: ['Mete el coxis en vez de arquear la espalda.', 'Siéntelo delante de la cadera de la pierna de atrás.'],
+    cautions: [
+      'Mantén la mano en la pared y los pies al ancho de las caderas, en un suelo que no resbale.',
+      'Con prótesis de cadera, consulta a tu equipo médico antes de estirar la pierna hacia atrás.',
+    ],
+    smallerVersion: 'Da solo medio paso atrás y aprieta ese glúteo.',
+  },
+  'knee-to-chest': {
+    name: 'Rodilla al pecho',
+    aliases: ['estiramiento lumbar'],
+    steps: [
+      'Acuéstate boca arriba con las dos rodillas dobladas.',
+      'Sujeta el muslo derecho por detrás con las dos manos.',
+      'Acerca suavemente la rodilla al pecho y mantén, con el pie izquierdo en la colchoneta.',
+      'Baja el pie y cambia de pierna.',
+    ],
+    formTips: [
+      'Deja la cabeza y los hombros apoyados.',
+      'Acerca la rodilla al exhalar; siéntelo en el glúteo y la zona lumbar.',
+    ],
+    cautions: [
+      'Con prótesis de cadera, no lo hagas salvo que tu equipo médico lo apruebe.',
+      'Con osteoporosis o dolor de espalda, mantén la pelvis apoyada; para si el dolor baja por la pierna.',
+      'Pasadas las 16 semanas de embarazo, elige un estiramiento en silla.',
+    ],
+    smallerVersion: 'Pasa una toalla por detrás del muslo y lleva la rodilla solo hasta encima de la cadera.',
+  },
+  'full-body-stretch': {
+    name: 'Estiramiento completo boca arriba',
+    aliases: ['estirar todo el cuerpo', 'estirarse en la cama'],
+    steps: [
+      'Acuéstate boca arriba con las piernas estiradas.',
+      'Lleva los brazos por encima de la cabeza hacia el suelo en 3 segundos.',
+      'Estira las manos y los talones en sentidos opuestos durante 5 segundos.',
+      'Relaja y devuelve los brazos a los lados.',
+    ],
+    formTips: ['Inhala al alargarte y exhala al soltar.', 'Las manos no tienen que tocar el suelo.'],
+    cautions: [
+      'Si te duelen los hombros, detén los brazos antes del punto de dolor.',
+      'Dobla las rodillas si notas tensión en la zona lumbar.',
+      'Pasadas las 16 semanas de embarazo, haz este estiramiento de lado.',
+    ],
+    smallerVersion: 'Deja las rodillas dobladas y estira un brazo cada vez.',
+  },
+  'overhead-triceps-stretch': {
+    name: 'Estiramiento de tríceps',
+    aliases: ['parte posterior del brazo'],
+    steps: [
+      'Ponte de pie con la espalda recta y sube el brazo derecho.',
+      'Dobla el codo para apoyar la mano detrás de la nuca.',
+      'Lleva suavemente el codo atrás con la mano izquierda y mantén.',
+      'Baja los brazos y cambia de lado.',
+    ],
+    formTips: ['Cabeza recta y costillas abajo.', 'Siéntelo en la parte de atrás del brazo.'],
+    cautions: [
+      'Si notas un pinchazo en el hombro u hormigueo en la mano, baja el codo.',
+      'No lo hagas si alguna vez se te ha dislocado el hombro.',
+    ],
+    smallerVersion: 'Toca con la mano el hombro del mismo lado y sube el codo solo hasta el pecho.',
+  },
+  'wall-chest-stretch': {
+    name: 'Estiramiento de pecho en la pared',
+    aliases: ['pectorales'],
+    steps: [
+      'Ponte con el lado derecho hacia una pared.',
+      'Apoya en ella el antebrazo derecho en vertical, con el codo justo por debajo del hombro.',
+      'Adelanta el pie derecho, gira un poco el pecho a la izquierda y mantén.',
+      'Deshaz el giro y cambia de lado.',
+    ],
+    formTips: ['Gira con suavidad, con el hombro bajo.', 'Siéntelo en el pecho y no dentro del hombro.'],
+    cautions: [
+      'Baja el codo si te duele el hombro y para si notas hormigueo en el brazo.',
+      'Tras una luxación de hombro o una cirugía en el pecho, consulta antes a tu equipo médico.',
+    ],
+    smallerVersion: 'Apoya la mano en la pared a la altura de la cintura y gira menos.',
+  },
+  'desk-back-stretch': {
+    name: 'Estiramiento de espalda en mesa',
+    aliases: ['dorsales', 'medio perro'],
+    steps: [
+      'Apoya las dos manos en una mesa que no se deslice.',
+      'Retrocede y flexiona las caderas, con las rodillas sueltas.',
+      'Mantén los brazos y la espalda en línea, con las orejas entre los brazos.',
+      'Acércate a la mesa e incorpórate despacio.',
+    ],
+    formTips: [
+      'Lleva las caderas atrás para alargar la columna.',
+      'Dobla más las rodillas si la espalda empieza a redondearse.',
+    ],
+    cautions: [
+      'Con osteoporosis o prótesis de cadera, quédate más arriba y con la espalda recta.',
+      'Sube si te duele la espalda, el dolor baja por la pierna o te mareas.',
+      'Si notas pinchazos en los hombros, deja el pecho más alto que las manos.',
+    ],
+    smallerVersion: 'Apoya las manos en una pared a la altura del pecho e inclínate solo a medias.',
+  },
+  'seated-figure-four': {
+    name: 'Estiramiento de glúteo en silla',
+    aliases: ['piriforme sentado', 'piramidal'],
+    steps: [
+      'Siéntate con la espalda recta y apoya el tobillo derecho en el muslo izquierdo, justo encima de la rodilla.',
+      'Pon las manos en la espinilla y deja caer hacia fuera la rodilla derecha.',
+      'Inclínate un poco hacia delante con la espalda larga y mantén.',
+      'Enderézate, descruza la pierna y cambia de lado.',
+    ],
+    formTips: [
+      'Inclínate desde las caderas, con el pecho alto.',
+      'Siéntelo en lo profundo del glúteo de la pierna elevada.',
+    ],
+    cautions: [
+      'No cruces así la pierna si tienes prótesis de cadera.',
+      'Nunca empujes la rodilla hacia abajo, y descrúzala si duele.',
+      'Con osteoporosis o dolor de espalda, no te inclines; para si el dolor baja por la pierna.',
+    ],
+    smallerVersion: 'Estira al frente la pierna de apoyo y pon el tobillo sobre su espinilla.',
+  },
+  'lying-figure-four': {
+    name: 'Figura cuatro boca arriba',
+    aliases: ['piriforme acostado', 'estiramiento de glúteo'],
+    steps: [
+      'Acuéstate boca arriba con las rodillas dobladas y cruza el tobillo derecho sobre el muslo izquierdo.',
+      'Entrelaza las manos detrás del muslo izquierdo.',
+      'Acércalo hasta notar que se estira el glúteo derecho y mantén.',
+      'Baja el pie, descruza las piernas y cambia de lado.',
+    ],
+    formTips: ['Cabeza y coxis siguen en la colchoneta.', 'Si no alcanzas el muslo, rodéalo con una toalla.'],
+    cautions: [
+      'Evita esta postura de piernas cruzadas si tienes prótesis de cadera.',
+      'Suelta si te duele la rodilla o el dolor baja de la espalda por la pierna.',
+      'Pasadas las 16 semanas de embarazo, haz la versión en silla.',
+    ],
+    smallerVersion: 'Cruza el tobillo, pero deja el pie de abajo en la colchoneta.',
+  },
+  'towel-hamstring-stretch': {
+    name: 'Estiramiento de isquios con toalla',
+    aliases: ['isquiotibiales acostado', 'pierna con toalla'],
+    steps: [
+      'Acuéstate boca arriba con la rodilla izquierda doblada y pasa una toalla larga bajo el pie derecho.',
+      'Sujeta un extremo con cada mano.',
+      'Sube la pierna derecha casi estirada hasta notar tensión detrás del muslo y mantén.',
+      'Dobla la rodilla para bajarla y cambia de pierna.',
+    ],
+    formTips: [
+      'Deja la cabeza y la pelvis apoyadas.',
+      'Deja que la toalla sostenga la pierna y mantén sin dar tirones.',
+    ],
+    cautions: [
+      'Baja la pierna si notas dolor de espalda, hormigueo o un dolor punzante hacia el pie.',
+      'Con prótesis de cadera, consulta antes a tu equipo médico y deja la pierna lejos de la vertical.',
+      'Pasadas las 16 semanas de embarazo, estira el muslo en una silla.',
+    ],
+    smallerVersion: 'Dobla más la rodilla y pasa la toalla por detrás del muslo.',
+  },
+  'standing-quad-stretch': {
+    name: 'Estiramiento de cuádriceps',
+    aliases: ['parte delantera del muslo'],
+    steps: [
+      'Ponte de lado con la mano izquierda en la pared.',
+      'Dobla la rodilla derecha y sujeta ese tobillo por detrás con la mano derecha.',
+      'Mantén, con las rodillas juntas y sin que el talón llegue al glúteo.',
+      'Baja el pie con suavidad, date la vuelta y cambia de pierna.',
+    ],
+    formTips: [
+      'Tronco recto y rodilla hacia el suelo.',
+      'Mete el coxis para sentirlo en la parte delantera del muslo.',
+    ],
+    cautions: [
+      'Mantén la mano en la pared y suelta el tobillo si te tambaleas.',
+      'Dobla menos si te duele la rodilla; con prótesis de rodilla o cadera, consulta antes a tu equipo médico.',
+    ],
+    smallerVersion: 'Rodea el tobillo con una toalla y sube el talón solo hasta la mitad.',
+  },
+  'kneeling-hip-flexor-stretch': {
+    name: 'Estiramiento de psoas de rodillas',
+    aliases: ['flexores de cadera', 'caballero'],
+    steps: [
+      'Apoya la rodilla derecha, con el pie izquierdo delante y las manos en el muslo izquierdo.',
+      'Mete el coxis hacia dentro.',
+      'Adelanta un poco la pelvis y mantén, con el tronco vertical.',
+      'Regresa con suavidad y cambia de pierna.',
+    ],
+    formTips: ['Aprieta el glúteo de la pierna arrodillada.', 'Siéntelo delante de esa cadera, no en la zona lumbar.'],
+    cautions: [
+      'Pon una toalla doblada bajo la rodilla, o estira de pie si te duele arrodillarte.',
+      'Quédate junto a una pared para poder apoyarte.',
+      'Con prótesis de cadera o rodilla, consulta a tu equipo médico antes de arrodillarte.',
+    ],
+    smallerVersion: 'Mantén el coxis metido sin adelantar la pelvis.',
+  },
+  'butterfly-stretch': {
+    name: 'Estiramiento de mariposa',
+    aliases: ['baddha konasana', 'ingles'],
+    steps: [
+      'Siéntate en la colchoneta con las plantas de los pies juntas, a una distancia cómoda.',
+      'Sujeta los tobillos y deja caer las rodillas hacia fuera.',
+      'Con la espalda recta, inclínate un poco desde las caderas y mantén.',
+      'Enderézate y sube las rodillas con las manos.',
+    ],
+    formTips: ['Deja bajar las rodillas sin empujar ni rebotar.', 'Siéntate en un cojín si se te redondea la espalda.'],
+    cautions: [
+      'No lo hagas con prótesis de cadera ni con dolor pélvico en el embarazo.',
+      'Si te duelen las rodillas, aleja los pies.',
+      'Con osteoporosis o dolor de espalda, no te inclines; para si el dolor baja por la pierna.',
+    ],
+    smallerVersion: 'Pon cojines bajo las rodillas y mantén el tronco vertical, con las manos detrás.',
+  },
+  'standing-inner-thigh-stretch': {
+    name: 'Estiramiento de aductores de pie',
+    aliases: ['muslo interno', 'ingle'],
+    steps: [
+      'Apoya las manos en una mesa estable frente a ti, con los pies más o menos al doble del ancho de los hombros.',
+      'Dobla la rodilla izquierda y lleva las caderas a la izquierda y atrás.',
+      'Mantén, con la pierna derecha estirada y los dos pies apoyados.',
+      'Empuja para volver al centro y cambia de lado.',
+    ],
+    formTips: ['La rodilla doblada apunta hacia donde el pie.', 'Siéntelo en la cara interna del muslo estirado.'],
+    cautions: [
+      'Si te duele alguna rodilla, dobla menos y acerca los pies.',
+      'Usa un suelo que no resbale para que los pies no se abran.',
+      'Con prótesis de cadera o dolor pélvico en el embarazo, consulta antes a tu equipo médico.',
+    ],
+    smallerVersion: 'Separa algo menos los pies y desplaza apenas las caderas.',
+  },
+};
