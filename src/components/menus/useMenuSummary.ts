@@ -18,7 +18,7 @@ export interface MenuSummary {
 }
 
 const TINTS = Object.values(COURSE_TINTS);
-const DEFAULT_COVER_EXERCISE_ID = 'overhead-reach';
+const DEFAULT_COVER_EXERCISE_ID = 'hip-circle';
 
 /** The tint depends on the id alone, so no edit changes it. */
 function getMenuTint(menuId: string): string | undefined {

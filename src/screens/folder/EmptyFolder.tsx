@@ -28,7 +28,7 @@ const PROMPTS: Record<FolderTab, Prompt> = {
     titleKey: 'folder.noFavourites',
     actionKey: 'folder.browse',
     icon: 'search',
-    exerciseId: 'standing-side-bend',
+    exerciseId: 'step-jack',
     tint: COURSE_TINTS['strength-stamina'],
   },
   myMenus: {
