@@ -62,7 +62,7 @@ export const tags: TagLabels = {
   posture: {
     standing: 'De pie',
     seated: 'En silla',
-    'floor-seated': 'Sentarse en el suelo',
+    'floor-seated': 'Postura sentada en el suelo',
     kneeling: 'De rodillas',
     quadruped: 'En cuatro apoyos',
     supine: 'Boca arriba',
