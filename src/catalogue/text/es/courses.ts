@@ -14,7 +14,7 @@ export const courses: CourseTextById = {
     description: 'Despierta de los pies a los hombros sin dejar la silla.',
   },
   'morning-five': {
-    title: 'Cinco minutos de mañana',
+    title: 'Cinco minutos matutinos',
     description: 'Marcha suave y movimientos fáciles de hombros a caderas, para todos los días.',
   },
   'morning-before-the-family-wakes': {

@@ -465,8 +465,8 @@ export const strength: ExerciseTextById = {
     smallerVersion: 'Usa una superficie fija más alta y dobla los codos solo a medias.',
   },
   'knee-push-up': {
-    name: 'Flexiones de rodillas',
-    aliases: ['lagartijas de rodillas', 'flexiones con rodillas apoyadas'],
+    name: 'Flexiones con rodillas apoyadas',
+    aliases: ['lagartijas de rodillas', 'flexiones de rodillas'],
     steps: [
       'Desde cuatro apoyos, adelanta las manos hasta alinear cabeza, caderas y rodillas.',
       'Baja el pecho en 2 segundos, hasta más o menos un palmo de la colchoneta.',
