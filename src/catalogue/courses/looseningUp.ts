@@ -51,7 +51,7 @@ export const LOOSENING_UP_COURSES: readonly CourseDefinition[] = [
     id: 'loosen-travel-seat',
     theme: 'loosening-up',
     timesOfDay: ['morning', 'afternoon', 'evening', 'night'],
-    coverExerciseId: 'ankle-circle',
+    coverExerciseId: 'wrist-circle',
     steps: [
       createStep('seated-heel-toe-rock', 40, 5),
       createStep('ankle-circle', 40, 5),
