@@ -78,7 +78,7 @@ test('Export, Reset and import restore everything, also with 10,000 sessions', a
   const sessions = Array.from({ length: 10_000 }, (_, index) => ({ ...ENGLISH_BACKUP.sessions[0], id: `id-${index}` }));
   await app.open();
   await clickButtons(app, 'common.settings');
-  await restoreBackup(app, JSON.stringify({ ...ENGLISH_BACKUP, sessions, exportedAt: 0 }));
+  await restoreBackup(app, JSON.stringify({ ...ENGLISH_BACKUP, sessions, exportedAt: Date.UTC(2027, 0, 9) }));
 
   const exportedText = await exportBackupFile(app);
   await resetData(app);

@@ -45,7 +45,8 @@ export function createMenuWithItems(index: number, itemCount: number): Menu {
     id: `item-${index}-${itemIndex}`,
     ...createMenuStep({ seconds: 10 + itemIndex }),
   }));
-  return { id: `menu-${index}`, name: `Menu ${index}`, createdAt: index, updatedAt: index, items };
+  const createdAt = Date.UTC(2027, 0, 1) + index;
+  return { id: `menu-${index}`, name: `Menu ${index}`, createdAt, updatedAt: createdAt, items };
 }
 
 export function createSessionRecord(index: number, overrides: Partial<Session> = {}): Session {

@@ -76,6 +76,15 @@ test.each<[string, Parameters<typeof editBackup>[0]]>([
 });
 
 test.each<[string, Parameters<typeof editBackup>[0]]>([
+  ['exportedAt', (backup) => (backup.exportedAt /= 1000)],
+  ['exercisePrefs[0].favouritedAt', (backup) => (backup.exercisePrefs[0].favouritedAt /= 1000)],
+  ['menus[0].createdAt', (backup) => (backup.menus[0].createdAt /= 1000)],
+  ['sessions[0].startedAt', (backup) => (backup.sessions[0].startedAt /= 1000)],
+])('a time in seconds at %s is refused', (path, edit) => {
+  expect(getError(editBackup(edit))).toEqual({ kind: 'invalidValue', path });
+});
+
+test.each<[string, Parameters<typeof editBackup>[0]]>([
   ['emptyName', (backup) => (backup.menus[0].name = ' ')],
   ['nameTooLong', (backup) => (backup.menus[0].name = 'a'.repeat(41))],
   ['duplicateName', (backup) => (backup.menus[1].name = backup.menus[0].name.toUpperCase())],

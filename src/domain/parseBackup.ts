@@ -24,10 +24,12 @@ export type BackupError =
 
 export type BackupResult = { isOk: true; backup: Backup } | { isOk: false; error: BackupError };
 
+/** March 1973. A smaller value is a time in seconds. */
+const MIN_DATE_EPOCH_MS = 1e11;
 const MAX_DATE_EPOCH_MS = 8.64e15;
 
 const idSchema = z.string().regex(/^\P{Cc}+$/u);
-const epochMsSchema = z.int().min(0).max(MAX_DATE_EPOCH_MS);
+const epochMsSchema = z.int().min(MIN_DATE_EPOCH_MS).max(MAX_DATE_EPOCH_MS);
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.unknown().optional() });
 
