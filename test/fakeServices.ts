@@ -90,6 +90,8 @@ export function createRecordingHaptics(): Haptics & { patterns: HapticPattern[] 
 
 interface FakeBackupFileTransfer extends BackupFileTransfer {
   sharedFiles: { fileName: string; text: string }[];
+  /** The shared files that the device still holds. */
+  cachedFileNames: string[];
   /** The content of the file that the user picks. Null cancels the picker. */
   pickedText: string | null;
 }
@@ -98,10 +100,17 @@ export function createFakeBackupFileTransfer(): FakeBackupFileTransfer {
   const transfer: FakeBackupFileTransfer = {
     sharedFiles: [],
     pickedText: null,
-    shareFile: async (fileName, text) => void transfer.sharedFiles.push({ fileName, text }),
+    cachedFileNames: [],
+    async shareFile(fileName, text) {
+      transfer.sharedFiles.push({ fileName, text });
+      transfer.cachedFileNames.push(fileName);
+    },
+    deleteSharedFiles: () => void (transfer.cachedFileNames = []),
     async pickFile() {
       const text = transfer.pickedText;
-      return text === null ? null : { sizeBytes: Buffer.byteLength(text), readText: async () => text };
+      return text === null
+        ? null
+        : { sizeBytes: Buffer.byteLength(text), readText: async () => text, deleteCopy: () => undefined };
     },
   };
   return transfer;

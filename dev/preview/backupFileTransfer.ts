@@ -16,10 +16,15 @@ function pickFile(): Promise<PickedFile | null> {
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(file ? { sizeBytes: file.size, readText: () => file.text() } : null);
+      resolve(file ? { sizeBytes: file.size, readText: () => file.text(), deleteCopy: () => undefined } : null);
     };
     input.click();
   });
 }
 
-export const browserBackupFileTransfer: BackupFileTransfer = { shareFile: downloadFile, pickFile };
+/** A browser keeps no copy of a downloaded or picked file, so there is none to delete. */
+export const browserBackupFileTransfer: BackupFileTransfer = {
+  shareFile: downloadFile,
+  deleteSharedFiles: () => undefined,
+  pickFile,
+};

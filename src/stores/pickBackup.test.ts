@@ -3,8 +3,9 @@ import type { PickedFile } from '@/services/backupFileTransfer';
 import { BACKUP_TEXT } from '../../test/userData';
 import { pickBackup } from './pickBackup';
 
-function pickFile(file: PickedFile | null) {
-  return pickBackup({ shareFile: jest.fn(), pickFile: async () => file });
+function pickFile(file: Partial<PickedFile> | null) {
+  const defaultFile = { sizeBytes: 1, readText: async () => BACKUP_TEXT, deleteCopy: jest.fn() };
+  return pickBackup({ pickFile: async () => file && { ...defaultFile, ...file } });
 }
 
 test('cancelling the picker gives no result', async () => {
@@ -24,4 +25,14 @@ test('a file above 20 MB is refused without being read', async () => {
 test('a failed read is reported as unreadable', async () => {
   const result = await pickFile({ sizeBytes: 1, readText: () => Promise.reject(new Error('Read failure')) });
   expect(result).toEqual({ isOk: false, error: { kind: 'unreadable' } });
+});
+
+test.each<[string, Partial<PickedFile>]>([
+  ['a valid', {}],
+  ['an oversized', { sizeBytes: 20_000_001 }],
+  ['an unreadable', { readText: () => Promise.reject(new Error('Read failure')) }],
+])('the copy of %s file is deleted', async (_description, file) => {
+  const deleteCopy = jest.fn();
+  await pickFile({ ...file, deleteCopy });
+  expect(deleteCopy).toHaveBeenCalledTimes(1);
 });

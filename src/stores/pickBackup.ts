@@ -8,13 +8,17 @@ const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
  * Lets the user pick a file and validates it, changing nothing. Resolves to null when the user cancels.
  * It is not a store action, which would load zod at start-up.
  */
-export async function pickBackup(fileTransfer: BackupFileTransfer): Promise<BackupResult | null> {
+export async function pickBackup(fileTransfer: Pick<BackupFileTransfer, 'pickFile'>): Promise<BackupResult | null> {
   let fileText: string;
   try {
     const file = await fileTransfer.pickFile();
     if (!file) return null;
-    if (file.sizeBytes > MAX_BACKUP_BYTES) return { isOk: false, error: { kind: 'tooLarge' } };
-    fileText = await file.readText();
+    try {
+      if (file.sizeBytes > MAX_BACKUP_BYTES) return { isOk: false, error: { kind: 'tooLarge' } };
+      fileText = await file.readText();
+    } finally {
+      file.deleteCopy();
+    }
   } catch {
     return { isOk: false, error: { kind: 'unreadable' } };
   }

@@ -78,6 +78,13 @@ test('Reset leaves the data of a fresh install', async () => {
   expect(await exportUserData(await relaunch())).toEqual(FRESH_USER_DATA);
 });
 
+test('Reset deletes the copy that an export left on the device', async () => {
+  const { services, stores } = await launchWithBackup();
+  await stores.exportBackup();
+  await stores.resetUserData();
+  expect(services.backupFileTransfer.cachedFileNames).toEqual([]);
+});
+
 test('Reset clears the search filters', async () => {
   const { stores } = await launchStores();
   const initialFilters = stores.search.getState().filters;

@@ -53,6 +53,7 @@ export function createUserDataActions(
     resetUserData: async () => {
       await discardRun();
       await download.getState().clearCache();
+      backupFileTransfer.deleteSharedFiles();
       await replaceAndReload(EMPTY_USER_DATA);
       search.getState().replaceFilters({});
     },

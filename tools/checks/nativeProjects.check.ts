@@ -42,6 +42,10 @@ describe('the generated native projects', () => {
     assert.doesNotMatch(readInfoPlist(), /UsageDescription|UIBackgroundModes/);
   });
 
+  it('keep settings and avoided movements in an iOS device backup', () => {
+    assert.match(readInfoPlist(), /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
+  });
+
   it('adopt the iOS scene life cycle', () => {
     assert.match(readInfoPlist(), /UIApplicationSceneManifest/);
   });

@@ -9,11 +9,17 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
+  Directory: function createDirectory(...segments: string[]) {
+    const fileUris = [...mockTextByUri.keys()].filter((uri) => uri.startsWith(`${segments.join('/')}/`));
+    return { exists: fileUris.length > 0, delete: () => fileUris.forEach((uri) => mockTextByUri.delete(uri)) };
+  },
   File: function createFile(...segments: string[]) {
     const uri = segments.join('/');
     return {
       uri,
       size: Buffer.byteLength(mockTextByUri.get(uri) ?? ''),
+      create: () => mockTextByUri.set(uri, ''),
+      delete: () => mockTextByUri.delete(uri),
       write: (text: string) => mockTextByUri.set(uri, text),
       text: async () => mockTextByUri.get(uri),
     };
@@ -27,10 +33,16 @@ test('a backup is written to the cache before it is shared as JSON', async () =>
   jest.mocked(shareAsync).mockImplementation(async (uri) => void sharedTexts.push(mockTextByUri.get(uri)));
   await deviceBackupFileTransfer.shareFile('backup.json', '{}');
   expect(sharedTexts).toEqual(['{}']);
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/backup.json', {
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/backups/backup.json', {
     mimeType: 'application/json',
     UTI: 'public.json',
   });
+});
+
+test('only the latest export stays in the cache', async () => {
+  await deviceBackupFileTransfer.shareFile('first.json', '{}');
+  await deviceBackupFileTransfer.shareFile('second.json', '{}');
+  expect([...mockTextByUri.keys()]).toEqual(['file:///cache/backups/second.json']);
 });
 
 test('a picked file has its real size and text, although its provider reports no size', async () => {
