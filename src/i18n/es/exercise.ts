@@ -16,7 +16,7 @@ export const exercise: Messages['exercise'] = {
   alternatives: 'Alternativas más fáciles',
   about: 'Sobre este ejercicio',
   equipment: 'Necesitas',
-  goals: 'Te ayuda a',
+  goals: 'Objetivos',
   situations: 'Buenos momentos',
   blockedMessage: 'No aparece en las búsquedas y se omite en rutinas y planes.',
   changeAvoided: 'Cambiar lo que evito',

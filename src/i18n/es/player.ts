@@ -21,7 +21,7 @@ export const player: Messages['player'] = {
   pause: 'Pausar',
   resume: 'Continuar',
   back: 'Paso anterior',
-  skip: 'Saltar',
+  skip: 'Omitir',
   restart: 'Reiniciar',
   start: 'Empezar',
   startNow: 'Empezar ya',

@@ -7,8 +7,8 @@ export const settings: Messages['settings'] = {
     data: 'Mis datos',
   },
   skipBlocked: {
-    title: 'Saltar pasos bloqueados',
-    description: 'En las rutinas. Tus planes siempre los saltan.',
+    title: 'Omitir pasos bloqueados',
+    description: 'En las rutinas. Tus planes siempre los omiten.',
   },
   backup: {
     export: 'Exportar una copia',
@@ -77,7 +77,7 @@ export const settings: Messages['settings'] = {
     seeDoctor: {
       title: 'Para y consulta pronto a un médico',
       joints: 'Dolor articular o muscular que no cede. Una leve molestia al día siguiente es normal.',
-      back: 'Dolor de espalda con fiebre, o que empeora al acostarte y no te deja dormir',
+      back: 'Dolor de espalda con fiebre, o que empeora al acostarte y te altera el sueño',
       knee: 'Una rodilla lesionada, caliente, roja o hinchada, o que no aguanta tu peso',
     },
     askFirst: {
@@ -86,7 +86,7 @@ export const settings: Messages['settings'] = {
       recovery: 'Tras una caída o una cirugía ocular recientes, o con prótesis de cadera',
       bonesAndEyes: 'Si tienes osteoporosis o glaucoma, ya que algunos movimientos no te convienen',
       pregnancy:
-        'En el embarazo, pues ninguna rutina está pensada para él. Tras el parto, haz solo bajo impacto al menos 3 meses.',
+        'En el embarazo, pues ninguna rutina está pensada para esa etapa. Tras el parto, haz solo bajo impacto al menos 3 meses.',
     },
     everyday:
       'Descansa si no te sientes bien y respira mientras te mueves. Si llevas mucho tiempo sin actividad, pide compañía la primera vez que trabajes el equilibrio.',

@@ -2,7 +2,7 @@ import type { Messages } from '../messages';
 
 export const voice: Messages['voice'] = {
   getReady: 'Prepárate: %{name}.',
-  rest: 'Descansa. Sigue: %{name}.',
+  rest: 'Descansa. A continuación: %{name}.',
   start: 'Empieza.',
   startNamed: '%{name}. Empieza.',
   switchSides: 'Cambia de lado.',

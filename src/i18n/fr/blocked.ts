@@ -7,6 +7,6 @@ export const blocked: Messages['blocked'] = {
   unblockExercise: 'Débloquer %{name}',
   avoidTitle: 'Éviter un type de mouvement',
   avoidMessage:
-    'Tout exercice comportant ce mouvement est considéré comme bloqué : masqué dans la recherche, passé dans les séances et programmes.',
+    'Tout exercice comportant ce mouvement est considéré comme bloqué : masqué dans la recherche, ignoré dans les séances et programmes.',
   availableCount: 'Exercices disponibles : %{available} sur %{total}',
 };

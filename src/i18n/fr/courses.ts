@@ -21,7 +21,7 @@ export const courses: Messages['courses'] = {
   bothSides: 'Des deux côtés',
   timeWithRest: '%{duration} + %{rest} de repos',
   insteadOf: 'Remplace : %{name}',
-  skipBlocked: 'Passer les étapes bloquées',
+  skipBlocked: 'Ignorer les étapes bloquées',
   blockedCount: {
     one: '%{count} étape fait partie de vos exercices bloqués',
     other: '%{count} étapes font partie de vos exercices bloqués',

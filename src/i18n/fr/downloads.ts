@@ -3,7 +3,7 @@ import type { Messages } from '../messages';
 export const downloads: Messages['downloads'] = {
   notDownloaded: 'Vidéo non téléchargée : connectez-vous pour la télécharger.',
   waitingForWifi: 'En attente du Wi-Fi pour télécharger.',
-  useMobileData: 'Utiliser les données (%{size})',
+  useMobileData: 'Données mobiles cette fois (%{size})',
   lowStorage: 'Téléchargements arrêtés, faute d’espace. Videz le cache vidéo dans les réglages ou libérez de l’espace.',
   downloadingVideo: 'Téléchargement de la vidéo · %{percent} %',
   progress: 'Progression du téléchargement',

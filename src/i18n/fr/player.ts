@@ -29,7 +29,7 @@ export const player: Messages['player'] = {
   moreTime: '%{seconds} s de plus',
   howTo: 'Consignes',
   easier: 'Plus facile',
-  switchedTo: 'Remplacé par %{name}',
+  switchedTo: 'Exercice remplacé par %{name}',
   smallerTitle: 'Réduisez le mouvement',
   dismissCautions: 'Ne plus afficher',
   cautionsTitle: 'Avant de commencer',

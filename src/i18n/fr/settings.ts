@@ -7,8 +7,8 @@ export const settings: Messages['settings'] = {
     data: 'Mes données',
   },
   skipBlocked: {
-    title: 'Passer les étapes bloquées',
-    description: 'Dans les séances. Vos programmes les passent toujours.',
+    title: 'Ignorer les étapes bloquées',
+    description: 'Dans les séances. Vos programmes les ignorent toujours.',
   },
   backup: {
     export: 'Exporter une sauvegarde',
@@ -66,7 +66,7 @@ export const settings: Messages['settings'] = {
     courses: 'Séances',
     safety: 'Bouger en sécurité',
     notTreatment:
-      'Yururi propose de l’exercice général, pas un traitement. Ses exercices, séances et traductions ont été rédigés par un modèle d’IA et n’ont pas fait l’objet d’une validation clinique.',
+      'Yururi propose des exercices généraux, pas un traitement. Ses exercices, séances et traductions ont été rédigés par un modèle d’IA et n’ont pas fait l’objet d’une validation clinique.',
     emergency: {
       title: 'Arrêtez et consultez en urgence',
       chest: 'Douleur dans la poitrine, vertiges ou fort essoufflement',
@@ -84,10 +84,10 @@ export const settings: Messages['settings'] = {
       title: 'Demandez un avis médical avant de commencer',
       conditions:
         'En cas de nouveaux symptômes inexpliqués, de rythme cardiaque irrégulier, de caillot ou de hernie douloureuse',
-      recovery: 'Après une chute ou une opération des yeux récente, ou avec une prothèse de hanche',
+      recovery: 'Après une chute récente ou une opération récente des yeux, ou avec une prothèse de hanche',
       bonesAndEyes: 'En cas d’ostéoporose ou de glaucome, car certains mouvements sont déconseillés',
       pregnancy:
-        'Pendant la grossesse, car aucune séance n’est conçue pour elle. Après l’accouchement, restez en faible impact au moins 3 mois.',
+        'Pendant la grossesse, car aucune séance n’est conçue pour cette période. Après l’accouchement, restez en faible impact au moins 3 mois.',
     },
     everyday:
       'Reposez-vous si vous ne vous sentez pas bien et respirez pendant l’effort. Après une longue inactivité, faites-vous accompagner pour vos premiers exercices d’équilibre.',

@@ -26,7 +26,7 @@ export const courses: Messages['courses'] = {
     one: '%{count}个动作在你的屏蔽列表中',
     other: '%{count}个动作在你的屏蔽列表中',
   },
-  replaceBlocked: '换成更简单的动作',
+  replaceBlocked: '换成更轻松的动作',
   replaceableCount: {
     one: '%{count}个动作可以替换',
     other: '%{count}个动作可以替换',

@@ -19,11 +19,11 @@ export const exercise: Messages['exercise'] = {
   goals: '适合目标',
   situations: '适合场景',
   blockedMessage: '它不会出现在搜索中，在课程和计划中会被跳过。',
-  changeAvoided: '更改要避开的动作',
+  changeAvoided: '更改要避开的动作类型',
   confirmStart: {
     title: '仍要开始这个动作吗？',
     blocked: '你已屏蔽这个动作。练习后它仍会保持屏蔽。',
-    avoided: '它含有你要避开的动作：%{movement}。',
+    avoided: '它属于你要避开的动作类型：%{movement}。',
     confirm: '仍然开始',
   },
 };

@@ -10,7 +10,7 @@ export const home: Messages['home'] = {
   },
   situation: {
     morning: '早晨',
-    deskBreak: '办公间隙',
+    deskBreak: '工作间隙',
     beforeBed: '睡前',
   },
   recommendedCourses: '推荐课程',
@@ -44,7 +44,7 @@ export const home: Messages['home'] = {
       stiff: '%{total}个动作中有%{matched}个是活动或拉伸',
       tired: '%{total}个动作中有%{matched}个可轻松坐着或躺着做',
       stressed: '%{total}个动作中有%{matched}个舒缓安神',
-      achy: '所有动作都简单且低冲击',
+      achy: '所有动作都轻松且低冲击',
       lively: '%{total}个动作中有%{matched}个是有氧或力量训练',
     },
     worksArea: '%{area}：%{total}个动作中有%{matched}个会练到',

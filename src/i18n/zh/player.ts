@@ -1,8 +1,8 @@
 import type { Messages } from '../messages';
 
 export const player: Messages['player'] = {
-  stepOf: '第 %{number}/%{total} 步',
-  timeLeft: '剩余 %{time}',
+  stepOf: '第%{number}/%{total}步',
+  timeLeft: '剩余%{time}',
   progress: '进度',
   phase: {
     countdown: '准备',
@@ -25,8 +25,8 @@ export const player: Messages['player'] = {
   restart: '重新开始',
   start: '开始',
   startNow: '立即开始',
-  moreRest: '多休息 %{seconds} 秒',
-  moreTime: '再等 %{seconds} 秒',
+  moreRest: '多休息%{seconds}秒',
+  moreTime: '再等%{seconds}秒',
   howTo: '怎么做',
   easier: '更轻松',
   switchedTo: '已换成“%{name}”',
@@ -36,7 +36,7 @@ export const player: Messages['player'] = {
   leave: {
     open: '关闭播放器',
     title: '要在这里结束吗？',
-    recorded: '已运动的 %{duration}会保存到记录中。',
+    recorded: '已运动的%{duration}会保存到记录中。',
     notRecorded: '才刚刚开始，这次不会保存记录。',
     confirm: '结束',
     cancel: '继续练习',
@@ -57,10 +57,10 @@ export const player: Messages['player'] = {
     tonesHint: '用于倒数、开始、换边、休息和结束',
     vibration: '振动',
     longerRests: '延长休息',
-    longerRestsHint: '每次休息以及躺下、起身都多 %{seconds} 秒',
+    longerRestsHint: '每次休息以及躺下、起身都多%{seconds}秒',
     openMuted: '声音与节奏（已静音）',
   },
-  reps: '约 %{reps} 次',
-  repsPerSide: '每侧约 %{reps} 次',
+  reps: '约%{reps}次',
+  repsPerSide: '每侧约%{reps}次',
   gotIt: '知道了',
 };

@@ -29,8 +29,8 @@ export const search: Messages['search'] = {
   reset: '重置搜索',
   onlyBlockedTitle: '只有已屏蔽的动作符合条件',
   onlyBlockedMessage: {
-    one: '有%{count}个动作因已屏蔽或含有你要避开的动作而被隐藏。',
-    other: '有%{count}个动作因已屏蔽或含有你要避开的动作而被隐藏。',
+    one: '有%{count}个动作因已屏蔽或属于你要避开的动作类型而被隐藏。',
+    other: '有%{count}个动作因已屏蔽或属于你要避开的动作类型而被隐藏。',
   },
   revealBlocked: '仍然显示',
 };

@@ -3,7 +3,7 @@ import type { Messages } from '../messages';
 export const settings: Messages['settings'] = {
   language: '语言',
   sections: {
-    blocking: '想避开的动作',
+    blocking: '要避开的动作类型',
     data: '我的数据',
   },
   skipBlocked: {

@@ -13,7 +13,7 @@ export const balance: ExerciseTextById = {
     formTips: ['Presiona el suelo con los dos pies.', 'Usa la cintura para volver al centro.'],
     cautions: [
       'Usa una silla que no pueda volcarse y llega solo hasta donde puedas volver con facilidad.',
-      'Baja el brazo si te duele a la altura del hombro.',
+      'Lleva el brazo más bajo si te duele subirlo hasta el hombro.',
     ],
     smallerVersion: 'Deja las manos en los muslos y pasa el peso de un glúteo al otro.',
   },
@@ -42,7 +42,7 @@ export const balance: ExerciseTextById = {
       'Mantén el equilibrio 10 segundos.',
       'Apoya las manos y separa los pies para descansar.',
     ],
-    formTips: ['Mira un punto fijo frente a ti.', 'Es normal oscilar un poco; deja las rodillas sueltas.'],
+    formTips: ['Mira un punto fijo frente a ti.', 'Es normal oscilar un poco; deja las rodillas algo dobladas.'],
     cautions: [
       'Mantén los ojos abiertos y sujétate a la mesa en cuanto notes inestabilidad.',
       'Tras una caída reciente, pide antes una evaluación profesional y hazlo en compañía.',
@@ -53,7 +53,7 @@ export const balance: ExerciseTextById = {
     name: 'Equilibrio talón-punta',
     aliases: ['posición en tándem'],
     steps: [
-      'Ponte de lado con una mano en la pared.',
+      'Ponte de pie, de lado, con una mano en la pared.',
       'Coloca el pie derecho justo delante del izquierdo, con el talón tocando la punta.',
       'Mira al frente y mantén 10 segundos.',
       'Separa los pies al ancho de las caderas y repite.',
@@ -74,7 +74,7 @@ export const balance: ExerciseTextById = {
     aliases: ['apoyo monopodal', 'pararse en un pie'],
     steps: [
       'Ponte frente a la pared y apoya las yemas de los dedos.',
-      'Sostente sobre la pierna derecha, con la rodilla suelta, y levanta un poco el pie izquierdo.',
+      'Sostente sobre la pierna derecha, con la rodilla algo doblada, y levanta un poco el pie izquierdo.',
       'Mantén 10 segundos, apóyalo y repite.',
       'Cambia de lado y sostente sobre la pierna izquierda.',
     ],
@@ -90,7 +90,7 @@ export const balance: ExerciseTextById = {
     name: 'Caminar de lado',
     aliases: ['marcha lateral', 'pasos laterales'],
     steps: [
-      'Ponte frente a la pared, con las yemas de los dedos en ella y las rodillas sueltas.',
+      'Ponte frente a la pared, con las yemas de los dedos en ella y las rodillas algo dobladas.',
       'Da un paso a la derecha y junta el pie izquierdo.',
       'Da así tres pasos lentos, de unos 2 segundos cada uno.',
       'Vuelve con tres pasos a la izquierda.',
@@ -113,7 +113,7 @@ export const balance: ExerciseTextById = {
     ],
     formTips: ['Mira al frente, no a los pies.', 'Afianza cada paso antes de dar el siguiente.'],
     cautions: [
-      'Despeja el camino y no dejes de tocar la pared; abre el paso si pierdes el equilibrio.',
+      'Despeja el camino y no dejes de tocar la pared; da un paso al lado si pierdes el equilibrio.',
       'Si te has caído hace poco, consulta antes y no practiques a solas.',
     ],
     smallerVersion: 'Deja espacio entre los pies y camina sobre dos líneas en vez de una.',
@@ -191,7 +191,7 @@ export const balance: ExerciseTextById = {
     name: 'Toques de reloj',
     aliases: ['ejercicio del reloj', 'toques con el pie'],
     steps: [
-      'Ponte de lado con la mano derecha en la pared y la rodilla derecha suelta.',
+      'Ponte de pie, de lado, con la mano derecha en la pared y la rodilla derecha algo doblada.',
       'Toca con la punta del pie izquierdo delante, al lado y detrás.',
       'Vuelve al centro tras cada toque, unos 2 segundos por toque.',
       'Repite, date la vuelta y cambia de pierna.',
@@ -242,7 +242,7 @@ export const balance: ExerciseTextById = {
     name: 'Paso adelante y regreso',
     aliases: ['paso de recuperación', 'paso al frente'],
     steps: [
-      'Ponte de lado y apoya una mano en la pared.',
+      'Ponte de pie, de lado a la pared, y apoya en ella una mano.',
       'Da un paso adelante, primero con el talón, y carga el peso 2 segundos con la rodilla algo doblada.',
       'Empuja para volver a la posición inicial.',
       'Da el paso con la otra pierna y sigue alternando.',
@@ -277,7 +277,7 @@ export const balance: ExerciseTextById = {
     name: 'Balanza a una pierna',
     aliases: ['peso muerto a una pierna', 'avión'],
     steps: [
-      'Ponte de lado con la mano derecha en la pared y la rodilla derecha suelta.',
+      'Ponte de pie, de lado, con la mano derecha en la pared y la rodilla derecha algo doblada.',
       'Inclínate desde las caderas en 3 segundos mientras la pierna izquierda sube por detrás.',
       'Detente antes de que el cuerpo quede horizontal y enderézate.',
       'Repite, date la vuelta y cambia de pierna.',

@@ -11,7 +11,7 @@ export const breathingRelaxation: ExerciseTextById = {
       'Sigue a tu ritmo, sin esfuerzo.',
     ],
     formTips: [
-      'Sube el abdomen; el pecho queda quieto.',
+      'Deja que suba el abdomen, no el pecho.',
       'Las respiraciones pueden ser pequeñas; no hace falta llenar los pulmones.',
     ],
     cautions: [
@@ -156,7 +156,7 @@ export const breathingRelaxation: ExerciseTextById = {
     name: 'Sacudir los brazos',
     aliases: ['soltar los brazos', 'sacudir las manos'],
     steps: [
-      'Ponte de pie con los pies al ancho de las caderas y las rodillas sueltas.',
+      'Ponte de pie con los pies al ancho de las caderas y las rodillas algo dobladas.',
       'Sacude manos y antebrazos 5 segundos, subiéndolos hasta el pecho y bajándolos.',
       'Quédate inmóvil 3 segundos y sacude otra vez.',
     ],
@@ -180,7 +180,7 @@ export const breathingRelaxation: ExerciseTextById = {
     cautions: [
       'Siéntate si te falta el aire, y al terminar levántate despacio.',
       'Con glaucoma, una enfermedad del corazón o prótesis de cadera, consulta antes a tu equipo médico.',
-      'Pasadas las 16 semanas de embarazo, siéntate y eleva los pies en su lugar.',
+      'Pasadas las 16 semanas de embarazo, mejor siéntate y pon los pies en alto.',
     ],
     smallerVersion: 'Apoya las pantorrillas en una pila baja de almohadas.',
   },
@@ -190,7 +190,7 @@ export const breathingRelaxation: ExerciseTextById = {
     steps: [
       'Siéntate de lado cerca de una pared, acuéstate y gira hasta que las caderas queden frente a ella.',
       'Con los glúteos algo separados de la pared, sube a ella una pierna y luego la otra.',
-      'Descansa con las rodillas y los brazos sueltos, respirando despacio.',
+      'Descansa con las rodillas algo dobladas y los brazos sueltos, respirando despacio.',
       'Dobla las rodillas y ponte de lado antes de sentarte.',
     ],
     formTips: [

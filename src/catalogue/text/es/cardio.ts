@@ -51,7 +51,7 @@ export const cardio: ExerciseTextById = {
       'Toca con la punta del pie izquierdo junto al derecho mientras cierras los brazos.',
       'Da un paso a la izquierda, toca con la punta derecha y sigue a un ritmo cómodo.',
     ],
-    formTips: ['Rodillas sueltas y pasos ligeros.', 'Levanta los pies en vez de arrastrarlos.'],
+    formTips: ['Rodillas algo dobladas y pasos ligeros.', 'Levanta los pies en vez de arrastrarlos.'],
     cautions: ['Despeja el suelo a ambos lados y ten un apoyo fijo a mano.'],
     smallerVersion: 'Da pasos cortos con las manos en una mesa fija.',
   },
@@ -59,7 +59,7 @@ export const cardio: ExerciseTextById = {
     name: 'Talón al frente con bíceps',
     aliases: ['toques de talón', 'curl de brazos'],
     steps: [
-      'Ponte de pie con las rodillas sueltas y los brazos a los lados.',
+      'Ponte de pie con las rodillas algo dobladas y los brazos a los lados.',
       'Apoya delante el talón derecho, con la punta arriba, mientras llevas los puños a los hombros.',
       'Recoge el pie y baja los brazos.',
       'Apoya delante el talón izquierdo y sigue alternando.',
@@ -77,7 +77,7 @@ export const cardio: ExerciseTextById = {
       'Recoge el pie y los brazos.',
       'Toca a la izquierda y sigue de un lado a otro.',
     ],
-    formTips: ['Ten siempre un pie en el suelo.', 'Mantén suelta la rodilla de apoyo y respira con regularidad.'],
+    formTips: ['Ten siempre un pie en el suelo.', 'Mantén algo doblada la rodilla de apoyo y respira con regularidad.'],
     cautions: [
       'Si te duelen los hombros, sube los brazos solo hasta una altura cómoda.',
       'Deja espacio para brazos y pies, con un apoyo fijo cerca.',
@@ -105,7 +105,7 @@ export const cardio: ExerciseTextById = {
     name: 'Boxeo de sombra',
     aliases: ['shadow boxing', 'golpes al aire'],
     steps: [
-      'Separa los pies más que las caderas, con las rodillas sueltas y los puños junto a la barbilla.',
+      'Separa los pies más que las caderas, con las rodillas algo dobladas y los puños junto a la barbilla.',
       'Lanza un golpe cruzado con el brazo derecho, girando un poco y pivotando el talón derecho.',
       'Recógelo y golpea con el brazo izquierdo, pivotando el talón izquierdo.',
       'Sigue, más o menos un golpe por segundo.',
@@ -129,7 +129,7 @@ export const cardio: ExerciseTextById = {
     formTips: ['La rodilla doblada queda sobre el pie.', 'Lleva las caderas un poco atrás y mantén el pecho alto.'],
     cautions: [
       'Si te duelen las rodillas, acorta el paso y dóblalas menos.',
-      'Usa un suelo despejado que no resbale, con un apoyo fijo cerca.',
+      'Hazlo en un suelo despejado que no resbale, con un apoyo fijo cerca.',
       'Con prótesis de cadera, toca junto al pie en vez de cruzar por detrás.',
     ],
     smallerVersion: 'Da pasos más cortos y toca junto al pie de apoyo.',
@@ -143,7 +143,7 @@ export const cardio: ExerciseTextById = {
       'Salta para juntarlos mientras bajas los brazos.',
       'Sigue a un ritmo constante.',
     ],
-    formTips: ['Cae sin ruido, con las rodillas sueltas.', 'Salta bajo y respira con regularidad.'],
+    formTips: ['Cae sin ruido, con las rodillas algo dobladas.', 'Salta bajo y respira con regularidad.'],
     cautions: [
       'No saltes con osteoporosis, con una prótesis articular, en el embarazo ni en los 3 meses posteriores al parto.',
       'Cambia a pasos si te duelen las rodillas o la espalda o tienes pérdidas de orina; si te duelen los hombros, sube menos los brazos.',
@@ -162,7 +162,7 @@ export const cardio: ExerciseTextById = {
     ],
     formTips: ['Tronco recto y pasos rápidos, sin ruido.', 'Baja el ritmo si no puedes decir unas palabras.'],
     cautions: [
-      'Marcha en vez de trotar con osteoporosis, con una prótesis articular, en el embarazo o en los 3 meses posteriores al parto.',
+      'Con osteoporosis, con una prótesis articular, en el embarazo o en los 3 meses posteriores al parto, marcha en vez de trotar.',
       'Deja de trotar si te duelen las rodillas o la espalda, o notas pérdidas de orina o pesadez pélvica.',
       'Trota con calzado antideslizante, en un suelo despejado y cerca de un apoyo fijo.',
     ],

@@ -197,7 +197,7 @@ export const coreStability: ExerciseTextById = {
     aliases: ['dead bug', 'brazo y pierna contrarios'],
     steps: [
       'Acuéstate boca arriba, con los brazos hacia el techo, las rodillas dobladas sobre las caderas y las espinillas horizontales.',
-      'En 3 segundos, baja el brazo derecho tras la cabeza y estira la pierna izquierda sin tocar la colchoneta.',
+      'En 3 segundos, baja el brazo derecho estirado hacia atrás y estira la pierna izquierda sin tocar la colchoneta.',
       'Lleva ambos a la posición inicial.',
       'Usa el brazo izquierdo y la pierna derecha, y sigue alternando.',
     ],
@@ -249,7 +249,7 @@ export const coreStability: ExerciseTextById = {
     steps: [
       'Acuéstate sobre el lado derecho y apoya el antebrazo, con las piernas estiradas y el pie de arriba delante.',
       'Pon la mano izquierda en la cadera y sube hasta alinear cabeza, caderas y pies.',
-      'Mantén 10 segundos y baja durante 3.',
+      'Mantén 10 segundos, baja y descansa 3.',
       'Repite, date la vuelta y cambia de lado.',
     ],
     formTips: ['Empuja el suelo y mantén altas las caderas.', 'Deja el codo bajo el hombro y el pecho al frente.'],

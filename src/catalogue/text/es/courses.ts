@@ -102,8 +102,8 @@ export const courses: CourseTextById = {
     description: 'Trabaja las bases del equilibrio sin ponerte de pie.',
   },
   'balance-daily-five': {
-    title: 'Equilibrio diario en cinco',
-    description: 'Avanza hasta sostenerte en un pie, siempre con un apoyo a mano.',
+    title: 'Cinco minutos de equilibrio',
+    description: 'Avanza cada día hasta sostenerte en un pie, siempre con un apoyo a mano.',
   },
   'balance-feet-ankles': {
     title: 'Pies y tobillos firmes',
@@ -246,7 +246,7 @@ export const courses: CourseTextById = {
     description: 'Planchas por todos los lados, para personas con experiencia y sin molestias de espalda ni muñecas.',
   },
   'strength-beginner-full-body': {
-    title: 'Cuerpo completo inicial',
+    title: 'Cuerpo completo para empezar',
     description: 'Tu primera rutina de fuerza, con ayuda de una pared y una colchoneta.',
   },
   'strength-full-body': {

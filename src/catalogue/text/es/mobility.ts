@@ -123,7 +123,7 @@ export const mobility: ExerciseTextById = {
     ],
     formTips: ['Forma una O redonda, sin apretar.', 'Deja descansar las muñecas y los hombros.'],
     cautions: ['Si te duele la base del pulgar, omite los dedos que te cueste alcanzar.'],
-    smallerVersion: 'Toca solo los dos primeros dedos, con una mano cada vez.',
+    smallerVersion: 'Toca solo el índice y el dedo medio, con una mano cada vez.',
   },
   'seated-trunk-turn': {
     name: 'Giro de tronco en silla',
@@ -166,14 +166,14 @@ export const mobility: ExerciseTextById = {
     steps: [
       'Ponte en cuatro apoyos, con las manos bajo los hombros y las rodillas bajo las caderas.',
       'Redondea la espalda hacia arriba en 3 segundos y deja bajar la cabeza.',
-      'Deja que la espalda se arquee un poco en 3 segundos, mirando justo delante de las manos.',
+      'Deja que la espalda se hunda un poco en 3 segundos, mirando justo delante de las manos.',
       'Sigue pasando despacio de una posición a otra.',
     ],
-    formTips: ['Exhala al redondear e inhala al arquear.', 'Reparte el movimiento por toda la columna.'],
+    formTips: ['Exhala al redondear e inhala al hundir.', 'Reparte el movimiento por toda la columna.'],
     cautions: [
-      'Con osteoporosis, muévete solo entre la espalda plana y un arco suave.',
+      'Con osteoporosis, muévete solo entre la espalda plana y un arco suave hacia abajo.',
       'Si te duelen las rodillas, pon una toalla debajo; si te duelen las muñecas, apoya los antebrazos.',
-      'Arquea menos si notas un pinchazo lumbar; para si el dolor baja por la pierna.',
+      'Hunde menos la espalda si notas un pinchazo lumbar; para si el dolor baja por la pierna.',
     ],
     smallerVersion: 'Muévete solo un poco por encima y por debajo de la espalda plana.',
   },
@@ -197,7 +197,7 @@ export const mobility: ExerciseTextById = {
     name: 'Giros con brazos sueltos',
     aliases: ['giros de cintura', 'balanceo de brazos'],
     steps: [
-      'Ponte de pie con los pies al ancho de los hombros, y las rodillas y los brazos sueltos.',
+      'Ponte de pie con los pies al ancho de los hombros, las rodillas algo dobladas y los brazos sueltos.',
       'Gira caderas y pecho a la derecha, dejando que el talón izquierdo suba y pivote.',
       'Gira a la izquierda, dejando que el talón derecho suba y pivote.',
       'Sigue, unos 2 segundos por lado, con los brazos envolviendo la cintura.',
@@ -214,7 +214,7 @@ export const mobility: ExerciseTextById = {
     name: 'Círculos de cadera',
     aliases: ['rotación de cadera', 'círculos de pelvis'],
     steps: [
-      'Ponte de pie con los pies al ancho de los hombros, las rodillas sueltas y las manos en las caderas.',
+      'Ponte de pie con los pies al ancho de los hombros, las rodillas algo dobladas y las manos en las caderas.',
       'Dibuja un círculo horizontal con las caderas en unos 4 segundos.',
       'Haz dos círculos en un sentido, dos en el otro, y repite.',
     ],
@@ -279,7 +279,7 @@ export const mobility: ExerciseTextById = {
     name: 'Libro abierto',
     aliases: ['apertura torácica', 'open book'],
     steps: [
-      'Acuéstate sobre el lado izquierdo, con la cabeza en una toalla doblada y las rodillas a la altura de las caderas.',
+      'Acuéstate sobre el lado izquierdo, con la cabeza en una toalla doblada y las rodillas flexionadas a la altura de las caderas.',
       'Estira los brazos al frente, uno sobre otro.',
       'Abre el brazo derecho en arco durante 4 segundos, siguiéndolo con el pecho y la cabeza.',
       'Regresa igual de despacio y repite.',
@@ -349,14 +349,14 @@ export const mobility: ExerciseTextById = {
     name: 'Ángeles en la pared',
     aliases: ['deslizamiento en pared', 'wall angels'],
     steps: [
-      'Apoya la espalda en una pared, con los talones algo separados de ella y las rodillas sueltas.',
+      'Apoya la espalda en una pared, con los talones algo separados de ella y las rodillas algo dobladas.',
       'Dobla los brazos en forma de W, cerca de la pared.',
       'Deslízalos hacia arriba hasta formar una Y en 3 segundos.',
       'Bájalos de nuevo a la W.',
     ],
     formTips: ['Costillas abajo al subir los brazos.', 'Las manos no tienen que tocar la pared.'],
     cautions: [
-      'Detente antes de la altura a la que te duelan los hombros.',
+      'Sube los brazos solo hasta donde no te duelan los hombros.',
       'Si notas hormigueo en las manos, baja los brazos y descansa.',
     ],
     smallerVersion: 'Separa más los brazos de la pared y sube solo hasta la mitad.',
@@ -416,7 +416,7 @@ export const mobility: ExerciseTextById = {
     name: 'Balanceo de pierna',
     aliases: ['péndulo de pierna', 'balanceo adelante y atrás'],
     steps: [
-      'Ponte de lado a una pared y apoya en ella la mano izquierda.',
+      'Ponte de pie, de lado a una pared, y apoya en ella la mano izquierda.',
       'Balancea la pierna derecha estirada hacia delante, más o menos hasta la altura de la rodilla.',
       'Déjala ir un poco hacia atrás y sigue a un ritmo cómodo.',
       'Date la vuelta y cambia de pierna.',
@@ -426,19 +426,19 @@ export const mobility: ExerciseTextById = {
       'Mantén la mano en la pared, despeja el suelo y evita los calcetines que resbalen.',
       'Con prótesis de cadera, consulta a tu equipo médico antes de balancear la pierna.',
     ],
-    smallerVersion: 'Balancea bajo y toca el suelo cada vez que un pie pase junto al otro.',
+    smallerVersion: 'Balancea la pierna a poca altura y toca el suelo cada vez que un pie pase junto al otro.',
   },
   'standing-hip-opener': {
     name: 'Apertura de cadera de pie',
     aliases: ['abrir y cerrar la puerta', 'círculos con la rodilla'],
     steps: [
-      'Ponte de lado con la mano izquierda en la pared.',
+      'Ponte de pie, de lado, con la mano izquierda en la pared.',
       'Sube la rodilla derecha hasta justo debajo de la altura de la cadera.',
       'Ábrela hacia el lado en 3 segundos y toca el suelo con el pie.',
       'Súbela otra vez, llévala al frente y bájala.',
       'Repite, date la vuelta y cambia de pierna.',
     ],
-    formTips: ['Las dos caderas miran al frente.', 'Mantén el tronco recto y la rodilla de apoyo algo suelta.'],
+    formTips: ['Las dos caderas miran al frente.', 'Mantén el tronco recto y la rodilla de apoyo algo doblada.'],
     cautions: [
       'No sueltes la pared y apoya el pie si te tambaleas.',
       'Con prótesis de cadera, consulta antes a tu equipo médico; para si notas un pinchazo en la ingle.',

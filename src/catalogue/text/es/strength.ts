@@ -66,7 +66,7 @@ export const strength: ExerciseTextById = {
     aliases: ['isométrico de cuádriceps', 'apretar el muslo'],
     steps: [
       'Acuéstate boca arriba con la rodilla izquierda doblada y la pierna derecha estirada.',
-      'Tensa la parte delantera del muslo derecho, empujando la rodilla hacia la colchoneta.',
+      'Tensa la parte delantera del muslo derecho, empujando la parte de atrás de la rodilla hacia la colchoneta.',
       'Mantén 5 segundos y relaja durante 3.',
       'Repite varias veces y cambia de pierna.',
     ],
@@ -108,7 +108,7 @@ export const strength: ExerciseTextById = {
     ],
     formTips: [
       'Respira con normalidad mientras aprietas.',
-      'Puede que subas un poco en el asiento; deja los muslos sueltos.',
+      'Puede que el cuerpo se eleve un poco; deja los muslos sueltos.',
     ],
     cautions: ['Aprieta menos si te duele la cadera o el coxis, y para si el dolor baja por la pierna.'],
     smallerVersion: 'Aprieta suavemente 2 segundos y descansa más tiempo.',
@@ -160,7 +160,7 @@ export const strength: ExerciseTextById = {
     cautions: [
       'Pon la silla contra una pared, ten un apoyo fijo cerca y siéntate si te mareas.',
       'Si te duelen las rodillas o las muñecas, usa un asiento más alto y empuja sobre los muslos.',
-      'Con prótesis de cadera, consulta a tu equipo médico la altura del asiento y cuánto puedes inclinarte.',
+      'Con prótesis de cadera, pregunta a tu equipo médico qué altura de asiento usar y cuánto puedes inclinarte.',
     ],
     smallerVersion: 'Pon un cojín firme en el asiento para acortar la subida.',
   },
@@ -205,13 +205,13 @@ export const strength: ExerciseTextById = {
     name: 'Elevación de puntas',
     aliases: ['tibial anterior', 'levantar las puntas'],
     steps: [
-      'Ponte de lado con una mano en la pared y los pies al ancho de las caderas.',
+      'Ponte de pie, de lado, con una mano en la pared y los pies al ancho de las caderas.',
       'Levanta las puntas de los dos pies en 2 segundos, con los talones apoyados.',
       'Bájalas sin ruido en 3 segundos.',
     ],
     formTips: ['Tronco recto, sin echar las caderas atrás.', 'Siéntelo a lo largo de las espinillas.'],
     cautions: [
-      'Puedes irte hacia atrás, así que mantén la mano en la pared y el suelo despejado.',
+      'Podrías caerte hacia atrás, así que mantén la mano en la pared y el suelo despejado.',
       'Si notas inestabilidad, sujétate a una mesa fija o hazlo en una silla.',
     ],
     smallerVersion: 'Levanta la punta de un solo pie cada vez.',
@@ -220,7 +220,7 @@ export const strength: ExerciseTextById = {
     name: 'Elevación lateral de pierna de pie',
     aliases: ['abducción de cadera de pie', 'abductores'],
     steps: [
-      'Ponte de lado a la pared, con la espalda recta y la mano izquierda en ella.',
+      'Ponte de pie, de lado a la pared, con la espalda recta y la mano izquierda en ella.',
       'Levanta un poco hacia el lado la pierna derecha estirada, en 2 segundos.',
       'Bájala en 3 segundos y repite.',
       'Date la vuelta y cambia de pierna.',
@@ -241,7 +241,7 @@ export const strength: ExerciseTextById = {
       'Mantén 2 segundos y baja en 3 segundos.',
       'Repite y trabaja la otra pierna.',
     ],
-    formTips: ['Mantén un muslo junto al otro.', 'Siéntelo detrás del muslo y deja suelta la rodilla de apoyo.'],
+    formTips: ['Mantén un muslo junto al otro.', 'Siéntelo detrás del muslo y deja algo doblada la rodilla de apoyo.'],
     cautions: [
       'Sube menos el talón si te duele la rodilla o te da un calambre en el muslo.',
       'Mantén las manos en la pared mientras estés sobre una pierna y evita los calcetines que resbalen.',
@@ -260,7 +260,7 @@ export const strength: ExerciseTextById = {
     formTips: ['Sube con el glúteo, sin arquear la espalda.', 'Mantén el tronco recto; el movimiento es pequeño.'],
     cautions: [
       'Sube menos si te molesta la zona lumbar y para si el dolor baja por la pierna.',
-      'No sueltes la pared y usa un suelo que no resbale.',
+      'No sueltes la pared y hazlo en un suelo que no resbale.',
       'Con prótesis de cadera, consulta a tu equipo médico antes de llevar la pierna atrás.',
     ],
     smallerVersion: 'Desliza la punta del pie hacia atrás en vez de levantarla.',
@@ -346,7 +346,7 @@ export const strength: ExerciseTextById = {
     aliases: ['squat', 'sentadillas', 'cuclillas'],
     steps: [
       'Ponte de pie con los pies al ancho de los hombros.',
-      'Estira los brazos al frente y lleva las caderas atrás en 3 segundos, sin bajar más que a una silla.',
+      'Estira los brazos al frente y lleva las caderas atrás en 3 segundos, sin bajar de la altura de una silla.',
       'Mantén los talones apoyados y la espalda larga.',
       'Sube en 2 segundos.',
     ],
@@ -420,7 +420,7 @@ export const strength: ExerciseTextById = {
       'Sube la pierna derecha estirada más o menos un palmo, mantén 2 segundos y bájala.',
       'Repite, date la vuelta y cambia de pierna.',
     ],
-    formTips: ['Guía con el talón interno, sin mover las caderas.', 'Exhala al subir; el movimiento es pequeño.'],
+    formTips: ['Guía con el interior del talón, con caderas quietas.', 'Exhala al subir; el movimiento es pequeño.'],
     cautions: [
       'No lo hagas con prótesis de cadera, porque las piernas se cruzan.',
       'Para si te duele la ingle o el pubis, sobre todo durante o después del embarazo.',
@@ -431,7 +431,7 @@ export const strength: ExerciseTextById = {
     name: 'Bisagra de cadera',
     aliases: ['buenos días', 'peso muerto sin peso'],
     steps: [
-      'Ponte de pie con los pies al ancho de las caderas, las rodillas sueltas y las manos en el pliegue de la cadera.',
+      'Ponte de pie con los pies al ancho de las caderas, las rodillas algo dobladas y las manos en el pliegue de la cadera.',
       'Lleva las caderas atrás en 3 segundos hasta inclinar el tronco a medias.',
       'Aprieta los glúteos y enderézate en 2 segundos.',
     ],
@@ -500,7 +500,7 @@ export const strength: ExerciseTextById = {
     name: 'Zancada estática con apoyo',
     aliases: ['sentadilla dividida', 'estocada fija', 'desplante estático'],
     steps: [
-      'Ponte de lado con la mano izquierda en la pared.',
+      'Ponte de pie, de lado, con la mano izquierda en la pared.',
       'Coloca el pie derecho un paso largo por delante del izquierdo y levanta el talón de atrás.',
       'Dobla las dos rodillas para bajar a media altura en 2 segundos y sube.',
       'Repite, date la vuelta y cambia de pierna.',
@@ -565,7 +565,7 @@ export const strength: ExerciseTextById = {
     cautions: [
       'Si te duele la rodilla o la ingle, acorta el paso; con prótesis de cadera, consulta antes a tu equipo médico.',
       'Mantén el pecho más alto si te molesta la espalda; para si el dolor baja por la pierna.',
-      'Usa un suelo despejado que no resbale, con un apoyo fijo a mano.',
+      'Hazlo en un suelo despejado que no resbale, con un apoyo fijo a mano.',
     ],
     smallerVersion: 'Deja los pies separados y pasa el peso suavemente de un lado a otro.',
   },

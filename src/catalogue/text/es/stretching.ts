@@ -121,7 +121,7 @@ export const stretching: ExerciseTextById = {
     aliases: ['flexores de muñeca'],
     steps: [
       'Siéntate y estira el brazo derecho al frente, a la altura del pecho, con los dedos hacia arriba.',
-      'Lleva suavemente la palma hacia ti con la mano izquierda.',
+      'Con la mano izquierda, empuja suavemente la palma hacia atrás.',
       'Mantén unos 15 segundos.',
       'Suelta y cambia de brazo.',
     ],
@@ -185,7 +185,7 @@ export const stretching: ExerciseTextById = {
     name: 'Estiramiento de psoas de pie',
     aliases: ['flexores de cadera de pie'],
     steps: [
-      'Ponte de lado con la mano izquierda en la pared y lleva atrás el pie derecho, con el talón levantado.',
+      'Ponte de pie, de lado, con la mano izquierda en la pared y lleva atrás el pie derecho, con el talón levantado.',
       'Mete el coxis hacia dentro.',
       'Dobla un poco la rodilla izquierda para adelantar la pelvis y mantén, con el tronco vertical.',
       'Junta los pies, date la vuelta y cambia de lado.',
@@ -254,7 +254,7 @@ export const stretching: ExerciseTextById = {
     name: 'Estiramiento de pecho en la pared',
     aliases: ['pectorales'],
     steps: [
-      'Ponte con el lado derecho hacia una pared.',
+      'Ponte de pie con el lado derecho hacia una pared.',
       'Apoya en ella el antebrazo derecho en vertical, con el codo justo por debajo del hombro.',
       'Adelanta el pie derecho, gira un poco el pecho a la izquierda y mantén.',
       'Deshaz el giro y cambia de lado.',
@@ -271,7 +271,7 @@ export const stretching: ExerciseTextById = {
     aliases: ['dorsales', 'medio perro'],
     steps: [
       'Apoya las dos manos en una mesa que no se deslice.',
-      'Retrocede y flexiona las caderas, con las rodillas sueltas.',
+      'Retrocede y flexiona las caderas, con las rodillas algo dobladas.',
       'Mantén los brazos y la espalda en línea, con las orejas entre los brazos.',
       'Acércate a la mesa e incorpórate despacio.',
     ],
@@ -301,7 +301,7 @@ export const stretching: ExerciseTextById = {
     ],
     cautions: [
       'No cruces así la pierna si tienes prótesis de cadera.',
-      'Nunca empujes la rodilla hacia abajo, y descrúzala si duele.',
+      'Nunca empujes la rodilla hacia abajo, y descruza la pierna si duele.',
       'Con osteoporosis o dolor de espalda, no te inclines; para si el dolor baja por la pierna.',
     ],
     smallerVersion: 'Estira al frente la pierna de apoyo y pon el tobillo sobre su espinilla.',
@@ -347,7 +347,7 @@ export const stretching: ExerciseTextById = {
     name: 'Estiramiento de cuádriceps',
     aliases: ['parte delantera del muslo'],
     steps: [
-      'Ponte de lado con la mano izquierda en la pared.',
+      'Ponte de pie, de lado, con la mano izquierda en la pared.',
       'Dobla la rodilla derecha y sujeta ese tobillo por detrás con la mano derecha.',
       'Mantén, con las rodillas juntas y sin que el talón llegue al glúteo.',
       'Baja el pie con suavidad, date la vuelta y cambia de pierna.',
@@ -408,7 +408,7 @@ export const stretching: ExerciseTextById = {
     formTips: ['La rodilla doblada apunta hacia donde el pie.', 'Siéntelo en la cara interna del muslo estirado.'],
     cautions: [
       'Si te duele alguna rodilla, dobla menos y acerca los pies.',
-      'Usa un suelo que no resbale para que los pies no se abran.',
+      'Hazlo en un suelo que no resbale para que los pies no se abran.',
       'Con prótesis de cadera o dolor pélvico en el embarazo, consulta antes a tu equipo médico.',
     ],
     smallerVersion: 'Separa algo menos los pies y desplaza apenas las caderas.',

@@ -89,7 +89,7 @@ export const tags: TagLabels = {
     'morning-wake-up': 'Despertar',
     'loosening-up': 'Soltar el cuerpo',
     'relaxing-stretches': 'Estiramientos relajantes',
-    'balance-fall-prevention': 'Equilibrio contra caídas',
+    'balance-fall-prevention': 'Equilibrio para evitar caídas',
     'desk-refresh': 'Pausas activas',
     'back-care': 'Cuidado de la espalda',
     'knee-care': 'Cuidado de las rodillas',

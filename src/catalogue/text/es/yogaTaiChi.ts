@@ -18,7 +18,7 @@ export const yogaTaiChi: ExerciseTextById = {
     name: 'Manos como nubes',
     aliases: ['manos de nube', 'tai chi'],
     steps: [
-      'Ponte de pie con los pies bien separados y las rodillas sueltas.',
+      'Ponte de pie con los pies bien separados y las rodillas algo dobladas.',
       'Pasa el peso y gira suavemente a la derecha, con la palma derecha ante la cara y la izquierda ante el ombligo.',
       'Sube la mano izquierda y baja la derecha.',
       'Pasa el peso y gira a la izquierda, y sigue, unos 4 segundos por lado.',
@@ -78,7 +78,7 @@ export const yogaTaiChi: ExerciseTextById = {
       'Ayúdate con las manos para volver a juntar las rodillas.',
     ],
     formTips: [
-      'Deja que estire el peso de las piernas.',
+      'El peso de las piernas basta para estirar.',
       'Siente un estiramiento suave en la cara interna de los muslos.',
     ],
     cautions: [
@@ -123,7 +123,7 @@ export const yogaTaiChi: ExerciseTextById = {
     ],
     cautions: [
       'Dobla menos si te duele la rodilla; con prótesis de cadera, consulta antes a tu equipo médico.',
-      'Usa un suelo que no resbale, con una pared a mano.',
+      'Hazlo en un suelo que no resbale, con una pared a mano.',
       'Pon las manos en las caderas si te molestan los hombros.',
     ],
     smallerVersion: 'Acerca los pies y dobla apenas la rodilla.',
@@ -132,8 +132,8 @@ export const yogaTaiChi: ExerciseTextById = {
     name: 'Postura del árbol con pared',
     aliases: ['vrksasana', 'árbol con apoyo'],
     steps: [
-      'Ponte de lado con los dedos de la mano derecha en la pared y el peso en la pierna derecha.',
-      'Abre la rodilla izquierda y apoya esa planta en la cara interna de la pantorrilla.',
+      'Ponte de pie, de lado, con los dedos de la mano derecha en la pared y el peso en la pierna derecha.',
+      'Abre la rodilla izquierda y apoya la planta de ese pie en la cara interna de la pantorrilla derecha.',
       'Lleva la mano izquierda al pecho y mantén.',
       'Baja el pie, date la vuelta y cambia de lado.',
     ],

@@ -13,7 +13,7 @@ export const balance: ExerciseTextById = {
     formTips: ['Gardez les deux pieds ancrés au sol.', 'Servez-vous de la taille pour revenir au centre.'],
     cautions: [
       'Prenez une chaise qui ne peut pas basculer, et n’allez pas plus loin que ce qui permet de revenir facilement.',
-      'Baissez le bras si la hauteur d’épaule est douloureuse.',
+      'Tendez le bras plus bas si le lever jusqu’à l’épaule fait mal.',
     ],
     smallerVersion: 'Gardez les mains sur les cuisses et passez le poids d’une fesse à l’autre.',
   },
@@ -28,7 +28,7 @@ export const balance: ExerciseTextById = {
     ],
     formTips: ['Buste droit, les deux pieds au sol.', 'Sentez la pression passer d’une plante de pied à l’autre.'],
     cautions: [
-      'Tenez une table qui ne peut pas bouger et portez des chaussures antidérapantes.',
+      'Tenez-vous à une table qui ne peut pas bouger et portez des chaussures antidérapantes.',
       'En cas de vertige ou d’instabilité, arrêtez et asseyez-vous.',
     ],
     smallerVersion: 'Déplacez-vous à moitié seulement vers chaque pied, en vous tenant fermement.',
@@ -44,7 +44,7 @@ export const balance: ExerciseTextById = {
     ],
     formTips: ['Regardez un point fixe devant vous.', 'Osciller un peu est normal ; gardez les genoux souples.'],
     cautions: [
-      'Gardez les yeux ouverts et tenez la table à la moindre instabilité.',
+      'Gardez les yeux ouverts et tenez-vous à la table à la moindre instabilité.',
       'Après une chute récente, faites d’abord un bilan et ayez quelqu’un près de vous.',
     ],
     smallerVersion: 'Laissez les mains sur la table et un petit espace entre les pieds.',
@@ -113,7 +113,7 @@ export const balance: ExerciseTextById = {
     ],
     formTips: ['Regardez devant vous, pas vos pieds.', 'Stabilisez chaque pas avant le suivant.'],
     cautions: [
-      'Dégagez le passage et touchez toujours le mur ; élargissez le pas si vous perdez l’équilibre.',
+      'Dégagez le passage et touchez toujours le mur ; faites un pas de côté si vous perdez l’équilibre.',
       'Après une chute récente, consultez d’abord et ne vous exercez pas sans quelqu’un près de vous.',
     ],
     smallerVersion: 'Laissez un espace entre les pieds et marchez sur deux lignes au lieu d’une.',
@@ -214,7 +214,7 @@ export const balance: ExerciseTextById = {
     ],
     formTips: ['Levez chaque pied au lieu de pivoter dessus.', 'Gardez les pieds écartés pour ne jamais les croiser.'],
     cautions: [
-      'En cas de vertige, tenez la table et asseyez-vous dès que possible.',
+      'En cas de vertige, tenez-vous à la table et asseyez-vous dès que possible.',
       'Tournez sur un sol ferme et sans tapis, avec quelqu’un près de vous si vous manquez de stabilité.',
     ],
     smallerVersion: 'Faites un quart de tour de chaque côté, une main sur la table.',
@@ -271,7 +271,7 @@ export const balance: ExerciseTextById = {
       'Touchez toujours le mur et faites un pas de côté si vous vacillez.',
       'N’essayez que si la marche talon-pointe en avant est bien stable, et pas après une chute récente.',
     ],
-    smallerVersion: 'Reculez les pieds un peu écartés, toute la main au mur.',
+    smallerVersion: 'Marchez à reculons, les pieds un peu écartés, toute la main au mur.',
   },
   'single-leg-hinge': {
     name: 'Balancier sur une jambe',

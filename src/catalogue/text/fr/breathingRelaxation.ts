@@ -16,7 +16,7 @@ export const breathingRelaxation: ExerciseTextById = {
     ],
     cautions: [
       'Si la tête vous tourne, reprenez votre respiration normale.',
-      'Après 16 semaines de grossesse, respirez ainsi en position assise ou sur le côté.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, respirez ainsi en position assise ou sur le côté.',
       'Avec une prothèse de hanche, allongez-vous sur un lit ferme ou restez sur une chaise.',
     ],
     smallerVersion: 'Sentez simplement la main bouger, sans modifier votre souffle.',
@@ -68,7 +68,7 @@ export const breathingRelaxation: ExerciseTextById = {
     ],
     cautions: [
       'Passez toute zone blessée ou sujette aux crampes.',
-      'Après 16 semaines de grossesse, allongez-vous sur le côté pour cet exercice.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, allongez-vous sur le côté pour cet exercice.',
       'Avec une prothèse de hanche, allongez-vous sur un lit ferme ou restez sur une chaise.',
     ],
     smallerVersion: 'Contractez et relâchez seulement les mains.',
@@ -88,7 +88,7 @@ export const breathingRelaxation: ExerciseTextById = {
     ],
     cautions: [
       'Si vous concentrer sur le corps vous angoisse, ouvrez les yeux et regardez autour de vous.',
-      'Après 16 semaines de grossesse, reposez-vous sur le côté, un oreiller entre les genoux.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, reposez-vous sur le côté, un oreiller entre les genoux.',
       'Avec une prothèse de hanche, reposez-vous sur un lit et consultez votre équipe soignante avant de vous mettre sur le côté.',
     ],
     smallerVersion: 'Sentez seulement vos pieds et vos mains pendant quelques respirations.',
@@ -186,7 +186,7 @@ export const breathingRelaxation: ExerciseTextById = {
     cautions: [
       'Asseyez-vous si le souffle vous manque, et relevez-vous lentement ensuite.',
       'En cas de glaucome, de maladie cardiaque ou de prothèse de hanche, consultez d’abord votre équipe soignante.',
-      'Après 16 semaines de grossesse, surélevez plutôt les pieds en position assise.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, surélevez plutôt les pieds en position assise.',
     ],
     smallerVersion: 'Posez les mollets sur une petite pile d’oreillers.',
   },
@@ -201,7 +201,7 @@ export const breathingRelaxation: ExerciseTextById = {
     ],
     formTips: ['Laissez les talons peser contre le mur.', 'Éloignez-vous du mur si l’arrière des cuisses tire.'],
     cautions: [
-      'À éviter en cas de glaucome ou de prothèse de hanche, et après 16 semaines de grossesse.',
+      'À éviter en cas de glaucome ou de prothèse de hanche, et pendant la grossesse après 16 semaines d’aménorrhée.',
       'Redescendez si le dos fait mal, ou si une douleur ou des fourmillements gagnent la jambe.',
       'En cas de maladie cardiaque ou d’hypertension, consultez d’abord un médecin.',
     ],

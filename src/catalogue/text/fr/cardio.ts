@@ -44,7 +44,7 @@ export const cardio: ExerciseTextById = {
     cautions: [
       'En cas d’instabilité, marchez près d’un mur ou d’un plan de travail, et évitez les chaussettes glissantes.',
     ],
-    smallerVersion: 'Tenez un plan de travail et décollez à peine les pieds.',
+    smallerVersion: 'Tenez-vous à un plan de travail et décollez à peine les pieds.',
   },
   'step-touch': {
     name: 'Pas de côté touché',
@@ -54,7 +54,7 @@ export const cardio: ExerciseTextById = {
       'Touchez le sol de la pointe gauche près du pied droit en refermant les bras.',
       'Faites un pas à gauche, touchez de la pointe droite et gardez un rythme tranquille.',
     ],
-    formTips: ['Genoux souples, pas légers.', 'Levez les pieds au lieu de les traîner.'],
+    formTips: ['Genoux souples, faites des pas légers.', 'Levez les pieds au lieu de les traîner.'],
     cautions: ['Dégagez le sol des deux côtés et gardez un appui fixe à portée de main.'],
     smallerVersion: 'Faites de petits pas, les mains sur un plan de travail.',
   },
@@ -69,7 +69,7 @@ export const cardio: ExerciseTextById = {
     ],
     formTips: ['Le poids reste sur le pied d’appui.', 'Posez légèrement le talon, les coudes près du corps.'],
     cautions: ['Restez près d’un mur, sur un sol non glissant, et appuyez-vous en cas d’instabilité.'],
-    smallerVersion: 'Supprimez les bras et posez le talon près de vous.',
+    smallerVersion: 'Laissez les bras au repos et posez le talon près de vous.',
   },
   'step-jack': {
     name: 'Jumping jacks sans saut',
@@ -163,9 +163,12 @@ export const cardio: ExerciseTextById = {
       'Atterrissez en douceur sur l’avant du pied.',
       'Repassez à la marche avant de vous arrêter.',
     ],
-    formTips: ['Buste droit, pas rapides et silencieux.', 'Ralentissez si vous ne pouvez plus dire quelques mots.'],
+    formTips: [
+      'Buste droit, foulées rapides et silencieuses.',
+      'Ralentissez si vous ne pouvez plus dire quelques mots.',
+    ],
     cautions: [
-      'Marchez plutôt en cas d’ostéoporose, de prothèse articulaire, de grossesse ou dans les 3 mois suivant un accouchement.',
+      'Marchez au lieu de courir en cas d’ostéoporose, de prothèse articulaire, de grossesse ou dans les 3 mois suivant un accouchement.',
       'Cessez de courir en cas de mal aux genoux ou au dos, de fuites ou de pesanteur pelvienne.',
       'Courez avec des chaussures antidérapantes, sur un sol dégagé, près d’un appui fixe.',
     ],

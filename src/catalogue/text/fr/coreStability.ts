@@ -53,7 +53,7 @@ export const coreStability: ExerciseTextById = {
     ],
     cautions: [
       'Après un accouchement, relâchez et consultez si le ventre bombe, en cas de pesanteur pelvienne ou de cicatrice douloureuse.',
-      'Après 16 semaines de grossesse, exercez-vous sur une chaise ou sur le côté.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, exercez-vous sur une chaise ou sur le côté.',
       'Avec une prothèse de hanche, allongez-vous sur un lit ferme ou restez sur une chaise.',
     ],
     smallerVersion: 'Contractez le ventre le temps d’une seule expiration.',
@@ -73,7 +73,7 @@ export const coreStability: ExerciseTextById = {
     ],
     cautions: [
       'Ouvrez moins si l’aine ou le bassin fait mal ; avec une prothèse de hanche, consultez d’abord votre équipe soignante.',
-      'Après 16 semaines de grossesse, surélevez le buste avec des oreillers.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, surélevez le buste avec des oreillers.',
     ],
     smallerVersion: 'Ouvrez le genou d’une largeur de main seulement.',
   },
@@ -90,7 +90,7 @@ export const coreStability: ExerciseTextById = {
     cautions: [
       'Levez moins en cas de mal de dos ou de prothèse de hanche ; arrêtez si la douleur descend dans la jambe.',
       'Après un accouchement, relâchez et consultez si le ventre bombe ou en cas de pesanteur pelvienne.',
-      'Après 16 semaines de grossesse, faites plutôt cette marche en position assise.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, faites plutôt cette marche en position assise.',
     ],
     smallerVersion: 'Levez seulement le talon, les orteils sur le tapis.',
   },
@@ -212,15 +212,15 @@ export const coreStability: ExerciseTextById = {
     aliases: ['insecte mort', 'bras et jambe opposés'],
     steps: [
       'Allongez-vous sur le dos, bras vers le plafond, genoux pliés au-dessus des hanches, tibias horizontaux.',
-      'En 3 secondes, baissez le bras droit derrière la tête et tendez la jambe gauche au-dessus du tapis.',
+      'En 3 secondes, baissez le bras droit tendu vers l’arrière et tendez la jambe gauche au-dessus du tapis.',
       'Ramenez-les au point de départ.',
       'Passez au bras gauche et à la jambe droite, et continuez en alternant.',
     ],
-    formTips: ['Allongez tant que le dos reste immobile.', 'Expirez lentement à chaque extension.'],
+    formTips: ['Tendez sans laisser le dos bouger.', 'Expirez lentement à chaque extension.'],
     cautions: [
       'Gardez la jambe plus haute si le dos se creuse ou fait mal ; arrêtez si la douleur descend dans la jambe.',
       'Réduisez le mouvement du bras si l’épaule fait mal.',
-      'À éviter avec une prothèse de hanche, après 16 semaines de grossesse ou si le ventre bombe après un accouchement.',
+      'À éviter avec une prothèse de hanche, pendant la grossesse après 16 semaines d’aménorrhée, ou si le ventre bombe après un accouchement.',
     ],
     smallerVersion: 'Laissez les bras au repos et touchez le sol d’un talon, genou plié.',
   },
@@ -267,7 +267,7 @@ export const coreStability: ExerciseTextById = {
     steps: [
       'Allongez-vous sur le côté droit, sur l’avant-bras, jambes tendues, le pied du dessus devant.',
       'Posez la main gauche sur la hanche, puis montez pour aligner tête, hanches et pieds.',
-      'Tenez 10 secondes, puis redescendez pendant 3 secondes.',
+      'Tenez 10 secondes, puis redescendez et reposez-vous 3 secondes.',
       'Recommencez, puis retournez-vous et changez de côté.',
     ],
     formTips: ['Repoussez le sol, gardez le bassin haut.', 'Gardez le coude sous l’épaule et la poitrine de face.'],

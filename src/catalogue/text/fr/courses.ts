@@ -7,10 +7,10 @@ export const courses: CourseTextById = {
   },
   'morning-three-minute-start': {
     title: 'Départ en trois minutes',
-    description: 'Pas faciles et grands étirements pour les matins pressés.',
+    description: 'Une marche facile et de grands étirements pour les matins pressés.',
   },
   'morning-chair': {
-    title: 'Bonjour sur chaise',
+    title: 'Réveil sur chaise',
     description: 'Réveillez-vous des pieds aux épaules sans quitter votre chaise.',
   },
   'morning-five': {
@@ -91,7 +91,7 @@ export const courses: CourseTextById = {
   },
   'relax-wind-down': {
     title: 'Vers le sommeil',
-    description: 'Déposez la journée sur une chaise, puis allongez-vous et laissez venir le calme.',
+    description: 'Relâchez les tensions sur une chaise, puis allongez-vous et laissez venir le calme.',
   },
   'relax-long-stretch': {
     title: 'Longs étirements du soir',
@@ -151,7 +151,7 @@ export const courses: CourseTextById = {
   },
   'desk-afternoon-lift': {
     title: 'Tonus de l’après-midi',
-    description: 'Pas, boxe et pompes sur table contre le coup de barre d’après-repas.',
+    description: 'Marche, boxe et pompes sur table contre le coup de barre d’après-repas.',
   },
   'desk-end-of-day': {
     title: 'Fin de journée de travail',
@@ -243,7 +243,8 @@ export const courses: CourseTextById = {
   },
   'strength-core-challenge': {
     title: 'Défi gainage',
-    description: 'Des planches sous tous les angles, si vous avez de l’expérience et ni mal au dos ni aux poignets.',
+    description:
+      'Des planches sous tous les angles, si vous avez de l’expérience, sans douleur au dos ni aux poignets.',
   },
   'strength-beginner-full-body': {
     title: 'Tout le corps pour débuter',

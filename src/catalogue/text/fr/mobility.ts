@@ -119,7 +119,7 @@ export const mobility: ExerciseTextById = {
     ],
     formTips: ['Formez un O bien rond, sans appuyer.', 'Laissez les poignets et les épaules au repos.'],
     cautions: ['Si la base du pouce fait mal, passez les doigts difficiles à atteindre.'],
-    smallerVersion: 'Touchez seulement les deux premiers doigts, une main à la fois.',
+    smallerVersion: 'Touchez seulement l’index et le majeur, une main à la fois.',
   },
   'seated-trunk-turn': {
     name: 'Rotation du buste sur chaise',
@@ -216,7 +216,7 @@ export const mobility: ExerciseTextById = {
       'Si le bas du dos pince, réduisez le cercle ; arrêtez si la douleur descend dans la jambe.',
       'Avec une prothèse de hanche, consultez votre équipe soignante avant de faire ces cercles.',
     ],
-    smallerVersion: 'Tenez un plan de travail et balancez doucement le bassin d’un côté à l’autre.',
+    smallerVersion: 'Tenez-vous à un plan de travail et balancez doucement le bassin d’un côté à l’autre.',
   },
   'standing-back-extension': {
     name: 'Extension douce du dos debout',
@@ -233,7 +233,7 @@ export const mobility: ExerciseTextById = {
     ],
     cautions: [
       'Arrêtez si une douleur, des fourmillements ou un engourdissement gagnent une fesse ou une jambe.',
-      'En cas d’instabilité ou de vertige, redressez-vous et tenez un appui fixe.',
+      'En cas d’instabilité ou de vertige, redressez-vous et tenez-vous à un appui fixe.',
     ],
     smallerVersion: 'Soulevez seulement le sternum, presque sans vous pencher.',
   },
@@ -249,7 +249,7 @@ export const mobility: ExerciseTextById = {
     formTips: ['Les fesses restent sur le tapis.', 'Utilisez le bas du ventre plutôt que de pousser sur les pieds.'],
     cautions: [
       'Basculez moins si le dos fait mal, et arrêtez si la douleur descend dans la jambe.',
-      'Après 16 semaines de grossesse, faites-le sur une chaise plutôt que sur le dos.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, faites-le sur une chaise plutôt que sur le dos.',
       'Avec une prothèse de hanche, préférez un lit ferme au sol.',
     ],
     smallerVersion: 'Pressez légèrement le bas du dos vers le tapis et relâchez, sans creuser.',
@@ -267,7 +267,7 @@ export const mobility: ExerciseTextById = {
     cautions: [
       'En cas d’ostéoporose ou de mal de dos, bougez peu ; arrêtez si la douleur descend dans la jambe.',
       'Avec une prothèse de hanche, consultez votre équipe soignante avant d’incliner les genoux.',
-      'Après 16 semaines de grossesse, évitez de rester longtemps sur le dos.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, évitez de rester longtemps sur le dos.',
     ],
     smallerVersion: 'Inclinez les genoux d’une largeur de main seulement de chaque côté.',
   },
@@ -275,7 +275,7 @@ export const mobility: ExerciseTextById = {
     name: 'Livre ouvert',
     aliases: ['ouverture thoracique', 'open book'],
     steps: [
-      'Allongez-vous sur le côté gauche, tête sur une serviette pliée, genoux remontés à hauteur de hanches.',
+      'Allongez-vous sur le côté gauche, tête sur une serviette pliée, genoux pliés à hauteur des hanches.',
       'Tendez les deux bras devant vous, l’un sur l’autre.',
       'Ouvrez le bras droit en arc de cercle en 4 secondes, la poitrine et la tête suivent.',
       'Ramenez-le aussi lentement et recommencez.',
@@ -305,7 +305,7 @@ export const mobility: ExerciseTextById = {
     cautions: [
       'Pliez le genou seulement tant qu’il n’y a pas de douleur vive.',
       'Après une opération du genou ou de la hanche, respectez l’amplitude fixée par votre équipe soignante.',
-      'Après 16 semaines de grossesse, adossez-vous à des oreillers au lieu de rester à plat.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, adossez-vous à des oreillers au lieu de rester à plat.',
     ],
     smallerVersion: 'Ramenez le talon à mi-chemin seulement.',
   },
@@ -352,7 +352,7 @@ export const mobility: ExerciseTextById = {
     ],
     formTips: ['Côtes basses quand les bras montent.', 'Les mains n’ont pas à toucher le mur.'],
     cautions: [
-      'Arrêtez-vous sous la hauteur qui fait mal aux épaules.',
+      'Montez les bras seulement tant que les épaules ne font pas mal.',
       'Si les mains fourmillent, baissez les bras et reposez-vous.',
     ],
     smallerVersion: 'Écartez davantage les bras du mur et montez à mi-hauteur seulement.',
@@ -462,7 +462,7 @@ export const mobility: ExerciseTextById = {
   },
   inchworm: {
     name: 'La chenille',
-    aliases: ['inchworm', 'marche sur les mains'],
+    aliases: ['inchworm', 'marche des mains'],
     steps: [
       'Debout au bout du tapis, pliez les hanches et les genoux pour poser les mains.',
       'Avancez les mains en quatre pas jusqu’à la planche bras tendus.',
@@ -470,7 +470,7 @@ export const mobility: ExerciseTextById = {
       'Reculez les mains et relevez-vous lentement.',
     ],
     formTips: [
-      'Gainez le ventre pour tenir le bassin.',
+      'Gainez le ventre, sans affaisser le bassin.',
       'Pliez bien les genoux et comptez environ 10 secondes par aller-retour.',
     ],
     cautions: [

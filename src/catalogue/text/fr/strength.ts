@@ -76,7 +76,7 @@ export const strength: ExerciseTextById = {
     formTips: ['Sentez la rotule remonter vers la hanche.', 'Comptez à voix haute pour continuer à respirer.'],
     cautions: [
       'Si la pression fait mal au genou, glissez dessous une petite serviette roulée et forcez moins.',
-      'Après 16 semaines de grossesse, faites-le en position assise, le dos soutenu.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, faites-le en position assise, le dos soutenu.',
       'Avec une prothèse de hanche, préférez un lit ferme au sol.',
     ],
     smallerVersion: 'Contractez à mi-force, 2 secondes seulement.',
@@ -93,7 +93,7 @@ export const strength: ExerciseTextById = {
     formTips: ['L’arrière du genou reste sur le rouleau.', 'Tirez les orteils vers vous et sentez la cuisse durcir.'],
     cautions: [
       'Si tendre complètement le genou fait mal, arrêtez-vous juste avant.',
-      'Après 16 semaines de grossesse, adossez-vous à des oreillers au lieu de rester à plat.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, adossez-vous à des oreillers au lieu de rester à plat.',
       'Avec une prothèse de hanche, préférez un lit ferme au sol.',
     ],
     smallerVersion: 'Prenez un rouleau plus fin et tenez 2 secondes seulement.',
@@ -106,10 +106,7 @@ export const strength: ExerciseTextById = {
       'Serrez les deux fesses et tenez 5 secondes.',
       'Relâchez complètement 3 secondes, puis recommencez.',
     ],
-    formTips: [
-      'Respirez normalement en serrant.',
-      'Vous pouvez monter un peu sur le siège ; gardez les cuisses relâchées.',
-    ],
+    formTips: ['Respirez normalement en serrant.', 'Le corps peut se soulever un peu ; gardez les cuisses relâchées.'],
     cautions: ['Serrez moins si la hanche ou le coccyx fait mal, et arrêtez si la douleur descend dans la jambe.'],
     smallerVersion: 'Serrez doucement 2 secondes et reposez-vous plus longtemps.',
   },
@@ -143,7 +140,7 @@ export const strength: ExerciseTextById = {
     ],
     cautions: [
       'En cas de crampe au pied, arrêtez et tirez doucement les orteils vers le haut.',
-      'Écartez la serviette avant de vous lever pour ne pas glisser.',
+      'Retirez la serviette avant de vous lever pour ne pas glisser.',
     ],
     smallerVersion: 'Repliez et écartez les orteils sans déplacer la serviette.',
   },
@@ -214,8 +211,8 @@ export const strength: ExerciseTextById = {
     ],
     formTips: ['Buste droit, sans reculer les hanches.', 'Sentez l’effort à l’avant des tibias.'],
     cautions: [
-      'Vous pouvez partir en arrière : gardez la main au mur et le sol dégagé.',
-      'En cas d’instabilité, tenez un plan de travail fixe ou faites-le sur une chaise.',
+      'Vous risquez de basculer en arrière : gardez la main au mur et le sol dégagé.',
+      'En cas d’instabilité, tenez-vous à un plan de travail fixe ou faites-le sur une chaise.',
     ],
     smallerVersion: 'Levez l’avant d’un seul pied à la fois.',
   },
@@ -287,7 +284,7 @@ export const strength: ExerciseTextById = {
     ],
     cautions: [
       'Montez moins si le dos pince, et arrêtez si la douleur descend dans la jambe.',
-      'Après 16 semaines de grossesse, restez peu de temps sur le dos et tournez-vous sur le côté en cas de malaise.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, restez peu de temps sur le dos et tournez-vous sur le côté en cas de malaise.',
       'Avec une prothèse de hanche, consultez votre équipe soignante avant de lever le bassin ou d’aller au sol.',
     ],
     smallerVersion: 'Décollez à peine le bassin du tapis.',
@@ -362,7 +359,7 @@ export const strength: ExerciseTextById = {
       'Penchez-vous moins si le dos fait mal ; arrêtez si la douleur descend dans la jambe.',
       'Avec une prothèse de hanche, demandez à votre équipe soignante jusqu’où descendre.',
     ],
-    smallerVersion: 'Tenez un plan de travail et descendez deux fois moins bas.',
+    smallerVersion: 'Tenez-vous à un plan de travail et descendez deux fois moins bas.',
   },
   'wall-sit': {
     name: 'La chaise au mur',
@@ -397,7 +394,7 @@ export const strength: ExerciseTextById = {
     cautions: [
       'Levez moins si le dos se creuse ou fait mal ; arrêtez si une douleur vive descend dans la jambe.',
       'Avec une prothèse de hanche, ne le faites qu’avec l’accord de votre équipe soignante.',
-      'Après 16 semaines de grossesse, choisissez plutôt un exercice de jambes sur chaise.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, choisissez plutôt un exercice de jambes sur chaise.',
     ],
     smallerVersion: 'Décollez à peine le talon et reposez-le aussitôt.',
   },
@@ -515,7 +512,7 @@ export const strength: ExerciseTextById = {
       'Recommencez, puis faites demi-tour et changez de jambe.',
     ],
     formTips: [
-      'Descendez à la verticale, genou avant sur le pied.',
+      'Descendez à la verticale, genou avant au-dessus du pied.',
       'Gardez les pieds écartés de la largeur du bassin et poussez dans le talon avant.',
     ],
     cautions: [
@@ -594,7 +591,7 @@ export const strength: ExerciseTextById = {
     formTips: ['Gardez le bassin bien horizontal.', 'Levez avec la fesse et expirez en montant.'],
     cautions: [
       'Utilisez les deux pieds en cas de mal de dos ou de crampe à la cuisse ; arrêtez si la douleur descend dans la jambe.',
-      'À éviter après 16 semaines de grossesse ; après un accouchement, arrêtez si le ventre bombe.',
+      'À éviter pendant la grossesse après 16 semaines d’aménorrhée ; après un accouchement, arrêtez si le ventre bombe.',
       'Avec une prothèse de hanche, consultez votre équipe soignante avant de lever le bassin ou d’aller au sol.',
     ],
     smallerVersion: 'Gardez les orteils du pied libre sur le tapis et montez moins haut.',

@@ -80,7 +80,7 @@ export const stretching: ExerciseTextById = {
     formTips: ['Respirez entre les omoplates.', 'Gardez les épaules basses en vous étirant.'],
     cautions: [
       'En cas d’ostéoporose, gardez le dos droit et n’étirez que les bras.',
-      'Baissez les mains si la hauteur de poitrine fait mal aux épaules.',
+      'Baissez les mains si les tenir à hauteur de poitrine fait mal aux épaules.',
     ],
     smallerVersion: 'Dirigez les mains vers les genoux, coudes un peu pliés.',
   },
@@ -124,7 +124,7 @@ export const stretching: ExerciseTextById = {
     aliases: ['fléchisseurs du poignet'],
     steps: [
       'Asseyez-vous et tendez le bras droit devant vous à hauteur de poitrine, doigts vers le haut.',
-      'Ramenez doucement la paume vers vous avec la main gauche.',
+      'Avec la main gauche, poussez doucement la paume vers l’arrière.',
       'Tenez environ 15 secondes.',
       'Relâchez et changez de bras.',
     ],
@@ -216,7 +216,7 @@ export const stretching: ExerciseTextById = {
     cautions: [
       'Avec une prothèse de hanche, à éviter sans l’accord de votre équipe soignante.',
       'En cas d’ostéoporose ou de mal de dos, gardez le bassin au sol ; arrêtez si la douleur descend dans la jambe.',
-      'Après 16 semaines de grossesse, choisissez plutôt un étirement sur chaise.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, choisissez plutôt un étirement sur chaise.',
     ],
     smallerVersion: 'Passez une serviette derrière la cuisse et amenez le genou seulement au-dessus de la hanche.',
   },
@@ -225,7 +225,7 @@ export const stretching: ExerciseTextById = {
     aliases: ['étirement complet', 's’étirer au lit'],
     steps: [
       'Allongez-vous sur le dos, jambes tendues.',
-      'Amenez les deux bras derrière la tête, vers le sol, en 3 secondes.',
+      'Amenez les deux bras tendus au-delà de la tête, vers le sol, en 3 secondes.',
       'Étirez les doigts et les talons en sens opposé pendant 5 secondes.',
       'Relâchez et ramenez les bras le long du corps.',
     ],
@@ -233,7 +233,7 @@ export const stretching: ExerciseTextById = {
     cautions: [
       'Si les épaules font mal, arrêtez les bras avant le point douloureux.',
       'Pliez les genoux si le bas du dos tire.',
-      'Après 16 semaines de grossesse, faites cet étirement sur le côté.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, faites cet étirement sur le côté.',
     ],
     smallerVersion: 'Gardez les genoux pliés et étirez un bras à la fois.',
   },
@@ -328,7 +328,7 @@ export const stretching: ExerciseTextById = {
     cautions: [
       'Évitez cette position jambes croisées avec une prothèse de hanche.',
       'Relâchez si le genou fait mal ou si une douleur descend du dos dans la jambe.',
-      'Après 16 semaines de grossesse, faites plutôt la version sur chaise.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, faites plutôt la version sur chaise.',
     ],
     smallerVersion: 'Croisez la cheville, mais laissez le pied du dessous sur le tapis.',
   },
@@ -345,7 +345,7 @@ export const stretching: ExerciseTextById = {
     cautions: [
       'Baissez la jambe en cas de mal de dos, de fourmillements ou de douleur vive vers le pied.',
       'Avec une prothèse de hanche, consultez d’abord votre équipe soignante et gardez la jambe loin de la verticale.',
-      'Après 16 semaines de grossesse, étirez la cuisse sur une chaise.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, étirez la cuisse sur une chaise.',
     ],
     smallerVersion: 'Pliez davantage le genou et passez la serviette derrière la cuisse.',
   },
@@ -366,7 +366,7 @@ export const stretching: ExerciseTextById = {
     smallerVersion: 'Passez une serviette autour de la cheville et levez le talon à mi-hauteur seulement.',
   },
   'kneeling-hip-flexor-stretch': {
-    name: 'Étirement du psoas à genou',
+    name: 'Étirement du psoas genou au sol',
     aliases: ['chevalier servant', 'fléchisseurs de hanche'],
     steps: [
       'Posez le genou droit au sol, le pied gauche à plat devant, les mains sur la cuisse gauche.',

@@ -80,11 +80,11 @@ export const yogaTaiChi: ExerciseTextById = {
       'Posez les mains sur le ventre et respirez lentement.',
       'Refermez les genoux en vous aidant des mains.',
     ],
-    formTips: ['Laissez le poids des jambes étirer.', 'Sentez un léger étirement à l’intérieur des cuisses.'],
+    formTips: ['Le poids des jambes suffit à l’étirement.', 'Sentez un léger étirement à l’intérieur des cuisses.'],
     cautions: [
       'Si les genoux ou l’aine font mal, éloignez les pieds ou quittez la posture.',
       'Avec une prothèse de hanche, consultez votre équipe soignante avant d’ouvrir les genoux.',
-      'Après 16 semaines de grossesse, adossez-vous à des oreillers et arrêtez si le bassin fait mal.',
+      'Pendant la grossesse, après 16 semaines d’aménorrhée, adossez-vous à des oreillers et arrêtez si le bassin fait mal.',
     ],
     smallerVersion: 'Soutenez chaque cuisse avec un coussin.',
   },
@@ -127,7 +127,7 @@ export const yogaTaiChi: ExerciseTextById = {
     aliases: ['vrksasana', 'arbre avec appui'],
     steps: [
       'Placez-vous de profil, les doigts de la main droite au mur, le poids sur la jambe droite.',
-      'Ouvrez le genou gauche et posez la plante de ce pied à l’intérieur du mollet.',
+      'Ouvrez le genou gauche et posez la plante de ce pied contre l’intérieur du mollet droit.',
       'Amenez la main gauche à la poitrine et tenez.',
       'Reposez le pied, faites demi-tour et changez de côté.',
     ],
@@ -137,7 +137,7 @@ export const yogaTaiChi: ExerciseTextById = {
     ],
     cautions: [
       'Gardez les doigts au mur et reposez le pied si vous vacillez.',
-      'Placez le pied sous le genou, jamais contre lui.',
+      'Placez le pied plus bas que le genou, jamais contre lui.',
       'Avec une prothèse de hanche, consultez votre équipe soignante avant d’ouvrir le genou.',
     ],
     smallerVersion: 'Laissez les orteils au sol, le talon contre la cheville.',

@@ -217,7 +217,7 @@ export const mobility: ExerciseTextById = {
       '仰卧，屈膝，双脚踩实。',
       '骨盆向后卷，让腰部贴住垫子。',
       '保持3秒，自然呼吸。',
-      '骨盆向前转，让腰部微微拱起，然后重复。',
+      '骨盆向前转，让腰部微微离开垫子，然后重复。',
     ],
     formTips: ['臀部始终不离开垫子。', '用下腹发力，不要用脚蹬。'],
     cautions: [
@@ -225,7 +225,7 @@ export const mobility: ExerciseTextById = {
       '怀孕16周后，请坐着做，不要仰卧。',
       '做过髋关节置换的话，请在较硬的床上做，不要躺到地上。',
     ],
-    smallerVersion: '腰部轻轻压向垫子再放松，不拱腰。',
+    smallerVersion: '腰部轻轻压向垫子再放松，不要挺腰。',
   },
   'knee-roll': {
     name: '仰卧左右摆膝',
@@ -277,7 +277,7 @@ export const mobility: ExerciseTextById = {
       '膝部或髋部手术后，请勿超出医护人员规定的活动范围。',
       '怀孕16周后，请用枕头垫高上身，不要平躺。',
     ],
-    smallerVersion: '脚跟只滑回一半。',
+    smallerVersion: '脚跟只向臀部滑一半。',
   },
   'ankle-circle': {
     name: '脚踝绕环',
@@ -348,7 +348,7 @@ export const mobility: ExerciseTextById = {
     smallerVersion: '手臂只举到肩高，穿过时刚过另一只手腕即可。',
   },
   'prone-press-up': {
-    name: '俯卧撑起上身',
+    name: '简易眼镜蛇式',
     aliases: ['眼镜蛇式', '麦肯基伸展', '俯卧伸展'],
     steps: ['俯卧，双手放在肩膀两旁。', '用3秒撑起胸部，手肘伸直前就停下。', '骨盆贴着垫子，停2秒。', '慢慢放下胸部。'],
     formTips: ['手臂用力，双腿放松。', '肩膀远离耳朵。'],
@@ -397,16 +397,16 @@ export const mobility: ExerciseTextById = {
     ],
     formTips: ['前脚的脚跟不离地。', '膝盖对准中间的脚趾，不必碰到墙。'],
     cautions: ['膝盖疼痛或脚踝有卡痛时，少往前移一些。', '跟腱受过伤的话，请先咨询康复治疗师。'],
-    smallerVersion: '膝盖只移到离墙一半的位置。',
+    smallerVersion: '膝盖只向墙移动一半距离。',
   },
   inchworm: {
     name: '毛毛虫爬',
     aliases: ['毛毛虫爬行', '站姿爬行', '手走平板'],
     steps: [
       '站在垫子一端，屈髋屈膝，双手撑地。',
-      '双手向前走4步，成直臂平板支撑。',
+      '双手向前爬4步，成直臂平板支撑。',
       '身体成一条直线，停1秒。',
-      '双手走回，慢慢站起。',
+      '双手爬回，慢慢站起。',
     ],
     formTips: ['收紧腹部，髋部不要下塌。', '膝盖可以多弯一些，每轮约10秒。'],
     cautions: [
@@ -414,7 +414,7 @@ export const mobility: ExerciseTextById = {
       '手腕或肩膀疼痛时，少往前爬一些。',
       '如果腰背疼痛、疼痛窜到腿部，或产后腹部鼓起，请停止。',
     ],
-    smallerVersion: '从双手双膝撑地开始，双手只向前走2步。',
+    smallerVersion: '从双手双膝撑地开始，双手只向前爬2步。',
   },
   'lunge-with-turn': {
     name: '低弓步转体',

@@ -151,7 +151,7 @@ export const stretching: ExerciseTextById = {
       '向前收脚，换另一条腿。',
     ],
     formTips: ['后脚跟踩实，脚尖朝前。', '感受后腿小腿的拉伸，稳稳保持，不要弹压。'],
-    cautions: ['小腿发热、肿胀或疼痛时，请不要拉伸，当天就医。', '脚跟上方出现刺痛时，请放松下来。'],
+    cautions: ['小腿发热、肿胀或疼痛时，请不要拉伸，当天就医。', '脚跟上方出现刺痛时，请减小拉伸幅度。'],
     smallerVersion: '后撤的步子小一些，少前倾一些。',
   },
   'standing-hip-stretch': {
@@ -257,7 +257,7 @@ export const stretching: ExerciseTextById = {
       '切勿下压膝盖，膝盖疼痛就把腿放下。',
       '有骨质疏松或腰背疼痛时，保持坐直；若疼痛窜到腿部，请停止。',
     ],
-    smallerVersion: '下方的腿向前伸，改把脚踝搭在它的小腿上。',
+    smallerVersion: '下方的腿向前伸，把另一侧脚踝搭在这条小腿上。',
   },
   'lying-figure-four': {
     name: '仰卧4字拉伸',
