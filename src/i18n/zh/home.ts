@@ -3,7 +3,7 @@ import type { Messages } from '../messages';
 export const home: Messages['home'] = {
   greeting: {
     morning: '早上好',
-    lateMorning: '你好',
+    lateMorning: '上午好',
     afternoon: '下午好',
     evening: '晚上好',
     night: '放松一下吧',
