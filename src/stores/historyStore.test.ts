@@ -52,11 +52,12 @@ test('a date range includes both of its ends', async () => {
   expect(getHistory().listSessions('2027-01-01', '2027-01-31')).toEqual([sessions[2], sessions[1]]);
 });
 
-test('a write changes the revision', async () => {
-  const { getHistory } = await launchWithSessions([]);
-  const { revision } = getHistory();
-  getHistory().saveSession(createSessionRecord(0));
-  expect(getHistory().revision).not.toBe(revision);
+test('deleting a session that is not a recent one replaces the state', async () => {
+  const olderSession = createSessionRecord(0);
+  const { getHistory } = await launchWithSessions([olderSession, createSessionRecord(1, { sourceId: 'menu-0' })]);
+  const state = getHistory();
+  state.deleteSession(olderSession.id);
+  expect(getHistory()).not.toBe(state);
 });
 
 test('a failed save throws and leaves the state unchanged', async () => {

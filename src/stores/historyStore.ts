@@ -14,12 +14,10 @@ const RECENT_SOURCE_COUNT = 5;
 export interface HistoryState {
   /** The latest session of each of the last five distinct sources, newest first. */
   recentSessions: readonly Session[];
-  /** Changes on every write, so that a caller of `listSessions` knows when to query again. */
-  revision: number;
   /** Replaces the session with the same id, if there is one. */
   saveSession: (session: Session) => void;
   deleteSession: (sessionId: string) => void;
-  /** Both dates are inclusive. Newest first. */
+  /** Both dates are inclusive. Newest first. Every write replaces the state, which tells a caller to query again. */
   listSessions: (fromLocalDate: string, toLocalDate: string) => Session[];
   reload: () => void;
 }
@@ -29,7 +27,6 @@ export type HistoryStore = StoreApi<HistoryState>;
 export function createHistoryStore({ database }: Pick<AppServices, 'database'>): HistoryStore {
   return createStore<HistoryState>((set, get) => ({
     recentSessions: listRecentSessions(database, RECENT_SOURCE_COUNT),
-    revision: 0,
 
     saveSession: (session) => {
       upsertSession(database, session);
@@ -43,7 +40,6 @@ export function createHistoryStore({ database }: Pick<AppServices, 'database'>):
 
     listSessions: (fromLocalDate, toLocalDate) => listSessionsBetween(database, fromLocalDate, toLocalDate),
 
-    reload: () =>
-      set({ recentSessions: listRecentSessions(database, RECENT_SOURCE_COUNT), revision: get().revision + 1 }),
+    reload: () => set({ recentSessions: listRecentSessions(database, RECENT_SOURCE_COUNT) }),
   }));
 }
