@@ -29,7 +29,7 @@ const CHECKS: Check[] = [
 ];
 
 function sampleMovement(movement: Movement): Sample[] {
-  return Array.from({ length: Math.ceil(movement.duration * SAMPLES_PER_SECOND) }, (_, index) => {
+  return Array.from({ length: Math.ceil(movement.duration * SAMPLES_PER_SECOND) }, (_unused, index) => {
     const time = index / SAMPLES_PER_SECOND;
     return { ...sampleFrame(movement, time), time };
   });

@@ -20,7 +20,7 @@ export function formatMillimetres(metres: number): string {
 }
 
 /** A finding when `distance` exceeds `limit`, and none otherwise. */
-export function limitDistance(
+export function checkDistanceLimit(
   subject: string,
   { distance, limit, time }: { distance: number; limit: number; time: number },
 ): Finding[] {

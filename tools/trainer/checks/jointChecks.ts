@@ -1,15 +1,15 @@
 import { SIDES } from '../rig/bones';
 import type { AxialChannel, Channel, ChannelValues, SidedChannel } from '../rig/channels';
-import { LIMBS } from '../rig/inverseKinematics';
+import { LIMBS, LIMB_NAMES } from '../rig/inverseKinematics';
 import { getSolvedKeyframes } from '../rig/timeline';
-import { type Check, limitDistance } from './finding';
+import { type Check, checkDistanceLimit } from './finding';
 
-type Range = readonly [minimum: number, maximum: number];
+type Limits = readonly [minimum: number, maximum: number];
 
 const MAX_REACH_ERROR = 0.004;
 const MAX_GOAL_ERROR = 0.004;
 
-const AXIAL_LIMITS: Partial<Record<AxialChannel, Range>> = {
+const AXIAL_LIMITS: Partial<Record<AxialChannel, Limits>> = {
   spineFlexion: [-60, 80],
   lumbarFlexion: [-30, 45],
   thoracicFlexion: [-30, 45],
@@ -22,7 +22,7 @@ const AXIAL_LIMITS: Partial<Record<AxialChannel, Range>> = {
 };
 
 /** Wider than clinical ranges where one channel stands for several joints, as the ankle does for the whole foot. */
-const SIDED_LIMITS: Partial<Record<SidedChannel, Range>> = {
+const SIDED_LIMITS: Partial<Record<SidedChannel, Limits>> = {
   elbowFlexion: [0, 155],
   forearmPronation: [-115, 135],
   wristFlexion: [-105, 85],
@@ -39,7 +39,7 @@ const SIDED_LIMITS: Partial<Record<SidedChannel, Range>> = {
   toeExtension: [-45, 82],
 };
 
-const SHOULDER_LIMITS: Partial<Record<SidedChannel, Range>> = {
+const SHOULDER_LIMITS: Partial<Record<SidedChannel, Limits>> = {
   shoulderFlexion: [-70, 180],
   shoulderAbduction: [-80, 180],
   shoulderExternalRotation: [-125, 135],
@@ -47,17 +47,17 @@ const SHOULDER_LIMITS: Partial<Record<SidedChannel, Range>> = {
 /** Above this elevation the shoulder channels near their singularity and no longer describe the joint's strain. */
 const OVERHEAD_ELEVATION = 155;
 
-function getJointLimits(values: ChannelValues): [Channel, Range][] {
+function getJointLimits(values: ChannelValues): [Channel, Limits][] {
   const sidedLimits = SIDES.flatMap((side) => {
     const isOverhead =
       Math.hypot(values[`shoulderFlexion${side}`], values[`shoulderAbduction${side}`]) > OVERHEAD_ELEVATION;
     const limits = isOverhead ? SIDED_LIMITS : { ...SIDED_LIMITS, ...SHOULDER_LIMITS };
     return Object.entries(limits).map(([name, range]) => [`${name}${side}`, range]);
   });
-  return [...Object.entries(AXIAL_LIMITS), ...sidedLimits] as [Channel, Range][];
+  return [...Object.entries(AXIAL_LIMITS), ...sidedLimits] as [Channel, Limits][];
 }
 
-export const checkJointLimits: Check = (_, samples) =>
+export const checkJointLimits: Check = (_movement, samples) =>
   samples.flatMap(({ values, time }) =>
     getJointLimits(values).flatMap(([channel, [minimum, maximum]]) => {
       const severity = Math.max(minimum - values[channel], values[channel] - maximum);
@@ -67,12 +67,12 @@ export const checkJointLimits: Check = (_, samples) =>
     }),
   );
 
-export const checkReach: Check = (_, samples) =>
+export const checkReach: Check = (_movement, samples) =>
   samples.flatMap(({ skeleton, pinPositions, time }) =>
-    (['hand', 'foot'] as const).flatMap((limb) =>
+    LIMB_NAMES.flatMap((limb) =>
       SIDES.flatMap((side) => {
         const distance = pinPositions[limb][side]?.distanceTo(skeleton[`${LIMBS[limb].end}${side}`].position) ?? 0;
-        return limitDistance(`${limb}${side} falls short of its pin`, { distance, limit: MAX_REACH_ERROR, time });
+        return checkDistanceLimit(`${limb}${side} falls short of its pin`, { distance, limit: MAX_REACH_ERROR, time });
       }),
     ),
   );
@@ -80,6 +80,10 @@ export const checkReach: Check = (_, samples) =>
 export const checkGoals: Check = (movement, samples) =>
   [...getSolvedKeyframes(movement), ...samples].flatMap(({ goalErrors, time }) =>
     goalErrors.flatMap(({ channel, error }) =>
-      limitDistance(`the goal on ${channel} is missed`, { distance: Math.abs(error), limit: MAX_GOAL_ERROR, time }),
+      checkDistanceLimit(`the goal on ${channel} is missed`, {
+        distance: Math.abs(error),
+        limit: MAX_GOAL_ERROR,
+        time,
+      }),
     ),
   );

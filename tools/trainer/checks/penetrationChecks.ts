@@ -1,13 +1,15 @@
 import { MathUtils } from 'three';
 import { SIDES, type Side, type Skeleton, transformPoint } from '../rig/bones';
 import { type Landmark, type Sphere, getLandmark } from '../rig/landmarks';
-import { type Check, limitDistance } from './finding';
+import { type Check, checkDistanceLimit } from './finding';
 import { getSurfaceDistances } from './propDistances';
 
 const MAX_SURFACE_DEPTH = 0.018;
 /** The spheres overstate the body in places, and soft tissue compresses. */
 const MAX_SELF_DEPTH = 0.032;
 const SPHERES_PER_SEGMENT = 4;
+/** In the space of the middle finger's tip bone. */
+const FINGERTIP_OFFSET = [0, -0.036, 0] as const;
 const FINGERTIP_RADIUS = 0.008;
 
 const SEGMENTS = {
@@ -40,13 +42,13 @@ function getParts(skeleton: Skeleton): Part[] {
     (Object.keys(SEGMENTS) as Segment[]).map((segment) => {
       const start = getLandmark(skeleton, SEGMENTS[segment][0], side);
       const end = getLandmark(skeleton, SEGMENTS[segment][1], side);
-      const spheres = Array.from({ length: SPHERES_PER_SEGMENT }, (_, index) => ({
+      const spheres = Array.from({ length: SPHERES_PER_SEGMENT }, (_unused, index) => ({
         centre: start.centre.clone().lerp(end.centre, index / (SPHERES_PER_SEGMENT - 1)),
         radius: MathUtils.lerp(start.radius, end.radius, index / (SPHERES_PER_SEGMENT - 1)),
       }));
       if (segment === 'hand') {
         spheres.push({
-          centre: transformPoint(skeleton[`middleTip${side}`], [0, -0.036, 0]),
+          centre: transformPoint(skeleton[`middleTip${side}`], FINGERTIP_OFFSET),
           radius: FINGERTIP_RADIUS,
         });
       }
@@ -82,7 +84,7 @@ export const checkSurfacePenetration: Check = ({ props }, samples) =>
     getParts(skeleton).flatMap(({ name, spheres }) =>
       spheres.flatMap(({ centre, radius }) =>
         getSurfaceDistances(props, centre).flatMap(([surface, distance]) =>
-          limitDistance(`${name} sinks into the ${surface}`, {
+          checkDistanceLimit(`${name} sinks into the ${surface}`, {
             distance: radius - distance,
             limit: MAX_SURFACE_DEPTH,
             time,
@@ -92,7 +94,7 @@ export const checkSurfacePenetration: Check = ({ props }, samples) =>
     ),
   );
 
-export const checkSelfPenetration: Check = (_, samples) =>
+export const checkSelfPenetration: Check = (_movement, samples) =>
   samples.flatMap(({ skeleton, time }) => {
     const parts = getParts(skeleton);
     return parts.flatMap((first) =>
@@ -100,7 +102,7 @@ export const checkSelfPenetration: Check = (_, samples) =>
         .filter((second) => canCollide(first, second))
         .flatMap((second) => {
           const subject = `${[first.name, second.name].sort().join(' and ')} intersect`;
-          return limitDistance(subject, { distance: getOverlap(first, second), limit: MAX_SELF_DEPTH, time });
+          return checkDistanceLimit(subject, { distance: getOverlap(first, second), limit: MAX_SELF_DEPTH, time });
         }),
     );
   });

@@ -1,12 +1,14 @@
-import { MathUtils, Vector3 } from 'three';
-import type { Triple } from '../rig/bones';
-import { CHAIR, DESK, type Props, WALL_NORMALS } from '../rig/props';
+import type { Matrix4, Vector3 } from 'three';
+import type { Triple } from '../math/vector';
+import { CHAIR, DESK_TOP_BOX, SEAT_BOX, getChairMatrix, getDeskMatrix, getWallPlane, type Props } from '../rig/props';
+import { createRoundBox } from '../sculpting/shapes';
 
-function getBoxDistance(point: Vector3, centre: Triple, halfSize: Triple): number {
-  const x = Math.abs(point.x - centre[0]) - halfSize[0];
-  const y = Math.abs(point.y - centre[1]) - halfSize[1];
-  const z = Math.abs(point.z - centre[2]) - halfSize[2];
-  return Math.hypot(Math.max(x, 0), Math.max(y, 0), Math.max(z, 0)) + Math.min(Math.max(x, y, z), 0);
+const seat = createRoundBox(...SEAT_BOX, 0);
+const backrest = createRoundBox(CHAIR.backrestCentre, CHAIR.backrestHalfSize, 0);
+const deskTop = createRoundBox(...DESK_TOP_BOX, 0);
+
+function toPropSpace(point: Vector3, propMatrix: Matrix4): Triple {
+  return point.clone().applyMatrix4(propMatrix.clone().invert()).toArray();
 }
 
 /** Signed distance from `point` to the floor and to each rigid prop. A towel yields, so it has none. */
@@ -15,19 +17,11 @@ export function getSurfaceDistances(
   point: Vector3,
 ): [surface: string, distance: number][] {
   const distances: [string, number][] = [['floor', point.y]];
-  if (wall) distances.push(['wall', point.dot(new Vector3(...WALL_NORMALS[wall.side])) + wall.distance]);
-  if (desk) {
-    const centre: Triple = [0, DESK.height - DESK.thickness / 2, desk.z + DESK.depth / 2];
-    distances.push(['desk', getBoxDistance(point, centre, [DESK.halfWidth, DESK.thickness / 2, DESK.depth / 2])]);
-  }
+  if (wall) distances.push(['wall', getWallPlane(wall).distanceToPoint(point)]);
+  if (desk) distances.push(['desk', deskTop(...toPropSpace(point, getDeskMatrix(desk)))]);
   if (chair) {
-    const local = new Vector3(point.x, point.y, point.z - chair.z);
-    local.applyAxisAngle(new Vector3(0, 1, 0), -MathUtils.degToRad(chair.yaw ?? 0));
-    const halfSize: Triple = [CHAIR.seatHalfWidth, CHAIR.seatThickness / 2, CHAIR.seatHalfDepth];
-    distances.push(
-      ['seat', getBoxDistance(local, [0, CHAIR.seatHeight - CHAIR.seatThickness / 2, 0], halfSize)],
-      ['backrest', getBoxDistance(local, CHAIR.backrestCentre, CHAIR.backrestHalfSize)],
-    );
+    const localPoint = toPropSpace(point, getChairMatrix(chair));
+    distances.push(['seat', seat(...localPoint)], ['backrest', backrest(...localPoint)]);
   }
   return distances;
 }

@@ -2,7 +2,7 @@ import type { Vector3 } from 'three';
 import { SIDES, type Skeleton } from '../rig/bones';
 import { LANDMARK_NAMES, type Landmark, computeCentreOfMass, getLandmark } from '../rig/landmarks';
 import type { Props } from '../rig/props';
-import { type Check, type Finding, limitDistance } from './finding';
+import { type Check, type Finding, checkDistanceLimit } from './finding';
 import { getSurfaceDistances } from './propDistances';
 
 const SLIDING_LANDMARKS: Landmark[] = ['heel', 'ball', 'knee', 'elbow', 'wrist'];
@@ -27,7 +27,7 @@ export const checkSliding: Check = ({ allowsSliding }, samples) => {
 
         touchdown = centre.y - radius < PLANTED_CLEARANCE ? (touchdown ?? centre) : undefined;
         const distance = touchdown ? Math.hypot(centre.x - touchdown.x, centre.z - touchdown.z) : 0;
-        return limitDistance(`${landmark}${side} slides over the floor`, {
+        return checkDistanceLimit(`${landmark}${side} slides over the floor`, {
           distance,
           limit: landmark === 'knee' || landmark === 'elbow' ? MAX_ROLL : MAX_SLIDE,
           time,
@@ -47,7 +47,7 @@ function getContacts(skeleton: Skeleton, props: Props): Vector3[] {
 
 /** Horizontal distance from `point` to the convex hull of `contacts`; negative inside it. */
 function getOverhang(point: Vector3, contacts: Vector3[]): number {
-  const overhangs = Array.from({ length: DIRECTION_COUNT }, (_, index) => {
+  const overhangs = Array.from({ length: DIRECTION_COUNT }, (_unused, index) => {
     const angle = (2 * Math.PI * index) / DIRECTION_COUNT;
     return Math.min(...contacts.map(({ x, z }) => (point.x - x) * Math.cos(angle) + (point.z - z) * Math.sin(angle)));
   });
@@ -65,6 +65,6 @@ export const checkBalance: Check = ({ isDynamic, props }, samples) => {
     if (!next || centre.distanceTo(computeCentreOfMass(next.skeleton)) > MAX_STATIC_SPEED * (next.time - time))
       return [];
     const distance = getOverhang(centre, contacts);
-    return limitDistance('the centre of mass is outside the support', { distance, limit: MAX_OVERHANG, time });
+    return checkDistanceLimit('the centre of mass is outside the support', { distance, limit: MAX_OVERHANG, time });
   });
 };

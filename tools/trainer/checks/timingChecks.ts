@@ -2,7 +2,7 @@ import { BONES, type BoneName, type Skeleton } from '../rig/bones';
 import { sampleFrame } from '../rig/frame';
 import { FRAMES_PER_SECOND, type Movement } from '../rig/movement';
 import { getSolvedKeyframes } from '../rig/timeline';
-import { type Check, type Finding, formatMillimetres, limitDistance } from './finding';
+import { type Check, type Finding, formatMillimetres, checkDistanceLimit } from './finding';
 
 const MIN_SECONDS = 2;
 const MAX_REPETITION_SECONDS = 12;
@@ -11,6 +11,9 @@ const MAX_HOLD_SEAM = 0.0005;
 const MAX_KEYFRAME_JUMP = 0.004;
 const INSTANT_SECONDS = 1e-5;
 const MIN_VISIBLE_MOTION = 0.02;
+/** Turning or nodding the head hardly moves a joint, so the head's rotation counts at this radius. */
+const SKULL_RADIUS = 0.1;
+const FRAME_TOLERANCE = 1e-6;
 /** Metres per second. */
 const MAX_SPEED = 3.5;
 const MAX_DYNAMIC_SPEED = 8;
@@ -22,7 +25,11 @@ function getLargestDisplacement(first: Skeleton, second: Skeleton): { bone: Bone
   })).reduce((largest, candidate) => (candidate.distance > largest.distance ? candidate : largest));
 }
 
-function compareTimes(movement: Movement, first: number, second: number): { bone: BoneName; distance: number } {
+function getDisplacementBetween(
+  movement: Movement,
+  first: number,
+  second: number,
+): { bone: BoneName; distance: number } {
   return getLargestDisplacement(sampleFrame(movement, first).skeleton, sampleFrame(movement, second).skeleton);
 }
 
@@ -49,20 +56,24 @@ export const checkDuration: Check = ({ duration, hold, isSequence, posterTime })
 /** Covers the loop seam and every keyframe, where the pins and goals in force change. */
 export const checkContinuity: Check = (movement) =>
   [0, ...getSolvedKeyframes(movement).map(({ time }) => time)].flatMap((time) => {
-    const { bone, distance } = compareTimes(movement, time - INSTANT_SECONDS, time + INSTANT_SECONDS);
-    return limitDistance(`${bone} jumps`, { distance, limit: MAX_KEYFRAME_JUMP, time });
+    const { bone, distance } = getDisplacementBetween(movement, time - INSTANT_SECONDS, time + INSTANT_SECONDS);
+    return checkDistanceLimit(`${bone} jumps`, { distance, limit: MAX_KEYFRAME_JUMP, time });
   });
 
 export const checkHoldSeam: Check = (movement) => {
   if (!movement.hold) return [];
   const { start, end } = movement.hold;
   const isOnFrame = (time: number): boolean =>
-    Math.abs(time * FRAMES_PER_SECOND - Math.round(time * FRAMES_PER_SECOND)) < 1e-6;
+    Math.abs(time * FRAMES_PER_SECOND - Math.round(time * FRAMES_PER_SECOND)) < FRAME_TOLERANCE;
   if (!isOnFrame(start) || !isOnFrame(end)) {
     return [{ subject: 'the hold is not on whole frames', detail: `${start} s to ${end} s`, severity: 1 }];
   }
-  const { bone, distance } = compareTimes(movement, start, end);
-  return limitDistance(`${bone} differs between the ends of the hold`, { distance, limit: MAX_HOLD_SEAM, time: end });
+  const { bone, distance } = getDisplacementBetween(movement, start, end);
+  return checkDistanceLimit(`${bone} differs between the ends of the hold`, {
+    distance,
+    limit: MAX_HOLD_SEAM,
+    time: end,
+  });
 };
 
 /** Finds rushed transitions and joints that flip. */
@@ -79,11 +90,10 @@ export const checkSpeed: Check = ({ isDynamic }, samples) =>
 
 export const checkVisibleMotion: Check = ({ isStill }, [first, ...samples]) => {
   if (isStill || !first) return [];
-  // Turning or nodding the head hardly moves a joint, so the head's rotation counts at the radius of the skull.
-  const skullRadius = 0.1;
+
   const distance = Math.max(
     ...samples.map(({ skeleton }) => getLargestDisplacement(first.skeleton, skeleton).distance),
-    ...samples.map(({ skeleton }) => first.skeleton.head.rotation.angleTo(skeleton.head.rotation) * skullRadius),
+    ...samples.map(({ skeleton }) => first.skeleton.head.rotation.angleTo(skeleton.head.rotation) * SKULL_RADIUS),
   );
   const detail = `${formatMillimetres(distance)} (minimum ${formatMillimetres(MIN_VISIBLE_MOTION)})`;
   return distance < MIN_VISIBLE_MOTION ? [{ subject: 'the motion is too small to see', detail, severity: 1 }] : [];

@@ -2,11 +2,11 @@ import { parseArgs } from 'node:util';
 import { checkMovement } from '../checks/checkMovement';
 import { describeFrame } from '../checks/describeFrame';
 import { checkManifest } from '../checks/manifestCheck';
-import { MOVEMENTS } from '../movements';
-import { readManifest } from '../output/manifest';
+import { MOVEMENTS, getMovement } from '../movements';
+import { findVideoAsset } from '../output/manifest';
 import { getOutputPaths } from '../output/paths';
 import { sampleFrame } from '../rig/frame';
-import { getMovement, parseNumber, runCommand } from './commandLine';
+import { parseNumber, runCommand } from './commandLine';
 
 function printJoints([id = '', ...times]: string[]): void {
   if (times.length === 0) {
@@ -21,7 +21,7 @@ function printJoints([id = '', ...times]: string[]): void {
 function getProblems(id: string, skipManifest: boolean): string[] {
   try {
     const movement = getMovement(id);
-    const asset = readManifest(getOutputPaths()).find((candidate) => candidate.id === id);
+    const asset = findVideoAsset(getOutputPaths(), id);
     return [...checkMovement(movement), ...(skipManifest ? [] : checkManifest(movement, asset))].map(
       ({ subject, detail, time }) =>
         `${id}${time === undefined ? '' : ` at ${time.toFixed(2)} s`}: ${subject}: ${detail}`,

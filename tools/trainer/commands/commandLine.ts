@@ -1,12 +1,3 @@
-import { MOVEMENTS } from '../movements';
-import type { Movement } from '../rig/movement';
-
-export function getMovement(id: string): Movement {
-  const movement = MOVEMENTS[id];
-  if (!movement) throw new Error(`No movement has id=${id}`);
-  return movement;
-}
-
 export function parseNumber(option: string, text: string): number {
   const value = Number(text);
   if (text.trim() === '' || !Number.isFinite(value)) throw new Error(`--${option} must be a number, not "${text}"`);

@@ -1,20 +1,23 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { loadModels } from '../model/loadModels';
+import { getMovement } from '../movements';
 import { encodeContactSheet } from '../output/contactSheet';
 import { decodeFrames } from '../output/decodeFrames';
-import { readManifest } from '../output/manifest';
-import { CACHE_DIRECTORY, getOutputPaths } from '../output/paths';
+import { findVideoAsset } from '../output/manifest';
+import { CACHE_DIRECTORY, getClipPath, getOutputPaths } from '../output/paths';
 import { writeAtomically } from '../output/writeAtomically';
 import { fitShot } from '../rendering/framing';
 import { createScene } from '../rendering/scene';
 import { sampleFrame } from '../rig/frame';
 import type { Movement } from '../rig/movement';
-import { getMovement, parseCount, parseNumber, runCommand } from './commandLine';
+import { parseCount, parseNumber, runCommand } from './commandLine';
 
 const USAGE =
   'Usage: npm run videos:preview -- <id...> [--frames N] [--size PX] [--times a,b] [--azimuth DEGREES] ' +
   '[--from-video] [--output file.png]';
+
+const SUPERSAMPLING = 2;
 
 const OPTIONS = {
   frames: { type: 'string', default: '6' },
@@ -29,16 +32,16 @@ async function renderCells(movement: Movement, times: number[], size: number): P
   const renderFrame = await createScene(await loadModels(), movement, {
     shot: fitShot(movement),
     size,
-    supersampling: 2,
+    supersampling: SUPERSAMPLING,
   });
   return times.map((time) => renderFrame(sampleFrame(movement, time)).slice());
 }
 
-function getVideoPath(id: string): string {
+function findClipPath(id: string): string {
   const paths = getOutputPaths();
-  const asset = readManifest(paths).find((entry) => entry.id === id);
+  const asset = findVideoAsset(paths, id);
   if (!asset) throw new Error(`No video is rendered for id=${id}. Run: npm run videos:render -- ${id}`);
-  return path.join(paths.videoDirectory, asset.remotePath);
+  return getClipPath(paths, asset);
 }
 
 runCommand(async () => {
@@ -59,7 +62,7 @@ runCommand(async () => {
     const azimuth = values.azimuth ? parseNumber('azimuth', values.azimuth) : camera.azimuth;
     rows.push(
       values['from-video']
-        ? await decodeFrames(getVideoPath(id), times, size)
+        ? await decodeFrames(findClipPath(id), times, size)
         : await renderCells({ ...movement, camera: { ...camera, azimuth } }, times, size),
     );
     console.log(`Row ${rows.length}: ${id} at ${times.map((time) => time.toFixed(2)).join(', ')} s`);

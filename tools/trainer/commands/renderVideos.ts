@@ -4,12 +4,12 @@ import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { EXERCISES } from '../../../src/catalogue/exercises';
 import { loadModels } from '../model/loadModels';
-import { MOVEMENTS } from '../movements';
+import { MOVEMENTS, getMovement } from '../movements';
 import { readManifest } from '../output/manifest';
 import { getOutputPaths } from '../output/paths';
-import { removeObsolete } from '../output/publish';
+import { removeObsoleteFiles } from '../output/publish';
 import type { RenderJob, RenderResult } from '../output/renderWorker';
-import { getMovement, parseCount, runCommand } from './commandLine';
+import { parseCount, runCommand } from './commandLine';
 
 const OPTIONS = {
   'thumbnails-only': { type: 'boolean', default: false },
@@ -25,14 +25,17 @@ function describeResult({ clipBytes, thumbnailBytes, error }: RenderResult): str
 }
 
 /** Starts one worker process, which takes jobs from the shared `queue` until it is empty. */
-async function drainQueue(queue: RenderJob[], report: (job: RenderJob, result: RenderResult) => void): Promise<void> {
+async function drainQueue(
+  queue: RenderJob[],
+  reportResult: (job: RenderJob, result: RenderResult) => void,
+): Promise<void> {
   const worker = fork(require.resolve('../output/renderWorker'));
   const exit = once(worker, 'exit');
   for (let job = queue.shift(); job; job = queue.shift()) {
     worker.send(job);
     const reply = await Promise.race([once(worker, 'message'), exit.then(() => undefined)]);
     if (!reply) throw new Error(`The worker exited with exitCode=${worker.exitCode} while rendering id=${job.id}`);
-    report(job, reply[0] as RenderResult);
+    reportResult(job, reply[0] as RenderResult);
   }
   worker.disconnect();
   await exit;
@@ -46,18 +49,18 @@ runCommand(async () => {
   const ids = positionals.length > 0 ? [...new Set(positionals)] : movementIds;
   const workerCount = Math.min(parseCount('jobs', values.jobs), ids.length);
   ids.forEach(getMovement);
-  if (positionals.length === 0) await removeObsolete(paths, { movementIds, clipIds });
+  if (positionals.length === 0) await removeObsoleteFiles(paths, { movementIds, clipIds });
 
   // Filling the cache first spares each worker from building the meshes.
   await loadModels();
   const queue = ids.map((id) => ({ id, includesClip: !values['thumbnails-only'] && clipIds.includes(id) }));
   const failedIds: string[] = [];
   let finishedCount = 0;
-  const report = ({ id }: RenderJob, result: RenderResult) => {
+  const reportResult = ({ id }: RenderJob, result: RenderResult) => {
     if (result.error) failedIds.push(id);
     console.log(`[${++finishedCount}/${ids.length}] ${id}: ${describeResult(result)}`);
   };
-  await Promise.all(Array.from({ length: workerCount }, () => drainQueue(queue, report)));
+  await Promise.all(Array.from({ length: workerCount }, () => drainQueue(queue, reportResult)));
 
   const manifest = readManifest(paths);
   const megabytes = manifest.reduce((total, { bytes }) => total + bytes, 0) / 1e6;

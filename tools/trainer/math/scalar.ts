@@ -1,5 +1,3 @@
-export const RADIANS_PER_DEGREE = Math.PI / 180;
-
 export function clamp(value: number, minimum = 0, maximum = 1): number {
   return value < minimum ? minimum : value > maximum ? maximum : value;
 }

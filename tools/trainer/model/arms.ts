@@ -1,7 +1,7 @@
 import { lerp, smoothstep } from '../math/scalar';
 import { getLength } from '../math/vector';
 import { FINGERS, FOREARM_LENGTH, UPPER_ARM_LENGTH, type Finger } from '../rig/bones';
-import { smoothMin, unite, type Field } from '../sculpting/field';
+import { smoothMin, uniteFields, type Field } from '../sculpting/field';
 import { createCone, createLoft, createRoundBox } from '../sculpting/shapes';
 import { placeField, toArmSpace, toHandSpace } from './boneSpace';
 import type { Part } from './meshBuilder';
@@ -66,7 +66,7 @@ function blendIntoPalm(fingers: Field): Field {
 
 export const ARMS: Part = {
   field: armAndPalm,
-  shadingField: blendIntoPalm(unite(FINGERS.map(createFinger))),
+  shadingField: blendIntoPalm(uniteFields(FINGERS.map(createFinger))),
   volume: { minimum: [0.16, 0.88, -0.08], maximum: [0.72, 1.38, 0.08], cellSize: 0.0025 },
   triangleCount: 4400,
   material: 'skin',

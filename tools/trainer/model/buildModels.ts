@@ -41,11 +41,11 @@ const BODY_PARTS: [Part, WeightFunction][] = [
 
 /** `detail` is the share of each part's triangles to keep. */
 async function buildFigure(detail: number): Promise<FigureModel> {
-  const reduce = (part: Part): Part => ({ ...part, triangleCount: Math.round(part.triangleCount * detail) });
+  const reduceDetail = (part: Part): Part => ({ ...part, triangleCount: Math.round(part.triangleCount * detail) });
   const builder = new MeshBuilder();
   const weightFunctions: WeightFunction[] = [];
   for (const [part, weigh] of BODY_PARTS) {
-    await builder.addPart(reduce(part));
+    await builder.addPart(reduceDetail(part));
     while (weightFunctions.length < builder.vertexCount) weightFunctions.push(weigh);
   }
   const body = builder.build();
@@ -56,7 +56,7 @@ async function buildFigure(detail: number): Promise<FigureModel> {
   return {
     body,
     binding: packBinding(vertices),
-    hair: await buildMesh([HAIR, HAIR_TIE].map(reduce)),
+    hair: await buildMesh([HAIR, HAIR_TIE].map(reduceDetail)),
     face: buildFace(0),
     closedEyePositions: buildFace(1).positions,
   };

@@ -21,7 +21,7 @@ const ROW_COUNT = 3;
 const SKIN_CLEARANCE = 0.0004;
 const LAYER_SPACING = 0.00025;
 const PROJECTION_STEPS = 30;
-const EYE = { innerX: 0.0165, width: 0.028, centerX: 0.0302 };
+const EYE = { innerX: 0.0165, width: 0.028, centreX: 0.0302 };
 
 function getArch(progress: number): number {
   return Math.max(Math.sin(Math.PI * Math.min(progress, 1)), 0);
@@ -39,14 +39,14 @@ function createEyeDecals(closure: number): Decal[] {
   const getUpperLid = (progress: number) =>
     lerp(-0.006 + 0.0016 * progress + 0.0102 * getArch(progress ** 0.95) ** 0.7, getLowerLid(progress), closure);
   const createDisc =
-    (centerX: number, centerY: number, radius: number): Outline =>
+    (centreX: number, centreY: number, radius: number): Outline =>
     (progress) => {
-      const x = centerX + (2 * progress - 1) * radius;
+      const x = centreX + (2 * progress - 1) * radius;
       const halfHeight = radius * Math.sqrt(Math.max(1 - (2 * progress - 1) ** 2, 0));
       const lidProgress = (Math.abs(x) - EYE.innerX) / EYE.width;
       const upperLid = getUpperLid(lidProgress);
-      const lowerY = Math.max(centerY - halfHeight, getLowerLid(lidProgress));
-      return [x, Math.min(lowerY, upperLid), Math.min(centerY + halfHeight, upperLid)];
+      const lowerY = Math.max(centreY - halfHeight, getLowerLid(lidProgress));
+      return [x, Math.min(lowerY, upperLid), Math.min(centreY + halfHeight, upperLid)];
     };
   const sclera: Outline = (progress) => [
     EYE.innerX + progress * EYE.width,
@@ -60,8 +60,8 @@ function createEyeDecals(closure: number): Decal[] {
   };
   return [
     { material: 'sclera', layer: 0, outline: sclera, isMirrored: true },
-    { material: 'iris', layer: 1, outline: createDisc(EYE.centerX, -0.0018, 0.0086), isMirrored: true },
-    { material: 'lash', layer: 2, outline: createDisc(EYE.centerX, -0.0014, 0.005), isMirrored: true },
+    { material: 'iris', layer: 1, outline: createDisc(EYE.centreX, -0.0018, 0.0086), isMirrored: true },
+    { material: 'lash', layer: 2, outline: createDisc(EYE.centreX, -0.0014, 0.005), isMirrored: true },
     { material: 'catchlight', layer: 3, outline: createDisc(0.0279, 0.0008, 0.0016), isMirrored: false },
     { material: 'catchlight', layer: 3, outline: createDisc(-0.0331, 0.0008, 0.0016), isMirrored: false },
     { material: 'lash', layer: 4, outline: lashes, isMirrored: true },
@@ -90,7 +90,7 @@ const mouthLine: Outline = (progress) => {
   return [(2 * progress - 1) * 0.0215, y - 0.0007 * thickness, y + 0.0005 * thickness];
 };
 
-const STILL_DECALS: Decal[] = [
+const STATIC_DECALS: Decal[] = [
   { material: 'brow', layer: 0, outline: brow, isMirrored: true },
   { material: 'lip', layer: 0, outline: lips, isMirrored: false },
   { material: 'mouth', layer: 1, outline: mouthLine, isMirrored: false },
@@ -105,7 +105,7 @@ function findSkinZ(x: number, y: number): number {
 /** Eyes, brows and lips as thin strips on the skin. Every `eyeClosure` gives the same vertices in the same order. */
 export function buildFace(eyeClosure: number): Mesh {
   const builder = new MeshBuilder();
-  for (const { material, layer, outline, isMirrored } of [...createEyeDecals(eyeClosure), ...STILL_DECALS]) {
+  for (const { material, layer, outline, isMirrored } of [...createEyeDecals(eyeClosure), ...STATIC_DECALS]) {
     const surface = createGridSurface(COLUMN_COUNT, ROW_COUNT, (column, row) => {
       const [x, lowerY, upperY] = outline((1 - Math.cos((Math.PI * column) / COLUMN_COUNT)) / 2);
       const y = lerp(lowerY, Math.max(lowerY, upperY), row / ROW_COUNT);

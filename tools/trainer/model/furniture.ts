@@ -1,18 +1,14 @@
-import { addScaled, type Triple } from '../math/vector';
-import { CHAIR, DESK } from '../rig/props';
-import { mirrorField, smoothMin, unite, type Field } from '../sculpting/field';
+import { CHAIR, DESK, DESK_TOP_BOX, SEAT_BOX } from '../rig/props';
+import { mirrorField, smoothMin, uniteFields, type Field } from '../sculpting/field';
 import { createCone, createRoundBox } from '../sculpting/shapes';
+import { padBounds } from '../sculpting/surfaceNets';
 import type { Part } from './meshBuilder';
 
-const seat = createRoundBox(
-  [0, CHAIR.seatHeight - CHAIR.seatThickness / 2, 0],
-  [CHAIR.seatHalfWidth, CHAIR.seatThickness / 2, CHAIR.seatHalfDepth],
-  0.021,
-);
+const seat = createRoundBox(...SEAT_BOX, 0.021);
 const flatBackrest = createRoundBox(CHAIR.backrestCentre, CHAIR.backrestHalfSize, 0.012);
 const backrest: Field = (x, y, z) => flatBackrest(x, y, z + (y - CHAIR.backrestCentre[1]) * 0.13 - x * x * 0.5);
-const chairPanels = unite([seat, backrest]);
-const chairPosts = unite([
+const chairPanels = uniteFields([seat, backrest]);
+const chairPosts = uniteFields([
   createCone([0.165, 0.385, 0.15, 0.019], [0.19, 0.008, 0.185, 0.012]),
   createCone([0.17, 0.39, -0.185, 0.018], [0.19, 0.008, -0.25, 0.012]),
   createCone([0.17, 0.39, -0.185, 0.018], [0.17, 0.79, -0.24, 0.012]),
@@ -29,13 +25,9 @@ export const DESK_BOUNDS = {
 } as const;
 
 const DESK_LEG_INSET = 0.06;
-const deskTop = createRoundBox(
-  [0, DESK.height - DESK.thickness / 2, DESK.depth / 2],
-  [DESK.halfWidth, DESK.thickness / 2, DESK.depth / 2],
-  0.014,
-);
+const deskTop = createRoundBox(...DESK_TOP_BOX, 0.014);
 const deskLegs = mirrorField(
-  unite(
+  uniteFields(
     [DESK_LEG_INSET, DESK.depth - DESK_LEG_INSET].map((z) =>
       createCone(
         [DESK.halfWidth - DESK_LEG_INSET, DESK.height - DESK.thickness, z, 0.025],
@@ -44,15 +36,6 @@ const deskLegs = mirrorField(
     ),
   ),
 );
-
-export function padBounds(bounds: { minimum: Triple; maximum: Triple }, cellSize: number): Part['volume'] {
-  const padding = 3.3 * cellSize;
-  return {
-    minimum: addScaled(bounds.minimum, [1, 1, 1], -padding),
-    maximum: addScaled(bounds.maximum, [1, 1, 1], padding),
-    cellSize,
-  };
-}
 
 export const CHAIR_PARTS: Part[] = [
   { field: chairPanels, material: 'paleWood', volume: padBounds(CHAIR_BOUNDS, 0.007), triangleCount: 7500 },

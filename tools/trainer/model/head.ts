@@ -1,24 +1,25 @@
+import { MathUtils } from 'three';
 import { createCurve } from '../math/curve';
-import { RADIANS_PER_DEGREE, smoothstep } from '../math/scalar';
+import { smoothstep } from '../math/scalar';
 import { addScaled, getLength, type Triple } from '../math/vector';
-import { mirrorField, smoothMax, smoothMin, unite, type Field } from '../sculpting/field';
+import { mirrorField, smoothMax, smoothMin, uniteFields, type Field } from '../sculpting/field';
 import { createCone, createEllipsoid } from '../sculpting/shapes';
 import type { Part } from './meshBuilder';
 import { collarOpening, neckAndTorso, shirtVolume } from './torso';
 
 /** The head is sculpted at life size around the origin ("head space") and then enlarged. */
 const HEAD_SCALE = 1.12;
-const HEAD_CENTER: Triple = [0, 1.562, 0.002];
+const HEAD_CENTRE: Triple = [0, 1.562, 0.002];
 /** The bun sits high enough to stay in front of the back of the skull, so it clears the mat when supine. */
-const BUN_TILT = 24 * RADIANS_PER_DEGREE;
+const BUN_TILT = MathUtils.degToRad(24);
 
 export function fromHeadSpace(point: Triple): Triple {
-  return addScaled(HEAD_CENTER, point, HEAD_SCALE);
+  return addScaled(HEAD_CENTRE, point, HEAD_SCALE);
 }
 
 function placeOnHead(field: Field): Field {
   return (x, y, z) =>
-    field(x / HEAD_SCALE, (y - HEAD_CENTER[1]) / HEAD_SCALE, (z - HEAD_CENTER[2]) / HEAD_SCALE) * HEAD_SCALE;
+    field(x / HEAD_SCALE, (y - HEAD_CENTRE[1]) / HEAD_SCALE, (z - HEAD_CENTRE[2]) / HEAD_SCALE) * HEAD_SCALE;
 }
 
 const skull = createEllipsoid([0, 0.016, -0.005], [0.071, 0.082, 0.087]);
@@ -94,7 +95,7 @@ const hair = placeOnHead((x, y, z) => {
   const parting = Math.tanh((0.3 - angle) * 5) * smoothstep(2, 0.6, Math.abs(angle));
   const strand = angle + 0.55 * smoothstep(0.06, -0.05, along) * parting;
   const grooves = 0.0032 * getGrooveDepth(strand * 6 + 0.7 * Math.sin(strand * 3)) * smoothstep(0.015, 0.05, radius);
-  const belowHairline = getHairlineHeight(Math.atan2(x, z) / RADIANS_PER_DEGREE) - y;
+  const belowHairline = getHairlineHeight(Math.atan2(x, z) / MathUtils.DEG2RAD) - y;
   const cap = smoothMax(smoothMin(crownHair(x, y, z), napeHair(x, y, z), 0.02) + grooves, belowHairline * 0.6, 0.016);
   const bunGrooves = 0.0035 * getGrooveDepth(angle * 3.5 + along * 55) * smoothstep(0.004, 0.025, radius);
   return smoothMin(cap, bun(radius, along, 0) + bunGrooves, 0.008);
@@ -105,7 +106,7 @@ export const HEAD: Part = {
   volume: { minimum: [-0.12, 1.31, -0.13], maximum: [0.12, 1.7, 0.13], cellSize: 0.0022 },
   triangleCount: 11000,
   material: 'skin',
-  occluder: unite([shirtVolume, hair]),
+  occluder: uniteFields([shirtVolume, hair]),
   regions: [
     { material: null, field: (x, y, z) => Math.max(0.025 - collarOpening(x, y, z), y - 1.44) },
     { material: null, field: (x, y, z) => hair(x, y, z) + 0.006 },

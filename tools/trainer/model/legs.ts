@@ -1,5 +1,5 @@
 import { smoothstep } from '../math/scalar';
-import { smoothMax, smoothMin, unite, type Field } from '../sculpting/field';
+import { smoothMax, smoothMin, uniteFields, type Field } from '../sculpting/field';
 import { createCone, createEllipsoid, createLoft } from '../sculpting/shapes';
 import { placeField, toFootSpace, toLegSpace } from './boneSpace';
 import type { Part, Region } from './meshBuilder';
@@ -74,7 +74,7 @@ export const LEGS: Part = {
   volume: { minimum: [-0.26, 0.04, -0.15], maximum: [0.26, 1.04, 0.13], cellSize: 0.0055 },
   triangleCount: 15000,
   material: 'leggings',
-  occluder: unite([shirtVolume, shoe]),
+  occluder: uniteFields([shirtVolume, shoe]),
   regions: [
     // The stripe is narrower than a triangle, so its two edges are cut one after the other.
     { material: 'stripe', field: selectOuterLegBeyond(STRIPE.backZ) },

@@ -12,8 +12,8 @@ export interface Material {
   unlit: number;
 }
 
-function defineMaterial(color: string, finish: Partial<Material> = {}): Material {
-  return { color, specular: 0, shininess: 1, scatter: 0, sheen: 0, unlit: 0, ...finish };
+function defineMaterial(color: string, overrides: Partial<Material> = {}): Material {
+  return { color, specular: 0, shininess: 1, scatter: 0, sheen: 0, unlit: 0, ...overrides };
 }
 
 export const MATERIALS = {

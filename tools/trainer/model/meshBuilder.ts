@@ -14,7 +14,7 @@ export interface Region {
   field: Field;
 }
 
-interface Finish {
+interface SurfaceOptions {
   field: Field;
   /** Supplies the normals instead of `field`. Parts that share it show no seam where they intersect. */
   shadingField?: Field;
@@ -29,7 +29,7 @@ interface Finish {
   isMirrored?: boolean;
 }
 
-export interface Part extends Finish {
+export interface Part extends SurfaceOptions {
   volume: SamplingVolume;
   triangleCount: number;
 }
@@ -40,21 +40,24 @@ interface Triangle {
 }
 
 const CREASE_PROBE_DISTANCES = [0.004, 0.009, 0.018];
+/** A probe counts as unoccluded when it is at least this share of its distance from every surface. */
+const OPEN_DISTANCE_SHARE = 0.85;
+const CREASE_OCCLUSION = 0.75;
 const RIM_OPENNESS = 0.3;
 
-function measureOpenness({ field, occluder }: Finish, point: Triple, normal: Triple): number {
+function measureOpenness({ field, occluder }: SurfaceOptions, point: Triple, normal: Triple): number {
   let occlusion = 0;
   for (const distance of CREASE_PROBE_DISTANCES) {
     const probe = addScaled(point, normal, distance);
-    occlusion += clamp(0.85 - Math.min(field(...probe), occluder?.(...probe) ?? Infinity) / distance);
+    occlusion += clamp(OPEN_DISTANCE_SHARE - Math.min(field(...probe), occluder?.(...probe) ?? Infinity) / distance);
   }
-  return 1 - (0.75 * occlusion) / CREASE_PROBE_DISTANCES.length;
+  return 1 - (CREASE_OCCLUSION * occlusion) / CREASE_PROBE_DISTANCES.length;
 }
 
-function applyRegions(source: Surface, finish: Finish): { positions: number[]; triangles: Triangle[] } {
+function applyRegions(source: Surface, options: SurfaceOptions): { positions: number[]; triangles: Triangle[] } {
   let surface = source;
-  let materials = new Array<MaterialName | null>(surface.indices.length / 3).fill(finish.material);
-  for (const region of finish.regions ?? []) {
+  let materials = new Array<MaterialName | null>(surface.indices.length / 3).fill(options.material);
+  for (const region of options.regions ?? []) {
     const split = splitSurface(surface, region.field);
     const previous = materials;
     materials = split.origins.map(({ triangle, isInside }) => (isInside ? region.material : previous[triangle]!));
@@ -94,21 +97,21 @@ export class MeshBuilder {
     );
   }
 
-  addSurface(surface: Surface, finish: Finish): void {
-    const { positions, triangles } = applyRegions(surface, finish);
-    for (const signX of finish.isMirrored ? [1, -1] : [1]) {
-      const getVertex = this.createVertexSource(positions, finish, signX);
-      const orient = (corners: number[]) => (signX > 0 ? corners : corners.reverse());
+  addSurface(surface: Surface, options: SurfaceOptions): void {
+    const { positions, triangles } = applyRegions(surface, options);
+    for (const signX of options.isMirrored ? [1, -1] : [1]) {
+      const getVertex = this.createVertexSource(positions, options, signX);
+      const orientTriangle = (corners: number[]) => (signX > 0 ? corners : corners.reverse());
       for (const { corners, material } of triangles) {
-        this.indices.push(...orient(corners.map((corner) => getVertex(corner, material, 0))));
+        this.indices.push(...orientTriangle(corners.map((corner) => getVertex(corner, material, 0))));
       }
-      if (!finish.rimDepth) continue;
+      if (!options.rimDepth) continue;
       for (const { start, end, material } of findOpenEdges(triangles)) {
         const outerEnd = getVertex(end, material, 0);
-        const innerStart = getVertex(start, material, finish.rimDepth);
+        const innerStart = getVertex(start, material, options.rimDepth);
         this.rimIndices.push(
-          ...orient([outerEnd, getVertex(start, material, 0), innerStart]),
-          ...orient([outerEnd, innerStart, getVertex(end, material, finish.rimDepth)]),
+          ...orientTriangle([outerEnd, getVertex(start, material, 0), innerStart]),
+          ...orientTriangle([outerEnd, innerStart, getVertex(end, material, options.rimDepth)]),
         );
       }
     }
@@ -127,7 +130,7 @@ export class MeshBuilder {
   }
 
   /** Returns a function that adds one mesh vertex per distinct source vertex, material and inset. */
-  private createVertexSource(sourcePositions: number[], finish: Finish, signX: number) {
+  private createVertexSource(sourcePositions: number[], options: SurfaceOptions, signX: number) {
     const vertexByKey = new Map<string, number>();
     const weldBySource = new Map<number, number>();
     return (source: number, material: MaterialName, inset: number): number => {
@@ -138,11 +141,11 @@ export class MeshBuilder {
       vertexByKey.set(key, vertex);
       if (!weldBySource.has(source)) weldBySource.set(source, vertex);
       const point = readTriple(sourcePositions, source);
-      const normal = computeNormal(finish.shadingField ?? finish.field, point);
+      const normal = computeNormal(options.shadingField ?? options.field, point);
       const [x, y, z] = addScaled(point, normal, -inset);
       this.positions.push(x * signX, y, z);
       this.normals.push(normal[0] * signX, normal[1], normal[2]);
-      this.openness.push(inset > 0 ? RIM_OPENNESS : measureOpenness(finish, point, normal));
+      this.openness.push(inset > 0 ? RIM_OPENNESS : measureOpenness(options, point, normal));
       this.materials.push(MATERIAL_NAMES.indexOf(material));
       this.welds.push(weldBySource.get(source)!);
       return vertex;

@@ -36,17 +36,17 @@ export function buildStrap(points: readonly Vector3[], towardsEye: Vector3): Mes
   const path = [...getTail(grips[0], points[1]!).reverse(), ...points, ...getTail(grips[1], points.at(-2)!)];
   const curve = new CatmullRomCurve3(path, false, 'catmullrom', CURVE_TENSION);
   const rowCount = (path.length - 1) * ROWS_PER_SPAN;
-  const sections = curve.getPoints(rowCount).map((center, row) => {
+  const sections = curve.getPoints(rowCount).map((centre, row) => {
     const tangent = curve.getTangent(row / rowCount);
     const across = tangent.clone().cross(towardsEye).normalize();
-    const spread = smoothstep(0.03, BUNCHING_DISTANCE, Math.min(...grips.map((grip) => grip.distanceTo(center))));
-    return { center, across, facing: across.clone().cross(tangent), spread, endRow: Math.min(row, rowCount - row) };
+    const spread = smoothstep(0.03, BUNCHING_DISTANCE, Math.min(...grips.map((grip) => grip.distanceTo(centre))));
+    return { centre, across, facing: across.clone().cross(tangent), spread, endRow: Math.min(row, rowCount - row) };
   });
 
   const normals: number[] = [];
   const materials: number[] = [];
   const { positions, indices } = createGridSurface(SIDE_COUNT, rowCount, (column, row) => {
-    const { center, across, facing, spread, endRow } = sections[row]!;
+    const { centre, across, facing, spread, endRow } = sections[row]!;
     const angle = (2 * Math.PI * column) / SIDE_COUNT;
     const halfWidth = lerp(GRIP_RADIUS, TOWEL_STRAP.width / 2, spread);
     const halfThickness = endRow === 0 ? 0 : lerp(GRIP_RADIUS, TOWEL_STRAP.thickness / 2, spread);
@@ -54,7 +54,7 @@ export function buildStrap(points: readonly Vector3[], towardsEye: Vector3): Mes
     const normal = across.clone().multiplyScalar((Math.sin(angle) * halfThickness) / halfWidth + fold);
     normals.push(...normal.addScaledVector(facing, Math.cos(angle)).normalize().toArray());
     materials.push(MATERIAL_NAMES.indexOf(STRIPE_ROWS.includes(endRow) ? 'towelStripe' : 'towel'));
-    return center
+    return centre
       .clone()
       .addScaledVector(across, Math.sin(angle) * halfWidth)
       .addScaledVector(facing, Math.cos(angle) * halfThickness)

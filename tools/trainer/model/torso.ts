@@ -7,6 +7,8 @@ import type { Part } from './meshBuilder';
 
 const TORSO_SHAPE = { exponent: 2.25, capRadius: 0.06 };
 const TRIM_WIDTH = 0.011;
+/** The hem dips towards the front and rises by `sideRise` at `halfWidth`. */
+const HEM = { height: 0.972, forwardSlope: 0.06, sideRise: 0.012, halfWidth: 0.15 };
 
 export const torsoLoft = createLoft(
   [
@@ -72,7 +74,10 @@ const closedShirt: Field = (x, y, z) => {
   return smoothMin(distance + waistFolds(x, y, z), sleeve(x, y, z), 0.035);
 };
 
-const hemOpening: Field = (x, y, z) => y - (0.972 - z * 0.06 + 0.012 * (x / 0.15) ** 2);
+function getHemHeight(x: number, z: number): number {
+  return HEM.height - z * HEM.forwardSlope + HEM.sideRise * (x / HEM.halfWidth) ** 2;
+}
+
 const cuffOpening = placeField(toArmSpace, (x, y, z) => Math.max(0.118 - y + x * 0.22, getLength(x, z) - 0.075));
 
 /** The neckline is lower at the front than at the back. */
@@ -80,7 +85,7 @@ export const collarOpening: Field = (x, y, z) =>
   createEllipsoid([0, 1.44, 0.004], [0.074, 0.088 - 0.03 * smoothstep(0.03, -0.07, z), 0.108])(x, y, z);
 
 const trimmedOpenings: Field = (x, y, z) => Math.min(collarOpening(x, y, z), cuffOpening(x, y, z));
-const openings: Field = (x, y, z) => Math.min(hemOpening(x, y, z), trimmedOpenings(x, y, z));
+const openings: Field = (x, y, z) => Math.min(y - getHemHeight(x, z), trimmedOpenings(x, y, z));
 
 export const shirtVolume: Field = (x, y, z) => Math.max(closedShirt(x, y, z), -openings(x, y, z));
 

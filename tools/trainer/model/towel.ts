@@ -1,9 +1,9 @@
 import { clamp } from '../math/scalar';
 import { addScaled, getLength, type Triple } from '../math/vector';
 import type { Towel } from '../rig/props';
-import { smoothMax, unite, type Field } from '../sculpting/field';
+import { smoothMax, uniteFields, type Field } from '../sculpting/field';
 import { createRoundBox } from '../sculpting/shapes';
-import { padBounds } from './furniture';
+import { padBounds } from '../sculpting/surfaceNets';
 import type { Part } from './meshBuilder';
 
 type StaticTowel = Exclude<Towel, { shape: 'strap' }>;
@@ -13,8 +13,8 @@ const TRIANGLE_COUNT = 4000;
 const LAYER_THICKNESS = 0.02;
 const ROLL_LAYER_THICKNESS = 0.018;
 
-function createTowelPart(field: Field, center: Triple, halfSize: Triple): Part {
-  const bounds = { minimum: addScaled(center, halfSize, -1), maximum: addScaled(center, halfSize, 1) };
+function createTowelPart(field: Field, centre: Triple, halfSize: Triple): Part {
+  const bounds = { minimum: addScaled(centre, halfSize, -1), maximum: addScaled(centre, halfSize, 1) };
   const cellSize = clamp(Math.min(...halfSize) / 4, 0.003, 0.005);
   return { field, material: 'towel', volume: padBounds(bounds, cellSize), triangleCount: TRIANGLE_COUNT };
 }
@@ -22,12 +22,12 @@ function createTowelPart(field: Field, center: Triple, halfSize: Triple): Part {
 export function createStaticTowel(towel: StaticTowel): Part {
   if (towel.shape === 'folded') {
     const [width, height, depth] = towel.size;
-    const layerCenters = height > LAYER_THICKNESS ? [0.25, 0.75] : [0.5];
-    const halfLayer = height / layerCenters.length / 2;
-    const layers = layerCenters.map((level) =>
+    const layerCentres = height > LAYER_THICKNESS ? [0.25, 0.75] : [0.5];
+    const halfLayer = height / layerCentres.length / 2;
+    const layers = layerCentres.map((level) =>
       createRoundBox([towel.x, height * level, towel.z], [width / 2, halfLayer, depth / 2], halfLayer * 0.95),
     );
-    return createTowelPart(unite(layers), [towel.x, height / 2, towel.z], [width / 2, height / 2, depth / 2]);
+    return createTowelPart(uniteFields(layers), [towel.x, height / 2, towel.z], [width / 2, height / 2, depth / 2]);
   }
   const { centre, radius, length } = towel;
   const axisIndex = 'xyz'.indexOf(towel.axis);

@@ -4,6 +4,7 @@ import type { Props } from '../rig/props';
 import { type Step, createSequence, holdPose } from './keyframes';
 
 const HOLD_SECONDS = 4;
+const STILL_SECONDS = 4;
 const REST_SECONDS = 0.4;
 const DEFAULT_ENTRY_SECONDS = 2;
 
@@ -69,7 +70,7 @@ export function defineHold(posture: Posture, { entry, ...options }: HoldOptions)
 /** A single pose, for an exercise that has a thumbnail and no video. */
 export function defineStill(posture: Posture, options: SharedOptions): Movement {
   return {
-    ...defineMovement(posture, { ...options, duration: 4, posterTime: 0, keyframes: [[0, {}]] }),
+    ...defineMovement(posture, { ...options, duration: STILL_SECONDS, posterTime: 0, keyframes: [[0, {}]] }),
     isStill: true,
   };
 }

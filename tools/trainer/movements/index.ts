@@ -57,3 +57,9 @@ export const MOVEMENTS: Record<string, Movement> = {
   ...YOGA_TAI_CHI_FLOOR,
   ...YOGA_TAI_CHI_STANDING,
 };
+
+export function getMovement(id: string): Movement {
+  const movement = MOVEMENTS[id];
+  if (!movement) throw new Error(`No movement has id=${id}`);
+  return movement;
+}

@@ -50,21 +50,34 @@ export function createRepetition(
 }
 
 interface CircleTiming {
-  start?: number;
   /** Seconds per circle. */
   period: number;
   count?: number;
-  isReversed?: boolean;
 }
 
-/** Keyframes from `start` up to, but not including, the end of the last circle. The angle starts at 0. */
-export function createCircles(
-  { start = 0, period, count = 1, isReversed = false }: CircleTiming,
-  getPose: (cosine: number, sine: number) => Pose,
-): Keyframe[] {
-  return Array.from({ length: count * KEYFRAMES_PER_CIRCLE }, (_, index): Keyframe => {
+type CirclePose = (cosine: number, sine: number) => Pose;
+
+/** Keyframes up to, but not including, the end of the last circle. The angle starts at 0. */
+export function createCircles({ period, count = 1 }: CircleTiming, getPose: CirclePose): Keyframe[] {
+  return Array.from({ length: count * KEYFRAMES_PER_CIRCLE }, (_unused, index): Keyframe => {
     const turns = index / KEYFRAMES_PER_CIRCLE;
-    const angle = 2 * Math.PI * turns * (isReversed ? -1 : 1);
-    return [start + turns * period, getPose(Math.cos(angle), Math.sin(angle))];
+    const angle = 2 * Math.PI * turns;
+    return [turns * period, getPose(Math.cos(angle), Math.sin(angle))];
   });
+}
+
+/** `count` circles in one direction, then as many in the other. */
+export function createTwoWayCircles(
+  timing: Required<CircleTiming>,
+  getPose: CirclePose,
+): { duration: number; keyframes: Keyframe[] } {
+  const halfDuration = timing.period * timing.count;
+  const reversed = createCircles(timing, (cosine, sine) => getPose(cosine, -sine));
+  return {
+    duration: 2 * halfDuration,
+    keyframes: [
+      ...createCircles(timing, getPose),
+      ...reversed.map(([time, pose]): Keyframe => [halfDuration + time, pose]),
+    ],
+  };
 }

@@ -1,6 +1,5 @@
 import { MathUtils } from 'three';
-import { SIDE_SIGNS, type Side } from '../rig/bones';
-import { OPPOSITE_SIDES } from '../rig/channels';
+import { OPPOSITE_SIDES, SIDE_SIGNS, type Side } from '../rig/bones';
 import { type FootPin, pinFoot } from '../rig/footPins';
 import { type Keyframe, type Pose, mirrorPose } from '../rig/pose';
 import type { Step } from './keyframes';
@@ -15,7 +14,7 @@ const SWING_ANKLE_HEIGHT = 0.12;
 const SWING_HALF_WIDTH = 0.115;
 
 /** Where the figure stands, in world coordinates that are not mirrored: +X and positive `heading` are to its left. */
-interface Stance {
+export interface Stance {
   x?: number;
   z?: number;
   heading?: number;
@@ -112,7 +111,7 @@ export function createTurn({ fromHeading, toHeading, stepCount, secondsPerStep, 
   const leadingSide = toHeading > fromHeading ? 'L' : 'R';
   const getHeading = (completedSteps: number): number =>
     MathUtils.lerp(fromHeading, toHeading, completedSteps / stepCount);
-  return Array.from({ length: stepCount }, (_, index) => {
+  return Array.from({ length: stepCount }, (_unused, index) => {
     const isOpening = index % 2 === 0;
     const side = isOpening ? leadingSide : OPPOSITE_SIDES[leadingSide];
     const pin = placeFoot(side, { ...position, heading: getHeading(index + (isOpening ? 2 : 1)) });
@@ -131,7 +130,7 @@ export function alternateSides(
 ): { duration: number; keyframes: Keyframe[] } {
   return {
     duration: secondsPerStep * stepCount,
-    keyframes: Array.from({ length: stepCount }, (_, index) =>
+    keyframes: Array.from({ length: stepCount }, (_unused, index) =>
       keyframes.map(
         ([time, pose]) => [time + index * secondsPerStep, index % 2 === 0 ? pose : mirrorPose(pose)] as const,
       ),

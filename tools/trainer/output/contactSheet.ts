@@ -1,7 +1,9 @@
+import { packPixel } from '../rendering/rasterizer';
 import { describeRawInput, runFfmpeg } from './ffmpeg';
 
 const GUTTER = 2;
-const WHITE = -1;
+const WHITE = packPixel([255, 255, 255]);
+const PNG_OUTPUT = ['-pix_fmt', 'rgb24', '-c:v', 'png', '-f', 'image2pipe', '-'];
 
 /** Encodes rows of square RGBA cells, each `cellSize` pixels wide, as one PNG. */
 export function encodeContactSheet(rows: Int32Array[][], cellSize: number): Promise<Buffer> {
@@ -16,19 +18,6 @@ export function encodeContactSheet(rows: Int32Array[][], cellSize: number): Prom
       }
     }),
   );
-  return runFfmpeg(
-    [
-      ...describeRawInput('rgba', width, height),
-      '-i',
-      '-',
-      '-pix_fmt',
-      'rgb24',
-      '-c:v',
-      'png',
-      '-f',
-      'image2pipe',
-      '-',
-    ],
-    [new Uint8Array(sheet.buffer)],
-  );
+  const input = [...describeRawInput('rgba', width, height), '-i', '-'];
+  return runFfmpeg([...input, ...PNG_OUTPUT], [new Uint8Array(sheet.buffer)]);
 }

@@ -1,7 +1,7 @@
-import { MOVEMENTS } from '../movements';
+import { getMovement } from '../movements';
 import { fingerprintClip, fingerprintThumbnail } from './fingerprint';
 
-const squat = MOVEMENTS['squat']!;
+const squat = getMovement('squat');
 
 describe('fingerprintClip', () => {
   test('changes with the pose', () => {

@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
-import { sampleFrames } from '../rendering/framing';
 import { BONES } from '../rig/bones';
-import { sampleFrame, type Frame } from '../rig/frame';
+import { sampleFrame, sampleFrames, type Frame } from '../rig/frame';
 import type { Movement } from '../rig/movement';
 
 /** Increase a version after any change to the model, the rendering or the encoding that should reach those files. */
@@ -23,7 +22,7 @@ function quantizeFrame({ skeleton, eyeClosure, bellyExpansion, highlightStrength
   ].map((value) => Math.round(value * STEPS_PER_UNIT));
 }
 
-function hashPicture({ camera, highlights, props }: Movement, frames: Frame[], settings: object): string {
+function hashFrames({ camera, highlights, props }: Movement, frames: Frame[], settings: object): string {
   const description = JSON.stringify({ camera, highlights, props, settings, frames: frames.map(quantizeFrame) });
   return createHash('sha256').update(description).digest('hex').slice(0, 16);
 }
@@ -32,9 +31,9 @@ function hashPicture({ camera, highlights, props }: Movement, frames: Frame[], s
 export function fingerprintClip(movement: Movement): string {
   const { duration, hold } = movement;
   const frames = sampleFrames(movement, Math.ceil(duration * SAMPLES_PER_SECOND));
-  return hashPicture(movement, frames, { version: CLIP_RENDERER_VERSION, duration, hold });
+  return hashFrames(movement, frames, { version: CLIP_RENDERER_VERSION, duration, hold });
 }
 
 export function fingerprintThumbnail(movement: Movement): string {
-  return hashPicture(movement, [sampleFrame(movement, movement.posterTime)], { version: THUMBNAIL_RENDERER_VERSION });
+  return hashFrames(movement, [sampleFrame(movement, movement.posterTime)], { version: THUMBNAIL_RENDERER_VERSION });
 }

@@ -17,6 +17,10 @@ export function readManifest(paths: OutputPaths): VideoAsset[] {
   return readEntries(paths.manifest);
 }
 
+export function findVideoAsset(paths: OutputPaths, id: string): VideoAsset | undefined {
+  return readManifest(paths).find((asset) => asset.id === id);
+}
+
 export function readRenderRecords(paths: OutputPaths): RenderRecord[] {
   return readEntries(paths.renderRecords);
 }

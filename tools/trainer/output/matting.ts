@@ -25,7 +25,7 @@ export function extractAlpha(overBlack: Uint8Array, overWhite: Uint8Array): Uint
 }
 
 /** The smallest rectangle around the visible pixels of a square picture. */
-export function findContent(rgba: Uint8ClampedArray, size: number): PixelRectangle {
+export function findContentBounds(rgba: Uint8ClampedArray, size: number): PixelRectangle {
   let [left, top, right, bottom] = [size, size, 0, 0];
   for (let y = 0; y < size; y++) {
     for (let x = 0; x < size; x++) {

@@ -1,3 +1,5 @@
+import type { VideoAsset } from '../../../src/domain/videoAsset';
+
 import path from 'node:path';
 
 export const TRAINER_DIRECTORY = path.resolve(__dirname, '..');
@@ -23,4 +25,12 @@ export function getOutputPaths(projectDirectory = PROJECT_DIRECTORY): OutputPath
     renderRecords: path.join(projectDirectory, 'media/renderRecords.json'),
     lock: path.join(projectDirectory, '.cache/trainer/output.lock'),
   };
+}
+
+export function getClipPath(paths: OutputPaths, { remotePath }: VideoAsset): string {
+  return path.join(paths.videoDirectory, remotePath);
+}
+
+export function getThumbnailPath(paths: OutputPaths, id: string): string {
+  return path.join(paths.thumbnailDirectory, `${id}.webp`);
 }

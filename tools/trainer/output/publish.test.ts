@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { readManifest, readRenderRecords } from './manifest';
 import { getOutputPaths, type OutputPaths } from './paths';
-import { publishClip, publishThumbnail, removeObsolete } from './publish';
+import { publishClip, publishThumbnail, removeObsoleteFiles } from './publish';
 
 const SHA256_OF_ABC = 'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad';
 
@@ -78,14 +78,14 @@ describe('publishThumbnail', () => {
   });
 });
 
-describe('removeObsolete', () => {
+describe('removeObsoleteFiles', () => {
   test('leaves only the files and entries of current movements', async () => {
     for (const id of ['plank', 'squat']) {
       await publishClip(paths, createClip(id));
       await publishThumbnail(paths, createThumbnail(id));
     }
 
-    await removeObsolete(paths, { movementIds: ['squat'], clipIds: ['squat'] });
+    await removeObsoleteFiles(paths, { movementIds: ['squat'], clipIds: ['squat'] });
 
     expect(readManifest(paths).map(({ id }) => id)).toEqual(['squat']);
     expect(readdirSync(paths.videoDirectory)).toEqual(['squat.ba7816bf.mp4']);

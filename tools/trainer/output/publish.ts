@@ -1,23 +1,24 @@
 import { createHash } from 'node:crypto';
 import { rmSync } from 'node:fs';
-import path from 'node:path';
 import type { VideoAsset } from '../../../src/domain/videoAsset';
 import type { Movement } from '../rig/movement';
 import { mergeEntry, readManifest, readRenderRecords, type RenderRecord } from './manifest';
-import type { OutputPaths } from './paths';
+import { getClipPath, getThumbnailPath, type OutputPaths } from './paths';
 import type { RenderedThumbnail } from './renderThumbnail';
 import { generateThumbnailModule } from './thumbnailModule';
 import { withLock } from './withLock';
 import { writeAtomically } from './writeAtomically';
 
 const FILE_NAME_HASH_LENGTH = 8;
+/** Keeps floating-point error from rounding a whole millisecond up. */
+const ROUNDING_TOLERANCE_MS = 1e-6;
 
-interface Published {
+interface PublishedFile {
   id: string;
   fingerprint: string;
 }
 
-type PublishedClip = Published & Pick<Movement, 'duration' | 'hold'> & { content: Uint8Array };
+type PublishedClip = PublishedFile & Pick<Movement, 'duration' | 'hold'> & { content: Uint8Array };
 
 function writeJson(filePath: string, value: unknown): void {
   writeAtomically(filePath, `${JSON.stringify(value, null, 2)}\n`);
@@ -32,7 +33,10 @@ function describeClip({ id, content, duration, hold }: PublishedClip): VideoAsse
     sha256,
     durationMs: Math.round(duration * 1000),
     // Rounded up, because a seek to just before the keyframe decodes from the start of the clip.
-    ...(hold && { holdStartMs: Math.ceil(hold.start * 1000 - 1e-6), holdEndMs: Math.round(hold.end * 1000) }),
+    ...(hold && {
+      holdStartMs: Math.ceil(hold.start * 1000 - ROUNDING_TOLERANCE_MS),
+      holdEndMs: Math.round(hold.end * 1000),
+    }),
   };
 }
 
@@ -43,28 +47,24 @@ function updateRecord(paths: OutputPaths, change: RenderRecord): RenderRecord[] 
   return merged;
 }
 
-export function getThumbnailPath(paths: OutputPaths, id: string): string {
-  return path.join(paths.thumbnailDirectory, `${id}.webp`);
-}
-
 /** Writes the clip, then points the manifest at it, then removes the clip that it replaces. */
 export function publishClip(paths: OutputPaths, clip: PublishedClip): Promise<void> {
   const asset = describeClip(clip);
   return withLock(paths.lock, () => {
     const manifest = readManifest(paths);
     const previous = manifest.find(({ id }) => id === asset.id);
-    writeAtomically(path.join(paths.videoDirectory, asset.remotePath), clip.content);
+    writeAtomically(getClipPath(paths, asset), clip.content);
     writeJson(paths.manifest, mergeEntry(manifest, asset));
     updateRecord(paths, { id: clip.id, clipFingerprint: clip.fingerprint });
     if (previous && previous.remotePath !== asset.remotePath) {
-      rmSync(path.join(paths.videoDirectory, previous.remotePath), { force: true });
+      rmSync(getClipPath(paths, previous), { force: true });
     }
   });
 }
 
 export function publishThumbnail(
   paths: OutputPaths,
-  { id, content, ...thumbnail }: Published & RenderedThumbnail,
+  { id, content, ...thumbnail }: PublishedFile & RenderedThumbnail,
 ): Promise<void> {
   return withLock(paths.lock, () => {
     writeAtomically(getThumbnailPath(paths, id), content);
@@ -73,7 +73,7 @@ export function publishThumbnail(
 }
 
 /** Removes the files and entries of movements and clips that no longer exist. */
-export function removeObsolete(
+export function removeObsoleteFiles(
   paths: OutputPaths,
   current: { movementIds: string[]; clipIds: string[] },
 ): Promise<void> {
@@ -83,9 +83,7 @@ export function removeObsolete(
     const keptAssets = manifest.filter(({ id }) => current.clipIds.includes(id));
     const keptRecords = records.filter(({ id }) => current.movementIds.includes(id));
     const obsoletePaths = [
-      ...manifest
-        .filter((asset) => !keptAssets.includes(asset))
-        .map(({ remotePath }) => path.join(paths.videoDirectory, remotePath)),
+      ...manifest.filter((asset) => !keptAssets.includes(asset)).map((asset) => getClipPath(paths, asset)),
       ...records.filter((record) => !keptRecords.includes(record)).map(({ id }) => getThumbnailPath(paths, id)),
     ];
     if (obsoletePaths.length === 0) return;

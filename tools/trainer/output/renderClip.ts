@@ -6,14 +6,14 @@ import { fitShot } from '../rendering/framing';
 import { createScene, type RenderFrame } from '../rendering/scene';
 import { sampleFrame } from '../rig/frame';
 import { FRAMES_PER_SECOND, type Movement } from '../rig/movement';
-import { MAXIMUM_CLIP_BYTES } from './budgets';
+import { MAX_CLIP_BYTES } from './budgets';
 import { describeRawInput, runFfmpeg } from './ffmpeg';
 import { createYuvConverter } from './yuvConverter';
 
 const CLIP_SIZE = 960;
 const SUPERSAMPLING = 2;
 const DEFAULT_CRF = 26;
-const MAXIMUM_CRF = 36;
+const MAX_CRF = 36;
 /** On these clips, x264 halves the size for about this increase in CRF. */
 const CRF_PER_HALVING = 9;
 
@@ -68,7 +68,7 @@ async function encodeClip(movement: Movement, renderFrame: RenderFrame, crf: num
   }
 }
 
-/** Renders one loop of `movement` as an MP4, lowering the quality only as far as `MAXIMUM_CLIP_BYTES` requires. */
+/** Renders one loop of `movement` as an MP4, lowering the quality only as far as `MAX_CLIP_BYTES` requires. */
 export async function renderClip(models: Models, movement: Movement): Promise<Buffer> {
   const renderFrame = await createScene(models, movement, {
     shot: fitShot(movement),
@@ -76,12 +76,12 @@ export async function renderClip(models: Models, movement: Movement): Promise<Bu
     supersampling: SUPERSAMPLING,
   });
   let crf = DEFAULT_CRF;
-  while (crf <= MAXIMUM_CRF) {
+  while (crf <= MAX_CRF) {
     const clip = await encodeClip(movement, renderFrame, crf);
-    if (clip.length <= MAXIMUM_CLIP_BYTES) return clip;
-    crf += Math.ceil(CRF_PER_HALVING * Math.log2(clip.length / MAXIMUM_CLIP_BYTES) + 0.5);
+    if (clip.length <= MAX_CLIP_BYTES) return clip;
+    crf += Math.ceil(CRF_PER_HALVING * Math.log2(clip.length / MAX_CLIP_BYTES) + 0.5);
   }
   throw new Error(
-    `A clip with duration=${movement.duration} needs crf=${crf} to fit ${MAXIMUM_CLIP_BYTES} bytes; shorten it`,
+    `A clip with duration=${movement.duration} needs crf=${crf} to fit ${MAX_CLIP_BYTES} bytes; shorten it`,
   );
 }

@@ -6,11 +6,11 @@ import { createScene } from '../rendering/scene';
 import { sampleFrame } from '../rig/frame';
 import type { Movement } from '../rig/movement';
 import { describeRawInput, runFfmpeg } from './ffmpeg';
-import { extractAlpha, findContent } from './matting';
+import { extractAlpha, findContentBounds } from './matting';
 
 const CANVAS_SIZE = 660;
 const SUPERSAMPLING = 3;
-const WEBP_QUALITY = 78;
+const ENCODER_OPTIONS = ['-c:v', 'libwebp', '-pix_fmt', 'bgra', '-quality', '78', '-compression_level', '5'];
 /** Share of the height over which a figure that is cut at the top fades out. */
 const TOP_FADE = 0.16;
 
@@ -38,31 +38,9 @@ export async function renderThumbnail(models: Models, movement: Movement): Promi
   };
   const rgba = extractAlpha(await renderOver([0, 0, 0]), await renderOver([255, 255, 255]));
   if (shot.cutEdge === 'top') fadeTopEdge(rgba);
-  const { left, top, width, height } = findContent(rgba, CANVAS_SIZE);
-  const content = await runFfmpeg(
-    [
-      [
-        ...describeRawInput('rgba', CANVAS_SIZE, CANVAS_SIZE),
-        '-i',
-        '-',
-        '-vf',
-        `crop=${width}:${height}:${left}:${top}`,
-      ],
-      [
-        '-c:v',
-        'libwebp',
-        '-pix_fmt',
-        'bgra',
-        '-quality',
-        `${WEBP_QUALITY}`,
-        '-compression_level',
-        '5',
-        '-f',
-        'image2pipe',
-        '-',
-      ],
-    ].flat(),
-    [new Uint8Array(rgba.buffer)],
-  );
+  const { left, top, width, height } = findContentBounds(rgba, CANVAS_SIZE);
+  const input = [...describeRawInput('rgba', CANVAS_SIZE, CANVAS_SIZE), '-i', '-'];
+  const output = ['-vf', `crop=${width}:${height}:${left}:${top}`, ...ENCODER_OPTIONS, '-f', 'image2pipe', '-'];
+  const content = await runFfmpeg([...input, ...output], [new Uint8Array(rgba.buffer)]);
   return { content, aspectRatio: Number((width / height).toFixed(3)), isCutAtBottom: shot.cutEdge === 'bottom' };
 }

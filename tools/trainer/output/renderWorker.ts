@@ -1,11 +1,10 @@
 import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { loadModels } from '../model/loadModels';
-import { MOVEMENTS } from '../movements';
+import { getMovement } from '../movements';
 import { fingerprintClip, fingerprintThumbnail } from './fingerprint';
-import { readManifest, readRenderRecords } from './manifest';
-import { getOutputPaths } from './paths';
-import { getThumbnailPath, publishClip, publishThumbnail } from './publish';
+import { findVideoAsset, readRenderRecords } from './manifest';
+import { getClipPath, getOutputPaths, getThumbnailPath } from './paths';
+import { publishClip, publishThumbnail } from './publish';
 import { renderClip } from './renderClip';
 import { renderThumbnail } from './renderThumbnail';
 
@@ -24,13 +23,12 @@ export interface RenderResult {
 const paths = getOutputPaths();
 
 function hasClipFile(id: string): boolean {
-  return readManifest(paths).some(
-    (asset) => asset.id === id && existsSync(path.join(paths.videoDirectory, asset.remotePath)),
-  );
+  const asset = findVideoAsset(paths, id);
+  return asset !== undefined && existsSync(getClipPath(paths, asset));
 }
 
 async function renderChangedFiles({ id, includesClip }: RenderJob): Promise<RenderResult> {
-  const movement = MOVEMENTS[id]!;
+  const movement = getMovement(id);
   const record = readRenderRecords(paths).find((entry) => entry.id === id);
   const result: RenderResult = {};
 

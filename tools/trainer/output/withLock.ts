@@ -3,9 +3,9 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const RETRY_INTERVAL_MS = 50;
-const MAXIMUM_ATTEMPTS = 400;
+const MAX_ATTEMPTS = 400;
 
-function tryToLock(lockPath: string): boolean {
+function tryAcquireLock(lockPath: string): boolean {
   try {
     mkdirSync(lockPath);
     return true;
@@ -18,8 +18,8 @@ function tryToLock(lockPath: string): boolean {
 /** Runs `update` while no other process holds `lockPath`. */
 export async function withLock(lockPath: string, update: () => void): Promise<void> {
   mkdirSync(path.dirname(lockPath), { recursive: true });
-  for (let attempt = 1; !tryToLock(lockPath); attempt++) {
-    if (attempt === MAXIMUM_ATTEMPTS)
+  for (let attempt = 1; !tryAcquireLock(lockPath); attempt++) {
+    if (attempt === MAX_ATTEMPTS)
       throw new Error(`Timed out on lockPath=${lockPath}. If no render is running, delete it.`);
     await sleep(RETRY_INTERVAL_MS);
   }

@@ -1,8 +1,8 @@
-import { Box3, Plane, Vector3 } from 'three';
+import { Box3, type Vector3 } from 'three';
 import * as scalar from '../math/scalar';
 import type { Triple } from '../math/vector';
 import { buildMat } from '../model/mat';
-import { WALL_NORMALS, type Props } from '../rig/props';
+import { getWallPlane, type Props } from '../rig/props';
 import type { Field } from '../sculpting/field';
 import type { Shot } from './framing';
 import { Layer } from './layer';
@@ -21,6 +21,10 @@ const FLOOR_SHADOW_OPACITY = 0.6;
 const WALL_SHADOW_OPACITY = 0.36;
 /** Faint occlusion is dropped, so that distant floor is exactly the background. */
 const SHADOW_THRESHOLD = 0.09;
+const SHADOW_CONTRAST = 1.15;
+/** Share of the floor's light that remains where the key light is blocked. */
+const INDIRECT_SHARE = 0.6;
+const WALL_CELL_SCALE = 1.3;
 /** How far, in metres, a shadow reaches beyond the figure and the props. */
 const SHADOW_REACH = { wide: 0.55, compact: 0.2 };
 /** How far the wall extends beyond the figure. */
@@ -49,7 +53,7 @@ function createFloor({ shot, props, isCompact }: BackdropOptions, viewport: View
   const reach = SHADOW_REACH[isCompact ? 'compact' : 'wide'];
   const floor = casters.clone().expandByScalar(reach);
   if (props.wall) {
-    const wallPlane = new Plane(new Vector3(...WALL_NORMALS[props.wall.side]), props.wall.distance);
+    const wallPlane = getWallPlane(props.wall);
     for (const corner of [floor.min, floor.max]) {
       if (wallPlane.distanceToPoint(corner) < 0) wallPlane.projectPoint(corner.clone(), corner);
     }
@@ -64,7 +68,8 @@ function createFloor({ shot, props, isCompact }: BackdropOptions, viewport: View
 function shadeShadow({ layer, opacities }: FadingPlane): Uint32Array {
   const { ambient, direct, colors } = layer;
   for (const vertex of layer.visibleVertices) {
-    const darkness = clamp((1 - ambient[vertex]! * lerp(0.6, 1, direct[vertex]!)) * 1.15 - SHADOW_THRESHOLD);
+    const light = ambient[vertex]! * lerp(INDIRECT_SHARE, 1, direct[vertex]!);
+    const darkness = clamp((1 - light) * SHADOW_CONTRAST - SHADOW_THRESHOLD);
     colors[vertex * 3] = 255 * darkness * opacities[vertex]!;
   }
   const { indices } = layer.visibleTriangles;
@@ -91,7 +96,7 @@ export function createBackdrop(options: BackdropOptions): DrawBackdrop {
       rasterizer.drawTriangles(plane.layer.visibleTriangles);
     }
     const getOpacity = (point: Vector3) => WALL_SHADOW_OPACITY * wall.getOpacity(point);
-    receivers.push(createFadingPlane(wall.rectangle, viewport, { cellSize: cellSize * 1.3, getOpacity }));
+    receivers.push(createFadingPlane(wall.rectangle, viewport, { cellSize: cellSize * WALL_CELL_SCALE, getOpacity }));
   }
   if (shot.mat) {
     const mat = new Layer(buildMat(shot.mat));
@@ -99,14 +104,14 @@ export function createBackdrop(options: BackdropOptions): DrawBackdrop {
     shadeLayer(mat, lights);
     rasterizer.drawTriangles(mat.visibleTriangles);
   }
-  const stillPixels = new Int32Array(size * size).fill(packPixel(background));
-  rasterizer.resolveOnto(stillPixels);
+  const staticPixels = new Int32Array(size * size).fill(packPixel(background));
+  rasterizer.resolveOnto(staticPixels);
   if (propField) for (const { layer } of receivers) bakePropShadow(layer, propField, lights.key);
 
   // Shadows are soft, so they need no supersampling.
   const shadowRasterizer = new Rasterizer(size, 1);
   return (pixels, shadowing) => {
-    pixels.set(stillPixels);
+    pixels.set(staticPixels);
     for (const receiver of receivers) {
       castBodyShadow(receiver.layer, shadowing, 'ground');
       shadowRasterizer.drawTriangles({ ...receiver.layer.visibleTriangles, indices: shadeShadow(receiver) });

@@ -1,5 +1,5 @@
 import { Vector3 } from 'three';
-import { MOVEMENTS } from '../movements';
+import { getMovement } from '../movements';
 import type { BoneName } from '../rig/bones';
 import type { Camera, Movement } from '../rig/movement';
 import { fitShot, outlineFigure } from './framing';
@@ -7,7 +7,7 @@ import { findFramingProblems } from './framingProblems';
 import { projectSphere } from './view';
 
 function withCamera(id: string, camera: Partial<Camera>): Movement {
-  const movement = MOVEMENTS[id]!;
+  const movement = getMovement(id);
   return { ...movement, camera: { ...movement.camera, ...camera } };
 }
 
@@ -19,7 +19,7 @@ function getHeightInFrame(movement: Movement, bone: BoneName) {
 describe('fitShot', () => {
   test('fills most of the height with a standing figure', () => {
     const { view, frames } = fitShot(withCamera('squat', { framing: 'fullBody' }));
-    const bounds = outlineFigure(frames, 'fullBody').map(({ center, radius }) => projectSphere(view, center, radius));
+    const bounds = outlineFigure(frames, 'fullBody').map(({ centre, radius }) => projectSphere(view, centre, radius));
 
     const height = Math.max(...bounds.map(({ top }) => top)) - Math.min(...bounds.map(({ bottom }) => bottom));
 
@@ -39,7 +39,7 @@ describe('fitShot', () => {
   });
 
   test('lays the mat under the hands and the knees', () => {
-    const { mat, frames } = fitShot(MOVEMENTS['cat-cow']!);
+    const { mat, frames } = fitShot(getMovement('cat-cow'));
     const contacts = (['wristL', 'middleTipR', 'kneeL', 'toeR'] as const).map(
       (bone) => frames[0]!.skeleton[bone].position,
     );

@@ -10,7 +10,7 @@ import type { Layer } from './layer';
 const { lerp, smoothstep } = scalar;
 
 /** Ellipsoids on the left side of the bind pose. */
-const AREAS: Record<HighlightArea, [center: Triple, radii: Triple]> = {
+const AREAS: Record<HighlightArea, [centre: Triple, radii: Triple]> = {
   shoulders: [
     [0.15, 1.35, -0.02],
     [0.13, 0.11, 0.13],
@@ -99,8 +99,8 @@ export function createHighlighter(
     if (!tint) return;
     const [x, y, z] = readTriple(body.mesh.positions, vertex);
     const distances = areas.map((area) => {
-      const [center, radii] = AREAS[area];
-      return getLength((Math.abs(x) - center[0]) / radii[0], (y - center[1]) / radii[1], (z - center[2]) / radii[2]);
+      const [centre, radii] = AREAS[area];
+      return getLength((Math.abs(x) - centre[0]) / radii[0], (y - centre[1]) / radii[1], (z - centre[2]) / radii[2]);
     });
     const coverage = smoothstep(OUTER_DISTANCE, INNER_DISTANCE, Math.min(...distances));
     if (coverage === 0) return;

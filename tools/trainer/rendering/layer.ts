@@ -7,7 +7,7 @@ import { projectPositions, type View } from './view';
 
 /** Creases hold back this share of the direct light that they hold back of the ambient light. */
 const CREASE_SHADOW = 0.7;
-const MINIMUM_DOUBLE_AREA = 1e-7;
+const MIN_DOUBLE_AREA = 1e-7;
 
 /** A mesh with the per-vertex buffers of one scene. */
 export class Layer {
@@ -68,7 +68,7 @@ export class Layer {
       const thirdY = screen[third + 1]!;
       const doubleArea =
         (screen[third]! - screen[first]!) * (secondY - firstY) - (screen[second]! - screen[first]!) * (thirdY - firstY);
-      if (doubleArea < MINIMUM_DOUBLE_AREA) continue;
+      if (doubleArea < MIN_DOUBLE_AREA) continue;
       if ((firstY < 0 && secondY < 0 && thirdY < 0) || (firstY > size && secondY > size && thirdY > size)) continue;
       for (let corner = offset; corner < offset + 3; corner++) {
         indexBuffer[indexCount++] = indices[corner]!;

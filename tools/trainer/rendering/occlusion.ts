@@ -5,13 +5,16 @@ import type { Field } from '../sculpting/field';
 import type { Capsule } from './bodyCapsules';
 import type { Layer } from './layer';
 
-const MINIMUM_PENUMBRA = 0.008;
+const MIN_PENUMBRA = 0.008;
 const PENUMBRA_PER_METRE = 0.24;
 /** Below 1, so that a capsule which points at the light still has one closest point to a light ray. */
 const RAY_ALIGNMENT = 0.92;
 const GROUND_GAIN = 1.7;
 const AMBIENT_PROBE_DISTANCES = [0.008, 0.025, 0.08, 0.2, 0.35];
 const AMBIENT_PROBE_WEIGHT = 0.14;
+/** A light ray starts this far above its surface, which would otherwise shadow it. */
+const SHADOW_BIAS = 0.02;
+const PROP_PENUMBRA_PER_METRE = 0.6;
 const SHADOW_PROBE_DISTANCES = Array.from({ length: 28 }, (_unused, index) => 0.03 * 1.145 ** index);
 
 export interface Shadowing {
@@ -71,7 +74,7 @@ function occludeKeyLight({ positions, visibleVertices, direct }: Layer, capsule:
     y += axisY * along;
     z += axisZ * along;
     const depth = x * keyX + y * keyY + z * keyZ;
-    const penumbra = MINIMUM_PENUMBRA + depth * PENUMBRA_PER_METRE;
+    const penumbra = MIN_PENUMBRA + depth * PENUMBRA_PER_METRE;
     const squaredMiss = x * x + y * y + z * z - depth * depth;
     if (squaredMiss >= (radius + penumbra) * (radius + penumbra) || depth <= 0) continue;
     const overlap = saturate(
@@ -102,14 +105,17 @@ export function bakePropShadow(layer: Layer, field: Field, keyDirection: Vector3
   for (const vertex of layer.visibleVertices) {
     const point = readTriple(layer.positions, vertex);
     const normal = readTriple(layer.normals, vertex);
-    const rayStart = addScaled(point, normal, 0.02);
+    const rayStart = addScaled(point, normal, SHADOW_BIAS);
     let occlusion = 0;
     for (const distance of AMBIENT_PROBE_DISTANCES) {
       occlusion += clamp(1 - field(...addScaled(point, normal, distance)) / distance) * AMBIENT_PROBE_WEIGHT;
     }
     let light = 1;
     for (const distance of SHADOW_PROBE_DISTANCES) {
-      light = Math.min(light, 0.5 + field(...addScaled(rayStart, towardsKey, distance)) / (distance * 0.6));
+      light = Math.min(
+        light,
+        0.5 + field(...addScaled(rayStart, towardsKey, distance)) / (distance * PROP_PENUMBRA_PER_METRE),
+      );
     }
     layer.staticAmbient[vertex]! *= 1 - occlusion;
     layer.staticDirect[vertex]! *= smoothstep(0.1, 1, light);

@@ -1,30 +1,22 @@
 import { Box3, Matrix4, Vector3 } from 'three';
-import { lerp, RADIANS_PER_DEGREE } from '../math/scalar';
+import { lerp } from '../math/scalar';
 import type { Triple } from '../math/vector';
 import { CHAIR_BOUNDS, DESK_BOUNDS } from '../model/furniture';
 import type { Frame } from '../rig/frame';
-import { MAT_THICKNESS, type ChairPlacement, type DeskPlacement, type Props } from '../rig/props';
+import { MAT_THICKNESS, getChairMatrix, getDeskMatrix, type Props } from '../rig/props';
 import { poseSilhouette } from './bodyCapsules';
 
 const CONTACT_HEIGHT = 0.06;
 const MAT_MARGIN = 0.06;
-const MAT_MINIMUM_WIDTH = 0.6;
-const MAT_MINIMUM_LENGTH = 1;
-
-export function getChairMatrix({ z, yaw = 0 }: ChairPlacement): Matrix4 {
-  return new Matrix4().makeRotationY(yaw * RADIANS_PER_DEGREE).setPosition(0, 0, z);
-}
-
-export function getDeskMatrix({ z }: DeskPlacement): Matrix4 {
-  return new Matrix4().makeTranslation(0, 0, z);
-}
+const MAT_MIN_WIDTH = 0.6;
+const MAT_MIN_LENGTH = 1;
 
 /** The box around every part of the body that comes within `maximumHeight` of the floor in any frame. */
 export function measureBody(frames: readonly Frame[], maximumHeight = Infinity): Box3 {
   const box = new Box3();
   for (const { start, end, radius } of frames.flatMap(({ skeleton }) => poseSilhouette(skeleton))) {
-    for (const center of [start, end]) {
-      if (center.y - radius < maximumHeight) box.union(new Box3(center.clone(), center.clone()).expandByScalar(radius));
+    for (const centre of [start, end]) {
+      if (centre.y - radius < maximumHeight) box.union(new Box3(centre.clone(), centre.clone()).expandByScalar(radius));
     }
   }
   return box;
@@ -34,11 +26,11 @@ export function measureBody(frames: readonly Frame[], maximumHeight = Infinity):
 export function fitMat(frames: readonly Frame[]): Box3 {
   const footprint = measureBody(frames, CONTACT_HEIGHT).expandByScalar(MAT_MARGIN);
   const { x: width, z: depth } = footprint.getSize(new Vector3());
-  const isLengthwise = depth > Math.max(width, MAT_MINIMUM_WIDTH);
+  const isLengthwise = depth > Math.max(width, MAT_MIN_WIDTH);
   const size = new Vector3(
-    Math.max(width, isLengthwise ? MAT_MINIMUM_WIDTH : MAT_MINIMUM_LENGTH),
+    Math.max(width, isLengthwise ? MAT_MIN_WIDTH : MAT_MIN_LENGTH),
     MAT_THICKNESS,
-    Math.max(depth, isLengthwise ? MAT_MINIMUM_LENGTH : MAT_MINIMUM_WIDTH),
+    Math.max(depth, isLengthwise ? MAT_MIN_LENGTH : MAT_MIN_WIDTH),
   );
   return new Box3().setFromCenterAndSize(footprint.getCenter(new Vector3()).setY(-MAT_THICKNESS / 2), size);
 }

@@ -1,4 +1,5 @@
 import type { Triple } from '../math/vector';
+import { DirtySpans, type Span } from './dirtySpans';
 
 /** Per vertex, `screen` holds x and y in pixels and inverse depth, and `colors` holds sRGB from 0 to 255. */
 export interface ShadedTriangles {
@@ -18,27 +19,28 @@ export function packPixel([red, green, blue]: Triple): number {
   return red | (green << 8) | (blue << 16) | OPAQUE;
 }
 
-/** A depth-buffered Gouraud rasterizer for a square image, with `scale` by `scale` samples per pixel. */
+/** A depth-buffered Gouraud rasterizer for a square image, with `supersampling` squared samples per pixel. */
 export class Rasterizer {
   private readonly width: number;
   private readonly samples: Int32Array;
   private readonly depths: Float32Array;
-  /** The range of samples touched in each row; nothing else is resolved or cleared. */
-  private readonly spanStarts: Int32Array;
-  private readonly spanEnds: Int32Array;
+  /** The columns of samples that were drawn in each row of pixels. */
+  private readonly dirtySpans: DirtySpans;
   /** Each row of samples within a pixel is shifted sideways, which smooths upright edges at no cost. */
   private readonly staggers: Float64Array;
 
   constructor(
     private readonly size: number,
-    private readonly scale: number,
+    private readonly supersampling: number,
   ) {
-    this.width = size * scale;
+    this.width = size * supersampling;
     this.samples = new Int32Array(this.width ** 2);
     this.depths = new Float32Array(this.width ** 2);
-    this.spanStarts = new Int32Array(this.width).fill(this.width);
-    this.spanEnds = new Int32Array(this.width);
-    this.staggers = Float64Array.from({ length: this.width }, (_unused, row) => ((row % scale) + 0.5) / scale - 0.5);
+    this.dirtySpans = new DirtySpans(size, this.width);
+    this.staggers = Float64Array.from(
+      { length: this.width },
+      (_unused, row) => ((row % supersampling) + 0.5) / supersampling - 0.5,
+    );
   }
 
   drawTriangles(triangles: ShadedTriangles): void {
@@ -50,59 +52,51 @@ export class Rasterizer {
     this.flushRows((y, columns) => this.resolveRow(pixels, y, columns));
   }
 
-  /** Blends `pixels` towards `color` (0xBBGGRR), reading each sample's red as the opacity. Needs a `scale` of 1. */
+  /** Blends `pixels` towards `color` (0xBBGGRR) by each sample's red, as an opacity. `supersampling` must be 1. */
   tintOnto(pixels: Int32Array, color: number): void {
     const { samples, size } = this;
     this.flushRows((y, [startX, endX]) => {
       for (let index = y * size + startX; index < y * size + endX; index++) {
         const opacity = samples[index]! & 0xff;
         if (opacity === 0) continue;
-        const under = pixels[index]!;
-        const blueAndRed = (under & ALTERNATE_BYTES) * (256 - opacity) + (color & ALTERNATE_BYTES) * opacity + 0x800080;
-        const green = (under & 0xff00) * (256 - opacity) + (color & 0xff00) * opacity + 0x8000;
+        const background = pixels[index]!;
+        const blueAndRed =
+          (background & ALTERNATE_BYTES) * (256 - opacity) + (color & ALTERNATE_BYTES) * opacity + 0x800080;
+        const green = (background & 0xff00) * (256 - opacity) + (color & 0xff00) * opacity + 0x8000;
         pixels[index] = ((blueAndRed >>> 8) & ALTERNATE_BYTES) | ((green >>> 8) & 0xff00) | OPAQUE;
       }
     });
   }
 
-  private flushRows(readRow: (y: number, columns: [number, number]) => void): void {
-    const { width, scale, samples, depths, spanStarts, spanEnds } = this;
-    for (let y = 0; y < this.size; y++) {
-      let start = width;
-      let end = 0;
-      for (let row = y * scale; row < (y + 1) * scale; row++) {
-        start = Math.min(start, spanStarts[row]!);
-        end = Math.max(end, spanEnds[row]!);
+  private flushRows(readRow: (y: number, columns: Span) => void): void {
+    const { width, supersampling } = this;
+    this.dirtySpans.drainSpans((y, [start, end]) => {
+      readRow(y, [Math.floor(start / supersampling), Math.ceil(end / supersampling)]);
+      for (let rowOffset = y * supersampling * width; rowOffset < (y + 1) * supersampling * width; rowOffset += width) {
+        this.samples.fill(0, rowOffset + start, rowOffset + end);
+        this.depths.fill(0, rowOffset + start, rowOffset + end);
       }
-      if (start >= end) continue;
-      readRow(y, [Math.floor(start / scale), Math.ceil(end / scale)]);
-      for (let row = y * scale; row < (y + 1) * scale; row++) {
-        samples.fill(0, row * width + start, row * width + end);
-        depths.fill(0, row * width + start, row * width + end);
-        spanStarts[row] = width;
-        spanEnds[row] = 0;
-      }
-    }
+    });
   }
 
-  private resolveRow(pixels: Int32Array, y: number, [startX, endX]: [number, number]): void {
-    const { width, scale, size, samples } = this;
-    const sampleCount = scale * scale;
+  private resolveRow(pixels: Int32Array, y: number, [startX, endX]: Span): void {
+    const { width, supersampling, size, samples } = this;
+    const sampleCount = supersampling * supersampling;
     const weight = 1 / sampleCount;
     for (let x = startX; x < endX; x++) {
       let blueAndRed = 0;
       let coverageAndGreen = 0;
-      for (let row = 0, first = (y * width + x) * scale; row < scale; row++, first += width) {
-        for (let index = first; index < first + scale; index++) {
+      for (let row = 0, first = (y * width + x) * supersampling; row < supersampling; row++, first += width) {
+        for (let index = first; index < first + supersampling; index++) {
           blueAndRed += samples[index]! & ALTERNATE_BYTES;
           coverageAndGreen += (samples[index]! >> 8) & ALTERNATE_BYTES;
         }
       }
       if (coverageAndGreen === 0) continue;
       const uncoveredCount = sampleCount - (coverageAndGreen >> 16);
-      const under = pixels[y * size + x]!;
-      blueAndRed += (under & ALTERNATE_BYTES) * uncoveredCount;
-      const green = (coverageAndGreen & 0xffff) + ((under >> 8) & 0xff) * uncoveredCount;
+      const background = pixels[y * size + x]!;
+      blueAndRed += (background & ALTERNATE_BYTES) * uncoveredCount;
+      const green = (coverageAndGreen & 0xffff) + ((background >> 8) & 0xff) * uncoveredCount;
       pixels[y * size + x] =
         ((blueAndRed & 0xffff) * weight + 0.5) |
         ((green * weight + 0.5) << 8) |
@@ -113,7 +107,7 @@ export class Rasterizer {
 
   // The renderer's innermost loop: it allocates nothing and steps colours in 16.16 fixed point.
   private drawTriangle({ screen, colors, indices }: ShadedTriangles, offset: number): void {
-    const { width, scale, samples, depths, spanStarts, spanEnds, staggers } = this;
+    const { width, supersampling, samples, depths, dirtySpans, staggers } = this;
     const first = indices[offset]! * 3;
     const second = indices[offset + 1]! * 3;
     const third = indices[offset + 2]! * 3;
@@ -124,15 +118,15 @@ export class Rasterizer {
     const bottom = screen[third + 1]! >= screen[lower + 1]! ? third : lower;
     const middle = first + second + third - top - bottom;
 
-    const topY = screen[top + 1]! * scale - 0.5;
-    const middleY = screen[middle + 1]! * scale - 0.5;
-    const bottomY = screen[bottom + 1]! * scale - 0.5;
+    const topY = screen[top + 1]! * supersampling - 0.5;
+    const middleY = screen[middle + 1]! * supersampling - 0.5;
+    const bottomY = screen[bottom + 1]! * supersampling - 0.5;
     const startRow = Math.max(Math.ceil(topY), 0) | 0;
     const endRow = Math.min(Math.ceil(bottomY), width) | 0;
     if (startRow >= endRow) return;
-    const topX = screen[top]! * scale - 0.5;
-    const middleX = screen[middle]! * scale - 0.5;
-    const bottomX = screen[bottom]! * scale - 0.5;
+    const topX = screen[top]! * supersampling - 0.5;
+    const middleX = screen[middle]! * supersampling - 0.5;
+    const bottomX = screen[bottom]! * supersampling - 0.5;
     const longSlope = (bottomX - topX) / (bottomY - topY);
     const upperSlope = (middleX - topX) / (middleY - topY);
     const lowerSlope = (bottomX - middleX) / (bottomY - middleY);
@@ -165,8 +159,7 @@ export class Rasterizer {
       const start = Math.max(Math.ceil(perColumn > 0 ? longX : shortX) | 0, 0);
       const end = Math.min(Math.ceil(perColumn > 0 ? shortX : longX) | 0, width);
       if (start >= end) continue;
-      if (start < spanStarts[row]!) spanStarts[row] = start;
-      if (end > spanEnds[row]!) spanEnds[row] = end;
+      dirtySpans.includeSpan((row / supersampling) | 0, start, end);
       const columns = start - longX;
       let depth = topDepth + depthRise * rows + depthStep * columns;
       let red = ((topRed + redRise * rows + redStep * columns + 0.5) * FIXED_POINT_ONE) | 0;

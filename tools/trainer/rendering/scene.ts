@@ -3,7 +3,7 @@ import type { Models } from '../model/buildModels';
 import { buildStrap } from '../model/strap';
 import type { Frame } from '../rig/frame';
 import type { Movement } from '../rig/movement';
-import { unite } from '../sculpting/field';
+import { uniteFields } from '../sculpting/field';
 import { createBackdrop } from './backdrop';
 import { poseOccluders } from './bodyCapsules';
 import { createFigure } from './figure';
@@ -41,7 +41,7 @@ export async function createScene(models: Models, movement: Movement, options: S
   const rasterizer = new Rasterizer(size, supersampling);
   const figure = createFigure(shot.view.extent > CLOSE_EXTENT ? models.distantFigure : models.closeFigure, movement);
   const staticProps = await createStaticProps(models, props);
-  const propField = staticProps.length > 0 ? unite(staticProps.map(({ field }) => field)) : undefined;
+  const propField = staticProps.length > 0 ? uniteFields(staticProps.map(({ field }) => field)) : undefined;
   for (const { layer, field } of staticProps) {
     layer.project(shot.view, size);
     bakePropShadow(layer, field, lights.key);

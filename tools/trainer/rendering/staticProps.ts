@@ -4,11 +4,10 @@ import { CHAIR_PARTS, DESK_PARTS } from '../model/furniture';
 import type { Mesh } from '../model/mesh';
 import { buildMesh, type Part } from '../model/meshBuilder';
 import { createStaticTowel } from '../model/towel';
-import type { Props } from '../rig/props';
-import { unite, type Field } from '../sculpting/field';
+import { getChairMatrix, getDeskMatrix, type Props } from '../rig/props';
+import { uniteFields, type Field } from '../sculpting/field';
 import { transformRigidly } from '../skinning/boneTransforms';
 import { Layer } from './layer';
-import { getChairMatrix, getDeskMatrix } from './propLayout';
 
 /** A prop that does not move but can hide the figure. */
 export interface StaticProp {
@@ -20,7 +19,7 @@ export interface StaticProp {
 function placeProp(mesh: Mesh, parts: Part[], matrix: Matrix4): StaticProp {
   const layer = new Layer(mesh);
   transformRigidly(mesh, matrix, layer);
-  const localField = unite(parts.map(({ field }) => field));
+  const localField = uniteFields(parts.map(({ field }) => field));
   const worldToLocal = matrix.clone().invert();
   const point = new Vector3();
   const field: Field = (x, y, z) => {

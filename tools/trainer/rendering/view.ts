@@ -1,5 +1,4 @@
-import { Vector3 } from 'three';
-import { RADIANS_PER_DEGREE } from '../math/scalar';
+import { MathUtils, Vector3 } from 'three';
 import type { Camera } from '../rig/movement';
 
 /** A long lens, which keeps proportions true. */
@@ -17,14 +16,17 @@ export interface View {
 }
 
 export function createView(camera: Camera, target: Vector3, extent: number): View {
-  const azimuth = camera.azimuth * RADIANS_PER_DEGREE;
-  const backward = new Vector3().setFromSphericalCoords(1, (90 - camera.elevation) * RADIANS_PER_DEGREE, azimuth);
+  const azimuth = MathUtils.degToRad(camera.azimuth);
+  const backward = new Vector3().setFromSphericalCoords(1, MathUtils.degToRad(90 - camera.elevation), azimuth);
   const right = new Vector3(Math.cos(azimuth), 0, -Math.sin(azimuth));
   const eye = target.clone().addScaledVector(backward, CAMERA_DISTANCE);
   return { eye, right, up: backward.clone().cross(right), backward, extent };
 }
 
-/** The edges of a projected sphere. The frame spans -0.5 to 0.5, with +Y up. */
+/** The frame spans from `-FRAME_EDGE` to `FRAME_EDGE` on both axes, with +Y up. */
+export const FRAME_EDGE = 0.5;
+
+/** The edges of a projected sphere. */
 export interface FrameBounds {
   left: number;
   right: number;
@@ -32,8 +34,8 @@ export interface FrameBounds {
   top: number;
 }
 
-export function projectSphere(view: View, center: Vector3, radius: number): FrameBounds {
-  const offset = center.clone().sub(view.eye);
+export function projectSphere(view: View, centre: Vector3, radius: number): FrameBounds {
+  const offset = centre.clone().sub(view.eye);
   const scale = CAMERA_DISTANCE / (-offset.dot(view.backward) * view.extent);
   const x = offset.dot(view.right);
   const y = offset.dot(view.up);

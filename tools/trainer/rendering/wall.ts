@@ -1,7 +1,7 @@
 import { Vector3, type Box3 } from 'three';
 import { smoothstep } from '../math/scalar';
 import type { Triple } from '../math/vector';
-import { WALL_NORMALS, type WallPlacement } from '../rig/props';
+import { getWallPlane, type WallPlacement } from '../rig/props';
 import { createFadingPlane, type FadingPlane, type Rectangle, type Viewport } from './planes';
 
 const UP = new Vector3(0, 1, 0);
@@ -23,8 +23,8 @@ export interface Wall {
 }
 
 /** A stretch of wall that extends `margin` metres beyond `body` and fades out at its sides and top. */
-export function layOutWall({ side, distance }: WallPlacement, body: Box3, margin: number): Wall {
-  const normal = new Vector3(...WALL_NORMALS[side]);
+export function layOutWall(placement: WallPlacement, body: Box3, margin: number): Wall {
+  const { normal } = getWallPlane(placement);
   const sideways = UP.clone().cross(normal);
   const middle = body.getCenter(new Vector3()).dot(sideways);
   const halfWidth = Math.abs(body.getSize(new Vector3()).dot(sideways)) / 2 + margin;
@@ -34,7 +34,7 @@ export function layOutWall({ side, distance }: WallPlacement, body: Box3, margin
     rectangle: {
       corner: normal
         .clone()
-        .multiplyScalar(-distance)
+        .multiplyScalar(-placement.distance)
         .addScaledVector(sideways, middle - halfWidth),
       across: sideways.clone().multiplyScalar(2 * halfWidth),
       along: UP.clone().multiplyScalar(height),

@@ -1,24 +1,28 @@
 import { MathUtils, Quaternion, Vector3 } from 'three';
+import type { Triple } from '../math/vector';
 
-/** Metres; +Y up, +Z anterior, +X the figure's left. With identity rotations every limb points along -Y. */
-export type Triple = readonly [x: number, y: number, z: number];
+// Metres; +Y up, +Z anterior, +X the figure's left. With identity rotations every limb points along -Y.
 
 export const SIDES = ['L', 'R'] as const;
 export type Side = (typeof SIDES)[number];
 export const SIDE_SIGNS: Record<Side, number> = { L: 1, R: -1 };
+export const OPPOSITE_SIDES: Record<Side, Side> = { L: 'R', R: 'L' };
 
+export const STANDING_PELVIS_HEIGHT = 0.885;
 export const UPPER_ARM_LENGTH = 0.275;
 export const FOREARM_LENGTH = 0.245;
 export const THIGH_LENGTH = 0.41;
 export const SHIN_LENGTH = 0.4;
 export const BIND_SHOULDER_ABDUCTION = 52;
 const BIND_HIP_ABDUCTION = 7;
+/** The ball of the foot in the ankle's space. */
+export const BALL_OFFSET: Triple = [0, -0.055, 0.115];
 
 export const FINGERS = ['index', 'middle', 'ring', 'little'] as const;
 export type Finger = (typeof FINGERS)[number];
 
 const AXIAL_BONES = [
-  ['pelvis', null, [0, 0.885, 0]],
+  ['pelvis', null, [0, STANDING_PELVIS_HEIGHT, 0]],
   ['spine1', 'pelvis', [0, 0.105, -0.01]],
   ['spine2', 'spine1', [0, 0.09, 0]],
   ['spine3', 'spine2', [0, 0.09, -0.005]],
@@ -52,7 +56,7 @@ const LIMB_BONES = [
   ['hip', 'pelvis', [0.083, 0, 0]],
   ['knee', 'hip', [0, -THIGH_LENGTH, 0]],
   ['ankle', 'knee', [0, -SHIN_LENGTH, 0]],
-  ['toe', 'ankle', [0, -0.055, 0.115]],
+  ['toe', 'ankle', BALL_OFFSET],
 ] as const;
 
 export type AxialBoneName = (typeof AXIAL_BONES)[number][0];

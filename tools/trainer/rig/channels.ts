@@ -1,9 +1,9 @@
-import { SIDES, type Side } from './bones';
+import { SIDES, STANDING_PELVIS_HEIGHT, type Side } from './bones';
 
-/** Degrees, except `pelvisX`, `pelvisY`, `pelvisZ` and `headGlide` (metres) and the last two (0 to 1). */
+/** Degrees, except `LENGTH_CHANNELS` (metres) and `eyeClosure` and `bellyExpansion` (0 to 1). */
 const AXIAL_DEFAULTS = {
   pelvisX: 0,
-  pelvisY: 0.885,
+  pelvisY: STANDING_PELVIS_HEIGHT,
   pelvisZ: 0,
   pelvisYaw: 0,
   pelvisPitch: 0,
@@ -92,5 +92,3 @@ export const LATERAL_CHANNELS: readonly Channel[] = [
   'neckRotation',
   'neckSideBend',
 ];
-
-export const OPPOSITE_SIDES: Record<Side, Side> = { L: 'R', R: 'L' };

@@ -1,16 +1,21 @@
 import { MathUtils, Quaternion, Vector3 } from 'three';
-import { SIDE_SIGNS, type Side, type Triple, transformPoint } from './bones';
-import { type SegmentTime, type Window, getArcHeight, interpolateMonotone, mapWindow } from './interpolation';
+import type { Triple } from '../math/vector';
+import { BALL_OFFSET, SIDE_SIGNS, transformPoint, type Side } from './bones';
+import { type SegmentTime, type SegmentWindow, getArcHeight, interpolateMonotone, mapWindow } from './interpolation';
 import type { LimbTarget } from './inverseKinematics';
 import { createRotation, mirrorRotation } from './rotations';
 
 export const ANKLE_HEIGHT = 0.075;
-/** Pivots in the ankle's space. */
-export const BALL_OFFSET: Triple = [0, -0.055, 0.115];
+/** In the ankle's space. */
 export const HEEL_OFFSET: Triple = [0, -0.045, -0.025];
 const MIDFOOT_OFFSET: Triple = [0, -0.05, 0.045];
 const MIN_STEP_LENGTH = 0.005;
 const METRES_PER_YAW_DEGREE = 0.002;
+const GROUND_TOLERANCE = 0.005;
+/** Height of a step's arc, in metres. */
+const STEP_LIFT = { base: 0.025, perMetre: 0.08, maximum: 0.07 };
+/** Degrees of `heelLift` at which all the weight is on the ball or the heel. */
+const FULL_PIVOT_LIFT = 10;
 
 const PIN_DEFAULTS = {
   /** World position of the ankle before `heelLift` and `pivot` apply. */
@@ -47,13 +52,17 @@ function getStepLength(start: FootPin, end: FootPin): number {
 }
 
 function isGrounded(pin: FootPin): boolean {
-  return pin.y <= ANKLE_HEIGHT + MIN_STEP_LENGTH;
+  return pin.y <= ANKLE_HEIGHT + GROUND_TOLERANCE;
 }
 
-export function interpolateFootPins(pins: Window<FootPin>, time: SegmentTime): FootPin {
+function getPivotOffset({ heelLift }: FootPin): Triple {
+  return heelLift >= 0 ? BALL_OFFSET : HEEL_OFFSET;
+}
+
+export function interpolateFootPins(pins: SegmentWindow<FootPin>, time: SegmentTime): FootPin {
   const [previous, start, end, next] = pins;
   // A foot comes to rest wherever it lands, even between two steps in the same direction.
-  const path: Window<FootPin> = [isGrounded(start) ? start : previous, start, end, isGrounded(end) ? end : next];
+  const path: SegmentWindow<FootPin> = [isGrounded(start) ? start : previous, start, end, isGrounded(end) ? end : next];
   const pin = pinFoot();
   for (const name of Object.keys(PIN_DEFAULTS) as (keyof typeof PIN_DEFAULTS)[]) {
     const window = name === 'x' || name === 'z' || name === 'yaw' ? path : pins;
@@ -64,7 +73,8 @@ export function interpolateFootPins(pins: Window<FootPin>, time: SegmentTime): F
   }
   const stepLength = getStepLength(start, end);
   if (stepLength > MIN_STEP_LENGTH) {
-    const defaultLift = isGrounded(start) && isGrounded(end) ? Math.min(0.07, 0.025 + stepLength * 0.08) : 0;
+    const stepLift = Math.min(STEP_LIFT.maximum, STEP_LIFT.base + stepLength * STEP_LIFT.perMetre);
+    const defaultLift = isGrounded(start) && isGrounded(end) ? stepLift : 0;
     pin.y += (end.lift ?? defaultLift) * getArcHeight(time.fraction);
   }
   return pin;
@@ -77,7 +87,7 @@ export function getFootTarget(pin: FootPin, side: Side, hipPosition: Vector3): L
     rotation: mirrorRotation(createRotation([pin.pitch, pin.yaw, -pin.roll]), side),
   };
   const rotation = mirrorRotation(createRotation([pin.pitch + pin.heelLift, pin.yaw + pin.pivot, -pin.roll]), side);
-  const pivotOffset = pin.heelLift >= 0 ? BALL_OFFSET : HEEL_OFFSET;
+  const pivotOffset = getPivotOffset(pin);
   const position = transformPoint(flatFoot, pivotOffset).sub(new Vector3(...pivotOffset).applyQuaternion(rotation));
 
   // The knee's hinge is parallel to the ankle's, so the knee tracks over the toes.
@@ -92,6 +102,9 @@ export function getFootTarget(pin: FootPin, side: Side, hipPosition: Vector3): L
 export function getPressureCentre(pin: FootPin, side: Side): Vector3 | undefined {
   if (!isGrounded(pin)) return undefined;
   const foot = getFootTarget(pin, side, new Vector3());
-  const pivot = transformPoint(foot, pin.heelLift >= 0 ? BALL_OFFSET : HEEL_OFFSET);
-  return transformPoint(foot, MIDFOOT_OFFSET).lerp(pivot, MathUtils.smoothstep(Math.abs(pin.heelLift), 0, 10));
+  const pivot = transformPoint(foot, getPivotOffset(pin));
+  return transformPoint(foot, MIDFOOT_OFFSET).lerp(
+    pivot,
+    MathUtils.smoothstep(Math.abs(pin.heelLift), 0, FULL_PIVOT_LIFT),
+  );
 }

@@ -32,3 +32,8 @@ export function sampleFrame(movement: Movement, timeSeconds: number): Frame {
     towelPoints: strapPoints.map(({ bone, offset }) => transformPoint(skeleton[bone], offset)),
   };
 }
+
+/** `count` evenly spaced frames of one loop. */
+export function sampleFrames(movement: Movement, count: number): Frame[] {
+  return Array.from({ length: count }, (_unused, index) => sampleFrame(movement, (movement.duration * index) / count));
+}

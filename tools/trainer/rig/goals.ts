@@ -1,6 +1,5 @@
 import { MathUtils } from 'three';
-import type { Side } from './bones';
-import { OPPOSITE_SIDES } from './channels';
+import { OPPOSITE_SIDES, type Side } from './bones';
 import { getLimbSpan, type Limb } from './inverseKinematics';
 import type { Landmark } from './landmarks';
 

@@ -1,21 +1,21 @@
 import { Quaternion, Vector3 } from 'three';
+import type { Triple } from '../math/vector';
 import {
+  OPPOSITE_SIDES,
+  SIDE_SIGNS,
+  getBoneName,
   type AxialBoneName,
   type LimbBoneName,
-  SIDE_SIGNS,
   type Side,
   type Skeleton,
-  type Triple,
-  getBoneName,
 } from './bones';
-import { OPPOSITE_SIDES } from './channels';
-import { type SegmentTime, type Window, getArcHeight, interpolateMonotone, mapWindow } from './interpolation';
+import { type SegmentTime, type SegmentWindow, getArcHeight, interpolateMonotone, mapWindow } from './interpolation';
 import type { LimbTarget } from './inverseKinematics';
 import { createBasisRotation } from './rotations';
 
 /** From the wrist to the centre of the palm's surface. */
-export const PALM_DISTANCE = 0.05;
-export const PALM_DEPTH = 0.016;
+const PALM_DISTANCE = 0.05;
+const PALM_DEPTH = 0.016;
 const DEFAULT_LIFT = 0.05;
 const FULL_LIFT_DISTANCE = 0.12;
 const WORLD = { position: new Vector3(), rotation: new Quaternion() };
@@ -42,7 +42,7 @@ export interface HandPin {
   lift?: number;
 }
 
-export function getHandTarget(pin: HandPin, side: Side, skeleton: Skeleton): LimbTarget {
+function getHandTarget(pin: HandPin, side: Side, skeleton: Skeleton): LimbTarget {
   const sign = SIDE_SIGNS[side];
   const space = pin.space ? skeleton[getBoneName(pin.space, pin.isOpposite ? OPPOSITE_SIDES[side] : side)] : WORLD;
   const toWorld = ([x, y, z]: Triple): Vector3 => new Vector3(x * sign, y, z).applyQuaternion(space.rotation);
@@ -59,14 +59,14 @@ export function getHandTarget(pin: HandPin, side: Side, skeleton: Skeleton): Lim
 }
 
 export interface HandPath {
-  pins: Window<HandPin>;
+  pins: SegmentWindow<HandPin>;
   time: SegmentTime;
 }
 
 export function interpolateHandTarget({ pins, time }: HandPath, side: Side, skeleton: Skeleton): LimbTarget {
   const [previous, start, end, next] = pins;
   if (start === end) return getHandTarget(start, side, skeleton);
-  const path: Window<HandPin> = [start.isWaypoint ? previous : start, start, end, end.isWaypoint ? next : end];
+  const path: SegmentWindow<HandPin> = [start.isWaypoint ? previous : start, start, end, end.isWaypoint ? next : end];
   const targets = mapWindow(path, (pin) => getHandTarget(pin, side, skeleton));
   const [, startTarget, endTarget] = targets;
   const progress = interpolateMonotone([path[0] === start ? 0 : -1, 0, 1, path[3] === end ? 1 : 2], time);

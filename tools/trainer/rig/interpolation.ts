@@ -1,15 +1,21 @@
 import { MathUtils } from 'three';
 
+/** Above 1, so that an arc starts and ends with zero vertical speed. */
+const ARC_EXPONENT = 1.3;
+
 /** The keyframes before, at the start of, at the end of and after a segment. */
-export type Window<Item> = readonly [previous: Item, start: Item, end: Item, next: Item];
+export type SegmentWindow<Item> = readonly [previous: Item, start: Item, end: Item, next: Item];
 
 export interface SegmentTime {
-  times: Window<number>;
+  times: SegmentWindow<number>;
   /** 0 at the segment's start and 1 at its end. */
   fraction: number;
 }
 
-export function mapWindow<Item, Result>(window: Window<Item>, convert: (item: Item) => Result): Window<Result> {
+export function mapWindow<Item, Result>(
+  window: SegmentWindow<Item>,
+  convert: (item: Item) => Result,
+): SegmentWindow<Result> {
   return [convert(window[0]), convert(window[1]), convert(window[2]), convert(window[3])];
 }
 
@@ -18,7 +24,7 @@ function getTangent(slopeBefore: number, slopeAfter: number): number {
 }
 
 /** Monotone cubic: zero velocity at holds and extrema, no overshoot, and no stop at a pass-through keyframe. */
-export function interpolateMonotone([previous, start, end, next]: Window<number>, time: SegmentTime): number {
+export function interpolateMonotone([previous, start, end, next]: SegmentWindow<number>, time: SegmentTime): number {
   const { times, fraction } = time;
   const duration = times[2] - times[1];
   const slope = (end - start) / duration;
@@ -33,5 +39,5 @@ export function interpolateMonotone([previous, start, end, next]: Window<number>
 
 /** Rises from 0 to 1 and returns to 0 as `fraction` goes from 0 to 1. */
 export function getArcHeight(fraction: number): number {
-  return Math.max(0, Math.sin(Math.PI * fraction)) ** 1.3;
+  return Math.max(0, Math.sin(Math.PI * fraction)) ** ARC_EXPONENT;
 }

@@ -23,18 +23,31 @@ export const LIMBS = {
     root: 'shoulder',
     middle: 'elbow',
     end: 'wrist',
-    upper: UPPER_ARM_LENGTH,
-    lower: FOREARM_LENGTH,
+    upperLength: UPPER_ARM_LENGTH,
+    lowerLength: FOREARM_LENGTH,
     hingeSign: -1,
   },
-  foot: { root: 'hip', middle: 'knee', end: 'ankle', upper: THIGH_LENGTH, lower: SHIN_LENGTH, hingeSign: 1 },
+  foot: {
+    root: 'hip',
+    middle: 'knee',
+    end: 'ankle',
+    upperLength: THIGH_LENGTH,
+    lowerLength: SHIN_LENGTH,
+    hingeSign: 1,
+  },
 } as const;
 export type Limb = keyof typeof LIMBS;
+export const LIMB_NAMES: readonly Limb[] = ['foot', 'hand'];
+
+/** A fully folded limb has no defined hinge axis. */
+const MAX_FLEXION = 175;
 
 /** Distance from the shoulder to the wrist, or from the hip to the ankle, at `flexion` degrees. */
 export function getLimbSpan(limb: Limb, flexion: number): number {
-  const { upper, lower } = LIMBS[limb];
-  return Math.sqrt(upper ** 2 + lower ** 2 + 2 * upper * lower * Math.cos(MathUtils.degToRad(flexion)));
+  const { upperLength, lowerLength } = LIMBS[limb];
+  return Math.sqrt(
+    upperLength ** 2 + lowerLength ** 2 + 2 * upperLength * lowerLength * Math.cos(MathUtils.degToRad(flexion)),
+  );
 }
 
 interface TwoBoneSolution {
@@ -44,13 +57,13 @@ interface TwoBoneSolution {
 }
 
 function solveTwoBone(limb: Limb, root: Vector3, target: LimbTarget): TwoBoneSolution {
-  const { upper, lower, hingeSign } = LIMBS[limb];
+  const { upperLength, lowerLength, hingeSign } = LIMBS[limb];
   const direction = target.position.clone().sub(root);
-  const span = MathUtils.clamp(direction.length(), getLimbSpan(limb, 175), upper + lower);
+  const span = MathUtils.clamp(direction.length(), getLimbSpan(limb, MAX_FLEXION), upperLength + lowerLength);
   direction.normalize();
   const bend = target.pole.clone().projectOnPlane(direction).normalize();
-  const along = (upper ** 2 - lower ** 2 + span ** 2) / (2 * span);
-  const across = Math.sqrt(Math.max(upper ** 2 - along ** 2, 0));
+  const along = (upperLength ** 2 - lowerLength ** 2 + span ** 2) / (2 * span);
+  const across = Math.sqrt(Math.max(upperLength ** 2 - along ** 2, 0));
   const upperAxis = direction.clone().multiplyScalar(-along).addScaledVector(bend, -across);
   const lowerAxis = direction.clone().multiplyScalar(-span).sub(upperAxis);
   const hinge = bend.cross(direction).multiplyScalar(hingeSign);

@@ -1,4 +1,5 @@
 import { MathUtils, type Quaternion, Vector3 } from 'three';
+import type { Triple } from '../math/vector';
 import {
   BIND_SHOULDER_ABDUCTION,
   BONES,
@@ -10,7 +11,6 @@ import {
   SIDE_SIGNS,
   type Side,
   type Skeleton,
-  type Triple,
   transformPoint,
 } from './bones';
 import type { ChannelValues } from './channels';
@@ -24,8 +24,15 @@ const SPINE_SHARES = [
 ] as const;
 const NECK_LENGTH = 0.095;
 const DELTOID_COUNTER_TWIST = 0.78;
+/** Degrees of external rotation in the middle of the arm's range, opposite to where its twist wraps around. */
+const ARM_TWIST_CENTRE = 40;
 const RADIUS_TWIST_SHARE = 0.9;
 const FINGER_SPREAD_SHARES: Record<Finger, number> = { index: -1, middle: -0.3, ring: 0.4, little: 1.1 };
+
+/** Degrees of clavicle motion, and the arm elevations over which each sets in. */
+const CLAVICLE_RISE = { degrees: 27, start: 58, end: 178 };
+const CLAVICLE_DROP = { degrees: 2, start: 10, end: 52 };
+const CLAVICLE_PROTRACTION = 8;
 
 /** Degrees that each clavicle adds to its scapula channels to follow the arm. */
 export type ScapularRhythm = Record<Side, { elevation: number; protraction: number }>;
@@ -45,10 +52,9 @@ export function computeScapularRhythm(values: ChannelValues): ScapularRhythm {
     const flexion = values[`shoulderFlexion${side}`];
     const elevation = Math.hypot(flexion, values[`shoulderAbduction${side}`]);
     const forwardShare = (Math.sin(MathUtils.degToRad(elevation)) * flexion) / (elevation || 1);
-    return {
-      elevation: 27 * MathUtils.smoothstep(elevation, 58, 178) - 2 * (1 - MathUtils.smoothstep(elevation, 10, 52)),
-      protraction: 8 * forwardShare,
-    };
+    const rise = CLAVICLE_RISE.degrees * MathUtils.smoothstep(elevation, CLAVICLE_RISE.start, CLAVICLE_RISE.end);
+    const drop = CLAVICLE_DROP.degrees * (1 - MathUtils.smoothstep(elevation, CLAVICLE_DROP.start, CLAVICLE_DROP.end));
+    return { elevation: rise - drop, protraction: CLAVICLE_PROTRACTION * forwardShare };
   };
   return { L: computeSide('L'), R: computeSide('R') };
 }
@@ -127,7 +133,10 @@ export function poseDetailBones(skeleton: Skeleton, values: ChannelValues, side:
 
   const bindRotation = mirrorRotation(createSwingTwist(0, BIND_SHOULDER_ABDUCTION, 0), side);
   bindRotation.premultiply(skeleton[`clavicle${side}`].rotation);
-  const armTwist = getTwist(getRelativeRotation(bindRotation, skeleton[`shoulder${side}`].rotation), 40 * sign);
+  const armTwist = getTwist(
+    getRelativeRotation(bindRotation, skeleton[`shoulder${side}`].rotation),
+    ARM_TWIST_CENTRE * sign,
+  );
   setBone(skeleton, `deltoid${side}`, createRotation([0, -armTwist * DELTOID_COUNTER_TWIST, 0]));
   setMirroredBone(`radius${side}`, [0, -values[`forearmPronation${side}`] * RADIUS_TWIST_SHARE, 0]);
 

@@ -1,16 +1,17 @@
 import { Vector3 } from 'three';
+import type { Triple } from '../math/vector';
 import {
-  type AxialBoneName,
-  type LimbBoneName,
+  BALL_OFFSET,
   SIDES,
   SIDE_SIGNS,
-  type Side,
-  type Skeleton,
-  type Triple,
   getBoneName,
   transformPoint,
+  type AxialBoneName,
+  type LimbBoneName,
+  type Side,
+  type Skeleton,
 } from './bones';
-import { BALL_OFFSET, HEEL_OFFSET } from './footPins';
+import { HEEL_OFFSET } from './footPins';
 
 interface LandmarkDefinition {
   bone: AxialBoneName | LimbBoneName;

@@ -4,7 +4,7 @@ const DIFFERENCE_STEP = 1e-4;
 const DAMPING = 1e-9;
 const STEP_FACTORS = [1, 0.5, 0.2, 0.05];
 
-function dot(first: readonly number[], second: readonly number[]): number {
+function computeDotProduct(first: readonly number[], second: readonly number[]): number {
   return first.reduce((sum, value, index) => sum + value * (second[index] ?? 0), 0);
 }
 
@@ -28,15 +28,15 @@ export function minimizeResiduals(variableCount: number, getResiduals: (variable
   let variables = new Array<number>(variableCount).fill(0);
   let residuals = getResiduals(variables);
   for (let iteration = 0; iteration < MAX_ITERATIONS && Math.hypot(...residuals) > TOLERANCE; iteration++) {
-    const columns = variables.map((_, column) =>
+    const columns = variables.map((_unused, column) =>
       getResiduals(variables.map((value, index) => (index === column ? value + DIFFERENCE_STEP : value))).map(
         (residual, row) => (residual - (residuals[row] ?? 0)) / DIFFERENCE_STEP,
       ),
     );
     const step = solveLinearSystem(
       columns.map((column, row) => [
-        ...columns.map((other, index) => dot(column, other) + (index === row ? DAMPING : 0)),
-        -dot(column, residuals),
+        ...columns.map((other, index) => computeDotProduct(column, other) + (index === row ? DAMPING : 0)),
+        -computeDotProduct(column, residuals),
       ]),
     );
     const stepLimit = 1 / Math.max(1, ...step.map(Math.abs));

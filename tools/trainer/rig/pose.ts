@@ -1,10 +1,9 @@
-import { SIDES, type Side } from './bones';
+import { OPPOSITE_SIDES, SIDES, type Side } from './bones';
 import {
   AXIAL_CHANNELS,
   CHANNELS,
   type Channel,
   LATERAL_CHANNELS,
-  OPPOSITE_SIDES,
   PINNED_CHANNELS,
   SIDED_CHANNELS,
   type SidedChannel,
@@ -12,6 +11,7 @@ import {
 import type { FootPin } from './footPins';
 import { type Goal, mirrorGoal } from './goals';
 import type { HandPin } from './handPins';
+import { LIMB_NAMES } from './inverseKinematics';
 
 type Suffix = Side | '';
 
@@ -26,7 +26,7 @@ export type Keyframe = readonly [timeSeconds: number, pose: Pose];
 
 function copySide(target: Pose, side: Side, { pose, suffix }: { pose: Pose; suffix: Suffix }): void {
   // Setting a joint of a pinned limb releases the pin; the pin would otherwise overwrite that joint.
-  for (const limb of ['hand', 'foot'] as const) {
+  for (const limb of LIMB_NAMES) {
     if (PINNED_CHANNELS[limb].some((name) => pose[`${name}${suffix}`] !== undefined)) target[`${limb}${side}`] = null;
   }
   const footPin = pose[`foot${suffix}`];

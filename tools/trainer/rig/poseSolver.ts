@@ -2,6 +2,7 @@ import { Vector3 } from 'three';
 import { SIDES } from './bones';
 import { CHANNELS, type Channel, type ChannelValues, DEFAULT_VALUES, PINNED_CHANNELS } from './channels';
 import { getPressureCentre } from './footPins';
+import { LIMB_NAMES } from './inverseKinematics';
 import { getMeasuredSides } from './measures';
 import { type Pose, mergePoses } from './pose';
 import { addBreath } from './secondaryMotion';
@@ -27,7 +28,7 @@ function getPins(pose: Pose): Pins {
 }
 
 function isPinnedChannel(channel: Channel, pins: Pins): boolean {
-  return (['foot', 'hand'] as const).some((limb) =>
+  return LIMB_NAMES.some((limb) =>
     SIDES.some((side) => pins[limb][side] && PINNED_CHANNELS[limb].some((name) => `${name}${side}` === channel)),
   );
 }

@@ -1,4 +1,6 @@
-import type { BoneName, Triple } from './bones';
+import { MathUtils, Matrix4, Plane, Vector3 } from 'three';
+import type { Triple } from '../math/vector';
+import type { BoneName } from './bones';
 
 /** The figure's support plane is y = 0: the top of the mat when there is one, otherwise the floor. */
 export const MAT_THICKNESS = 0.014;
@@ -15,6 +17,16 @@ export const CHAIR = {
 
 /** The top is a slab on four corner legs. Its near edge is parallel to X and it extends towards +Z. */
 export const DESK = { height: 0.85, thickness: 0.035, halfWidth: 0.55, depth: 0.55 } as const;
+
+/** The centre and half size of each slab, in the space of its prop. */
+export const SEAT_BOX = [
+  [0, CHAIR.seatHeight - CHAIR.seatThickness / 2, 0],
+  [CHAIR.seatHalfWidth, CHAIR.seatThickness / 2, CHAIR.seatHalfDepth],
+] as const;
+export const DESK_TOP_BOX = [
+  [0, DESK.height - DESK.thickness / 2, DESK.depth / 2],
+  [DESK.halfWidth, DESK.thickness / 2, DESK.depth / 2],
+] as const;
 
 export const TOWEL_STRAP = { width: 0.07, thickness: 0.016 } as const;
 
@@ -38,7 +50,7 @@ export interface WallPlacement {
 }
 
 /** Unit normal of each wall, pointing into the room. */
-export const WALL_NORMALS: Record<WallPlacement['side'], Triple> = {
+const WALL_NORMALS: Record<WallPlacement['side'], Triple> = {
   front: [0, 0, -1],
   back: [0, 0, 1],
   left: [-1, 0, 0],
@@ -65,4 +77,17 @@ export interface Props {
   desk?: DeskPlacement;
   wall?: WallPlacement;
   towel?: Towel;
+}
+
+export function getChairMatrix({ z, yaw = 0 }: ChairPlacement): Matrix4 {
+  return new Matrix4().makeRotationY(MathUtils.degToRad(yaw)).setPosition(0, 0, z);
+}
+
+export function getDeskMatrix({ z }: DeskPlacement): Matrix4 {
+  return new Matrix4().makeTranslation(0, 0, z);
+}
+
+/** Its normal points into the room. */
+export function getWallPlane({ side, distance }: WallPlacement): Plane {
+  return new Plane(new Vector3(...WALL_NORMALS[side]), distance);
 }

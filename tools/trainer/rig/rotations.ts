@@ -1,5 +1,6 @@
 import { Euler, type EulerOrder, MathUtils, Matrix4, Quaternion, Vector3 } from 'three';
-import type { Side, Triple } from './bones';
+import type { Triple } from '../math/vector';
+import type { Side } from './bones';
 
 const { degToRad, radToDeg } = MathUtils;
 

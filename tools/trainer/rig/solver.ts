@@ -4,7 +4,15 @@ import { type Channel, type ChannelValues, LENGTH_CHANNELS } from './channels';
 import { type FootPin, getFootTarget } from './footPins';
 import type { Goal } from './goals';
 import { type HandPath, interpolateHandTarget } from './handPins';
-import { type Body, type Limb, getCurrentTarget, getLimbSpan, reachWithArm, reachWithLeg } from './inverseKinematics';
+import {
+  LIMB_NAMES,
+  getCurrentTarget,
+  getLimbSpan,
+  reachWithArm,
+  reachWithLeg,
+  type Body,
+  type Limb,
+} from './inverseKinematics';
 import { type ScapularRhythm, computeScapularRhythm, poseArm, poseBody } from './kinematics';
 import { getClearance } from './landmarks';
 import { minimizeResiduals } from './leastSquares';
@@ -109,7 +117,7 @@ export function solveBody(values: ChannelValues, pins: Pins, goals: readonly Cha
 
 /** Lifts any hand or foot that an interpolated path takes nearer to the floor than `getMinClearance` allows. */
 export function liftExtremities(body: SolvedBody, getMinClearance: (limb: Limb, side: Side) => number): void {
-  for (const limb of ['foot', 'hand'] as const) {
+  for (const limb of LIMB_NAMES) {
     for (const side of SIDES) {
       const clearances = EXTREMITIES[limb].map((landmark) => getClearance(body.skeleton, landmark, side));
       const depth = getMinClearance(limb, side) - Math.min(...clearances) - FLOOR_COMPRESSION;

@@ -2,7 +2,7 @@ import { MathUtils } from 'three';
 import { SIDES } from './bones';
 import { CHANNELS, type ChannelValues, DEFAULT_VALUES } from './channels';
 import { interpolateFootPins } from './footPins';
-import { type SegmentTime, type Window, getArcHeight, interpolateMonotone, mapWindow } from './interpolation';
+import { type SegmentTime, type SegmentWindow, getArcHeight, interpolateMonotone, mapWindow } from './interpolation';
 import { getMeasuredSides, measureGoal } from './measures';
 import type { Movement } from './movement';
 import { mergePoses } from './pose';
@@ -42,7 +42,10 @@ export function getSolvedKeyframes(movement: Movement): SolvedKeyframe[] {
   return keyframes;
 }
 
-function findSegment(movement: Movement, time: number): { window: Window<SolvedKeyframe>; segmentTime: SegmentTime } {
+function findSegment(
+  movement: Movement,
+  time: number,
+): { window: SegmentWindow<SolvedKeyframe>; segmentTime: SegmentTime } {
   const keyframes = getSolvedKeyframes(movement);
   const startIndex = keyframes.filter((keyframe) => keyframe.time <= time).length - 1;
   const window = mapWindow([startIndex - 1, startIndex, startIndex + 1, startIndex + 2], (index) => {
@@ -54,12 +57,12 @@ function findSegment(movement: Movement, time: number): { window: Window<SolvedK
   return { window, segmentTime: { times, fraction: MathUtils.inverseLerp(times[1], times[2], time) } };
 }
 
-function fillWindow<Pin>([previous, start, end, next]: Window<Pin | undefined>): Window<Pin> | undefined {
+function fillWindow<Pin>([previous, start, end, next]: SegmentWindow<Pin | undefined>): SegmentWindow<Pin> | undefined {
   return start && end ? [previous ?? start, start, end, next ?? end] : undefined;
 }
 
 /** A limb stays pinned through a segment that pins it at both ends. Otherwise its solved channels interpolate. */
-function interpolatePins(window: Window<SolvedKeyframe>, time: SegmentTime): Pins {
+function interpolatePins(window: SegmentWindow<SolvedKeyframe>, time: SegmentTime): Pins {
   const pins: Pins = { foot: {}, hand: {} };
   for (const side of SIDES) {
     const footPins = fillWindow(mapWindow(window, (keyframe) => keyframe.pins.foot[side]));
@@ -75,7 +78,7 @@ function getGoalKey({ channel, side, measure }: ChannelGoal): string {
 }
 
 /** A goal holds through a segment that has it at both ends. Its target is measured there, which keeps it continuous. */
-function interpolateGoals(window: Window<SolvedKeyframe>, time: SegmentTime, pins: Pins): ChannelGoal[] {
+function interpolateGoals(window: SegmentWindow<SolvedKeyframe>, time: SegmentTime, pins: Pins): ChannelGoal[] {
   const endKeys = window[2].goals.map(getGoalKey);
   return window[1].goals.flatMap((goal) => {
     const sides = getMeasuredSides(goal, pins);

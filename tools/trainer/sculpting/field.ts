@@ -16,7 +16,7 @@ export function smoothMax(first: number, second: number, radius: number): number
   return -smoothMin(-first, -second, radius);
 }
 
-export function unite(fields: readonly Field[]): Field {
+export function uniteFields(fields: readonly Field[]): Field {
   return (x, y, z) => {
     let distance = Infinity;
     for (const field of fields) distance = Math.min(distance, field(x, y, z));

@@ -8,11 +8,11 @@ export type LoftSection = readonly [y: number, halfWidth: number, frontZ: number
 
 const EPSILON = 1e-9;
 
-export function createEllipsoid([centerX, centerY, centerZ]: Triple, [radiusX, radiusY, radiusZ]: Triple): Field {
+export function createEllipsoid([centreX, centreY, centreZ]: Triple, [radiusX, radiusY, radiusZ]: Triple): Field {
   return (x, y, z) => {
-    const unitX = (x - centerX) / radiusX;
-    const unitY = (y - centerY) / radiusY;
-    const unitZ = (z - centerZ) / radiusZ;
+    const unitX = (x - centreX) / radiusX;
+    const unitY = (y - centreY) / radiusY;
+    const unitZ = (z - centreZ) / radiusZ;
     const unitLength = getLength(unitX, unitY, unitZ);
     const slope = getLength(unitX / radiusX, unitY / radiusY, unitZ / radiusZ);
     return slope < EPSILON ? -Math.min(radiusX, radiusY, radiusZ) : (unitLength * (unitLength - 1)) / slope;
@@ -31,11 +31,11 @@ export function createCone(start: Sphere, end: Sphere): Field {
   };
 }
 
-export function createRoundBox(center: Triple, halfSize: Triple, radius: number): Field {
+export function createRoundBox(centre: Triple, halfSize: Triple, radius: number): Field {
   return (x, y, z) => {
-    const beyondX = Math.abs(x - center[0]) - halfSize[0] + radius;
-    const beyondY = Math.abs(y - center[1]) - halfSize[1] + radius;
-    const beyondZ = Math.abs(z - center[2]) - halfSize[2] + radius;
+    const beyondX = Math.abs(x - centre[0]) - halfSize[0] + radius;
+    const beyondY = Math.abs(y - centre[1]) - halfSize[1] + radius;
+    const beyondZ = Math.abs(z - centre[2]) - halfSize[2] + radius;
     const outside = getLength(Math.max(beyondX, 0), Math.max(beyondY, 0), Math.max(beyondZ, 0));
     return outside + Math.min(Math.max(beyondX, beyondY, beyondZ), 0) - radius;
   };

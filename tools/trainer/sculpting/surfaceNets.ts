@@ -18,9 +18,20 @@ interface SampledGrid {
 
 const BLOCK_SIZE = 4;
 const NARROW_BAND_CELLS = 7;
+const PADDING_CELLS = 3.3;
 const AXES = [0, 1, 2] as const;
 const CORNERS = [0, 1, 2, 3, 4, 5, 6, 7].map((bits): Triple => [bits & 1, (bits >> 1) & 1, bits >> 2]);
 const CELL_EDGES = CORNERS.flatMap((corner) => AXES.filter((axis) => !corner[axis]).map((axis) => ({ corner, axis })));
+
+/** A volume with enough cells around `bounds` for the surface to close. */
+export function padBounds(bounds: { minimum: Triple; maximum: Triple }, cellSize: number): SamplingVolume {
+  const padding = PADDING_CELLS * cellSize;
+  return {
+    minimum: addScaled(bounds.minimum, [1, 1, 1], -padding),
+    maximum: addScaled(bounds.maximum, [1, 1, 1], padding),
+    cellSize,
+  };
+}
 
 /** Evaluates `field` at every grid point of the blocks near the surface, and once for each other block. */
 function sampleGrid(field: Field, { minimum, maximum, cellSize }: SamplingVolume): SampledGrid {
@@ -34,13 +45,13 @@ function sampleGrid(field: Field, { minimum, maximum, cellSize }: SamplingVolume
 
   const sampleBlock = (startX: number, startY: number, startZ: number) => {
     const middle = (BLOCK_SIZE - 1) / 2;
-    const centerValue = sampleField(startX + middle, startY + middle, startZ + middle);
-    const isNear = Math.abs(centerValue) < cellSize * NARROW_BAND_CELLS;
+    const centreValue = sampleField(startX + middle, startY + middle, startZ + middle);
+    const isNear = Math.abs(centreValue) < cellSize * NARROW_BAND_CELLS;
     for (let z = startZ; z < startZ + BLOCK_SIZE; z++) {
       for (let y = startY; y < startY + BLOCK_SIZE; y++) {
         for (let x = startX; x < startX + BLOCK_SIZE; x++) {
           const index = x + (y + z * countY) * countX;
-          values[index] = isNear ? sampleField(x, y, z) : centerValue;
+          values[index] = isNear ? sampleField(x, y, z) : centreValue;
           if (isNear && x < countX - 1 && y < countY - 1 && z < countZ - 1) nearCells.push(index);
         }
       }

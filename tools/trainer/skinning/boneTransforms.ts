@@ -52,7 +52,7 @@ export function packBoneTransforms(skeleton: Skeleton): { dualQuaternions: Float
   return { dualQuaternions, matrices };
 }
 
-function transformAll(source: Float32Array, { elements }: Matrix4, target: Float32Array): void {
+function transformVectors(source: Float32Array, { elements }: Matrix4, target: Float32Array): void {
   for (let offset = 0; offset < source.length; offset += 3) {
     const x = source[offset]!;
     const y = source[offset + 1]!;
@@ -66,6 +66,6 @@ function transformAll(source: Float32Array, { elements }: Matrix4, target: Float
 
 /** `matrix` must have no scale. */
 export function transformRigidly(source: Geometry, matrix: Matrix4, target: Geometry): void {
-  transformAll(source.positions, matrix, target.positions);
-  transformAll(source.normals, matrix.clone().setPosition(0, 0, 0), target.normals);
+  transformVectors(source.positions, matrix, target.positions);
+  transformVectors(source.normals, matrix.clone().setPosition(0, 0, 0), target.normals);
 }

@@ -3,7 +3,7 @@ import { CHAIR, type ChairPlacement } from '../rig/props';
 const BLEND_HEIGHT = 0.008;
 /** Flattened vertices keep this share of their depth, which preserves their order in the depth buffer. */
 const RESIDUAL_DEPTH = 0.02;
-const MAXIMUM_SEAT_DEPTH = 0.06;
+const MAX_SEAT_DEPTH = 0.06;
 
 /** Presses vertices that lie below the floor or the seat onto it, as soft tissue flattens under weight. */
 export function flattenContacts(positions: Float32Array, chair: ChairPlacement | undefined): void {
@@ -12,7 +12,7 @@ export function flattenContacts(positions: Float32Array, chair: ChairPlacement |
     const height = positions[offset + 1]!;
     const isOverSeat =
       chair !== undefined &&
-      height > seatHeight - MAXIMUM_SEAT_DEPTH &&
+      height > seatHeight - MAX_SEAT_DEPTH &&
       Math.abs(positions[offset]!) < seatHalfWidth &&
       Math.abs(positions[offset + 2]! - chair.z) < seatHalfDepth;
     const plane = isOverSeat ? seatHeight : 0;

@@ -18,8 +18,8 @@ function getSide(x: number): Side {
   return x >= 0 ? 'L' : 'R';
 }
 
-function blendAround(center: number, halfWidth: number, value: number): number {
-  return smoothstep(center - halfWidth, center + halfWidth, value);
+function blendAround(centre: number, halfWidth: number, value: number): number {
+  return smoothstep(centre - halfWidth, centre + halfWidth, value);
 }
 
 function distributeAlongChain(total: number, chain: ChainLink[]): Influence[] {
@@ -35,13 +35,13 @@ function weighArm(total: number, point: Triple): Influence[] {
   const side = getSide(point[0]);
   const [, along] = toArmSpace(...point);
   const inHand = toHandSpace(...point);
-  const isThumb = blendAround(0.002, 0.011, palm(...inHand) - thumb(...inHand)) * smoothstep(0.005, 0.04, inHand[1]);
+  const thumbShare = blendAround(0.002, 0.011, palm(...inHand) - thumb(...inHand)) * smoothstep(0.005, 0.04, inHand[1]);
   return distributeAlongChain(total, [
     [`deltoid${side}`, smoothstep(0.02, 0.24, along)],
     [`shoulder${side}`, blendAround(UPPER_ARM_LENGTH, 0.035, along)],
     [`elbow${side}`, smoothstep(UPPER_ARM_LENGTH + 0.03, ARM_LENGTH - 0.01, along)],
     [`radius${side}`, blendAround(ARM_LENGTH, 0.02, along)],
-    [`wrist${side}`, isThumb],
+    [`wrist${side}`, thumbShare],
     [`thumbBase${side}`, blendAround(0.07, 0.01, inHand[1] * 0.87 + inHand[2] * 0.5)],
     [`thumbTip${side}`, 0],
   ]);
@@ -51,10 +51,10 @@ function weighLeg(total: number, point: Triple): Influence[] {
   const [x, y] = point;
   const side = getSide(x);
   const [, along, forward] = toLegSpace(...point);
-  const ownSide = smoothstep(-1, 1, Math.abs(x) / lerp(0.004, 0.05, smoothstep(0.74, 0.85, y)));
+  const ownSideShare = smoothstep(-1, 1, Math.abs(x) / lerp(0.004, 0.05, smoothstep(0.74, 0.85, y)));
   return [
-    [side === 'L' ? 'hipR' : 'hipL', total * (1 - ownSide)],
-    ...distributeAlongChain(total * ownSide, [
+    [side === 'L' ? 'hipR' : 'hipL', total * (1 - ownSideShare)],
+    ...distributeAlongChain(total * ownSideShare, [
       [`hip${side}`, blendAround(THIGH_LENGTH, lerp(0.03, 0.06, smoothstep(0, 0.05, forward)), along)],
       [`knee${side}`, blendAround(THIGH_LENGTH + SHIN_LENGTH - 0.005, 0.03, along)],
       [`ankle${side}`, 0],

@@ -1,11 +1,9 @@
 import { Quaternion, Vector3 } from 'three';
 import type { Triple } from '../math/vector';
-import { BIND_SKELETON, BONES, transformPoint, type BoneName, type Skeleton } from '../rig/bones';
-import { CHAIR } from '../rig/props';
-import { flattenContacts } from './flattenContacts';
+import { BIND_SKELETON, transformPoint, type BoneName, type Skeleton } from '../rig/bones';
 import { packBinding, type VertexBinding } from './skinBinding';
 import { Skinner } from './skinner';
-import { weighBody, weighFinger, type Influence } from './skinWeights';
+import type { Influence } from './skinWeights';
 
 function poseVertex(point: Vector3, binding: Partial<VertexBinding>, { skeleton = BIND_SKELETON, bellyExpansion = 0 }) {
   const mesh = {
@@ -27,10 +25,6 @@ function turnBone(bone: BoneName, radians: number): Skeleton {
   const { position, rotation } = BIND_SKELETON[bone];
   const turn = new Quaternion().setFromAxisAngle(new Vector3(0, 1, 0), radians);
   return { ...BIND_SKELETON, [bone]: { position, rotation: rotation.clone().multiply(turn) } };
-}
-
-function getStrongestBone(influences: Influence[]) {
-  return BONES[packBinding([{ influences, linearShare: 0, bellyShare: 0 }]).bones[0]!]!.name;
 }
 
 function getBindPoint(bone: BoneName, offset: Triple) {
@@ -73,41 +67,5 @@ describe('Skinner', () => {
 
   test('moves the belly forward on a breath', () => {
     expect(poseVertex(point, { bellyShare: 1 }, { bellyExpansion: 1 }).position.z - point.z).toBeCloseTo(0.03, 5);
-  });
-});
-
-describe('skin weights', () => {
-  test.each<[BoneName, Triple]>([
-    ['hipL', [0, -0.2, 0.08]],
-    ['kneeR', [0, -0.2, -0.05]],
-    ['wristR', [0.012, -0.05, -0.01]],
-    ['thumbTipL', [0, -0.03, 0.012]],
-    ['head', [0, 0.1, 0.08]],
-  ])('the skin over %s follows that bone', (bone, offset) => {
-    expect(getStrongestBone(weighBody(getBindPoint(bone, offset).toArray()))).toBe(bone);
-  });
-
-  test('a fingertip follows the tip bone of its own finger', () => {
-    expect(getStrongestBone(weighFinger('ring', getBindPoint('ringTipR', [0, -0.03, 0]).toArray()))).toBe('ringTipR');
-  });
-});
-
-describe('flattenContacts', () => {
-  function flattenHeight(point: Triple) {
-    const positions = Float32Array.from(point);
-    flattenContacts(positions, { z: 0 });
-    return positions[1];
-  }
-
-  test('lifts a vertex below the floor onto it', () => {
-    expect(flattenHeight([0, -0.02, 1])).toBeCloseTo(0, 2);
-  });
-
-  test('lifts a vertex inside the seat onto it', () => {
-    expect(flattenHeight([0, CHAIR.seatHeight - 0.02, 0])).toBeCloseTo(CHAIR.seatHeight, 2);
-  });
-
-  test('leaves a vertex beside the seat where it is', () => {
-    expect(flattenHeight([0.3, CHAIR.seatHeight - 0.02, 0])).toBeCloseTo(CHAIR.seatHeight - 0.02, 5);
   });
 });

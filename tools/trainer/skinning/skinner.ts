@@ -4,7 +4,7 @@ import { BUFFER_STRIDES, type SkinBinding } from './skinBinding';
 import { packBoneTransforms, type Geometry } from './boneTransforms';
 
 // An import is read through a getter on every use, which would dominate the per-vertex loops.
-const { influences: MAXIMUM_INFLUENCES, dualQuaternion: DUAL_QUATERNION_SIZE, matrix: MATRIX_SIZE } = BUFFER_STRIDES;
+const { influences: MAX_INFLUENCES, dualQuaternion: DUAL_QUATERNION_SIZE, matrix: MATRIX_SIZE } = BUFFER_STRIDES;
 
 /** Forward displacement of the belly, in metres, at a full breath. */
 const BELLY_DEPTH = 0.03;
@@ -32,10 +32,10 @@ function computeFaceNormals({ indices, welds, rimStart }: Mesh, positions: Float
       normals[weld + 2]! += z;
     }
   }
-  normalizeAll(normals);
+  normalizeVectors(normals);
 }
 
-function normalizeAll(vectors: Float32Array): void {
+function normalizeVectors(vectors: Float32Array): void {
   for (let offset = 0; offset < vectors.length; offset += 3) {
     const scale = 1 / (Math.sqrt(vectors[offset]! ** 2 + vectors[offset + 1]! ** 2 + vectors[offset + 2]! ** 2) || 1);
     vectors[offset]! *= scale;
@@ -77,7 +77,7 @@ export class Skinner {
       restPositions[vertex * 3 + 2] = mesh.positions[vertex * 3 + 2]! + binding.bellyShares[vertex]! * bellyOffset;
       this.blendDualQuaternions(vertex, dualQuaternions);
       this.applyBlendedTransform(vertex * 3);
-      const hasSeveralBones = binding.weights[vertex * MAXIMUM_INFLUENCES + 1]! > 0;
+      const hasSeveralBones = binding.weights[vertex * MAX_INFLUENCES + 1]! > 0;
       if (hasSeveralBones && binding.linearShares[vertex]! > 0) this.mixLinearBlend(vertex, matrices);
     }
     constrainPositions(positions);
@@ -86,15 +86,15 @@ export class Skinner {
       const weld = mesh.welds[vertex]! * 3;
       for (let axis = 0; axis < 3; axis++) normals[vertex * 3 + axis]! += faceNormals[weld + axis]!;
     }
-    normalizeAll(normals);
+    normalizeVectors(normals);
   }
 
   private blendDualQuaternions(vertex: number, dualQuaternions: Float64Array): void {
     const { blended } = this;
     const { bones, weights } = this.binding;
-    const firstSlot = vertex * MAXIMUM_INFLUENCES;
+    const firstSlot = vertex * MAX_INFLUENCES;
     for (let index = 0; index < DUAL_QUATERNION_SIZE; index++) blended[index] = 0;
-    for (let slot = firstSlot; slot < firstSlot + MAXIMUM_INFLUENCES && weights[slot]! > 0; slot++) {
+    for (let slot = firstSlot; slot < firstSlot + MAX_INFLUENCES && weights[slot]! > 0; slot++) {
       const bone = bones[slot]! * DUAL_QUATERNION_SIZE;
       const weight = weights[slot]!;
       for (let index = 0; index < DUAL_QUATERNION_SIZE; index++)
@@ -138,10 +138,10 @@ export class Skinner {
     const x = this.restPositions[vertex * 3]!;
     const y = this.restPositions[vertex * 3 + 1]!;
     const z = this.restPositions[vertex * 3 + 2]!;
-    const firstSlot = vertex * MAXIMUM_INFLUENCES;
+    const firstSlot = vertex * MAX_INFLUENCES;
     for (let axis = 0; axis < 3; axis++) {
       let linear = 0;
-      for (let slot = firstSlot; slot < firstSlot + MAXIMUM_INFLUENCES && weights[slot]! > 0; slot++) {
+      for (let slot = firstSlot; slot < firstSlot + MAX_INFLUENCES && weights[slot]! > 0; slot++) {
         const row = bones[slot]! * MATRIX_SIZE + axis;
         linear +=
           weights[slot]! * (matrices[row]! * x + matrices[row + 4]! * y + matrices[row + 8]! * z + matrices[row + 12]!);

@@ -1,4 +1,5 @@
 import {
+  HAND_SHAPES,
   createSequence,
   createTurn,
   createWalk,
@@ -8,7 +9,9 @@ import {
   type HandPin,
   type Movement,
   type Pose,
+  type Stance,
   type Step,
+  type Triple,
   type WalkOptions,
 } from '../authoring';
 
@@ -22,8 +25,7 @@ const HANGING_ARM: Pose = {
   shoulderAbduction: 9,
   elbowFlexion: 10,
   forearmPronation: 0,
-  knuckleFlexion: 14,
-  fingerFlexion: 18,
+  ...HAND_SHAPES.relaxed,
 };
 
 interface ReturnWalkOptions extends Pick<WalkOptions, 'secondsPerStep' | 'gait'> {
@@ -36,13 +38,13 @@ interface ReturnWalkOptions extends Pick<WalkOptions, 'secondsPerStep' | 'gait'>
 
 /** Turns the right hand's pin into that of the left hand, on the same wall, of a figure that faces -Z. */
 function reverseWallPin(pin: HandPin): HandPin {
-  const reverse = ([x, y, z]: HandPin['at']): HandPin['at'] => [-x, y, -z];
+  const rotateHalfTurn = ([x, y, z]: Triple): Triple => [-x, y, -z];
   return {
     ...pin,
-    at: reverse(pin.at),
-    fingers: reverse(pin.fingers),
-    palm: reverse(pin.palm),
-    elbow: reverse(pin.elbow),
+    at: rotateHalfTurn(pin.at),
+    fingers: rotateHalfTurn(pin.fingers),
+    palm: rotateHalfTurn(pin.palm),
+    elbow: rotateHalfTurn(pin.elbow),
   };
 }
 
@@ -65,7 +67,7 @@ function createHandChange(hand: HandPin): Pose[] {
   ];
 }
 
-function addArms(steps: Step[], arms: Pose[]): Step[] {
+function addArmPoses(steps: Step[], arms: Pose[]): Step[] {
   return steps.map(([seconds, changes], index) => [seconds, mergePoses(changes, arms[index + 1] ?? {})]);
 }
 
@@ -76,7 +78,7 @@ function walkAlongWall(options: ReturnWalkOptions, { z, heading }: { z: number; 
   const stances = distances.map((distance) => ({ z: z + direction * distance, heading, halfWidth }));
   const walk = createWalk({ firstSide: direction > 0 ? 'L' : 'R', start, stances, secondsPerStep, gait });
   if (gait.standing === 0) return walk;
-  const createLiftStep = (stance: WalkOptions['start'], heelLift: number, highlight: number): Step => [
+  const createLiftStep = (stance: Stance, heelLift: number, highlight: number): Step => [
     LIFT_SECONDS,
     {
       footL: placeFoot('L', stance, { heelLift }),
@@ -104,9 +106,9 @@ export function createReturnWalk(
     ...createSequence(
       [
         ...walkAlongWall(options, { z: 0, heading: 0 }),
-        ...addArms(createTurn({ ...TURN, z: endZ, fromHeading: 0, toHeading: RETURN_HEADING }), handChange),
+        ...addArmPoses(createTurn({ ...TURN, z: endZ, fromHeading: 0, toHeading: RETURN_HEADING }), handChange),
         ...walkAlongWall(options, { z: endZ, heading: RETURN_HEADING }),
-        ...addArms(createTurn({ ...TURN, fromHeading: RETURN_HEADING, toHeading: 0 }), [...handChange].reverse()),
+        ...addArmPoses(createTurn({ ...TURN, fromHeading: RETURN_HEADING, toHeading: 0 }), [...handChange].reverse()),
       ],
       0.3,
     ),

@@ -1,4 +1,5 @@
 import {
+  HAND_SHAPES,
   STANDING,
   balance,
   bendKnee,
@@ -15,6 +16,8 @@ import {
   standBesideWall,
   standFacingWall,
   takeStep,
+  type FootPin,
+  type Keyframe,
   type Movement,
   type Pose,
   type Step,
@@ -33,12 +36,12 @@ const PAUSE_AT_DESK: Step[] = [
   [0.8, { handL: placeHandOnDesk(0.4), pelvisPitch: 15 }],
   [1.4, {}],
   [0.7, { handL: null, pelvisPitch: 0 }],
-  [0.6, { shoulderFlexionL: 0, elbowFlexionL: 10, forearmPronationL: 0, knuckleFlexion: 14, fingerFlexion: 18 }],
+  [0.6, { shoulderFlexionL: 0, elbowFlexionL: 10, forearmPronationL: 0, ...HAND_SHAPES.relaxed }],
 ];
 
 const LEFT_HEEL_AHEAD: Pose = { footL: pinFoot({ z: STEP_LENGTH, heelLift: -18 }), footLoadL: 0.6 };
 
-function tapLeftToes(start: number, placement: Parameters<typeof pinFoot>[0]): Movement['keyframes'] {
+function tapLeftToes(start: number, placement: Partial<FootPin>): Keyframe[] {
   const tap: Pose = {
     footL: pinFoot({ ...placement, lift: 0.015 }),
     footLoadL: 0.1,

@@ -1,4 +1,5 @@
 import {
+  ANKLE_HEIGHT,
   HANDS,
   HAND_SHAPES,
   SUPINE,
@@ -11,11 +12,12 @@ import {
   pinFoot,
   type Movement,
   type Pose,
+  type Side,
   type Step,
 } from '../authoring';
 
 /** The knee comes towards the chest first, so that the foot clears the edge of the seat. */
-function restCalfOnSeat(side: 'L' | 'R'): Step[] {
+function restCalfOnSeat(side: Side): Step[] {
   const bendLeg = (hip: number, knee: number): Pose => ({
     [`hipFlexion${side}`]: hip,
     [`kneeFlexion${side}`]: knee,
@@ -29,7 +31,7 @@ function restCalfOnSeat(side: 'L' | 'R'): Step[] {
 }
 
 const WALL_DISTANCE = 0.36;
-const SOLE_ON_WALL = pinFoot({ y: 0.52, z: WALL_DISTANCE - 0.075, yaw: 0, pitch: -90 });
+const SOLE_ON_WALL = pinFoot({ y: 0.52, z: WALL_DISTANCE - ANKLE_HEIGHT, yaw: 0, pitch: -90 });
 const HEEL_ON_WALL = { ...SOLE_ON_WALL, y: 0.85, pitch: -140 };
 
 export const BREATHING_RELAXATION_FLOOR: Record<string, Movement> = {

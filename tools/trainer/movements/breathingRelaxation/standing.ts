@@ -1,11 +1,11 @@
-import { STANDING, bendKnee, defineMovement, holdPose, type Movement } from '../authoring';
+import { STANDING, bendKnee, defineMovement, holdPose, type Keyframe, type Movement } from '../authoring';
 
 const SHAKE_SECONDS = 5;
 /** Two reversals a shake, at three shakes a second. */
 const REVERSAL_COUNT = 30;
 
-function createShakes(): Movement['keyframes'] {
-  return Array.from({ length: REVERSAL_COUNT - 1 }, (_, index) => {
+function createShakes(): Keyframe[] {
+  return Array.from({ length: REVERSAL_COUNT - 1 }, (_unused, index) => {
     const progress = (index + 1) / REVERSAL_COUNT;
     const height = Math.sin(Math.PI * progress);
     const swing = (index % 2 === 0 ? 1 : -1) * Math.min(1, 3 * height);

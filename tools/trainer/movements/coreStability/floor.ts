@@ -26,7 +26,7 @@ import {
 } from '../authoring';
 
 /** The longest hold that fits in one loop together with its rest. */
-const SHORT_HOLD = { out: 1.2, pause: 8, back: 1.2, rest: 1.6 };
+const LONGEST_HOLD = { out: 1.2, pause: 8, back: 1.2, rest: 1.6 };
 
 const HAND_ON_HIP_BONE: HandPin = {
   space: 'pelvis',
@@ -87,7 +87,7 @@ export const CORE_STABILITY_FLOOR: Record<string, Movement> = {
         neckSideBend: 0,
         highlightR: 1,
       },
-      SHORT_HOLD,
+      LONGEST_HOLD,
     ),
   }),
 
@@ -152,7 +152,7 @@ export const CORE_STABILITY_FLOOR: Record<string, Movement> = {
     },
     ...createRepetition(
       { pelvisY: lineUp(['knee', 'hip', 'shoulder'], { degrees: 4, guess: 0.18 }), spineFlexion: 0, highlight: 1 },
-      SHORT_HOLD,
+      LONGEST_HOLD,
     ),
   }),
   'dead-bug': defineMovement(SUPINE, {
@@ -201,14 +201,14 @@ export const CORE_STABILITY_FLOOR: Record<string, Movement> = {
         neckSideBend: 0,
         highlightR: 1,
       },
-      SHORT_HOLD,
+      LONGEST_HOLD,
     ),
   }),
   'bear-hold': defineMovement(QUADRUPED, {
     camera: { azimuth: 84, elevation: 6 },
     highlights: ['abdomen', 'quadriceps'],
     base: { foot: TUCKED_FOOT },
-    ...createRepetition({ pelvisY: touchFloor('knee', { height: 0.065 }), highlight: 1 }, SHORT_HOLD),
+    ...createRepetition({ pelvisY: touchFloor('knee', { height: 0.065 }), highlight: 1 }, LONGEST_HOLD),
   }),
   'plank-shoulder-tap': defineMovement(HIGH_PLANK, {
     camera: { azimuth: 30, elevation: 7 },

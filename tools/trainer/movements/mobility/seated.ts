@@ -9,6 +9,7 @@ import {
   SEATED_FORWARD,
   createCircles,
   createRepetition,
+  createTwoWayCircles,
   defineMovement,
   defineStill,
   holdPose,
@@ -69,12 +70,8 @@ export const MOBILITY_SEATED: Record<string, Movement> = {
     camera: { azimuth: 14, elevation: 8, framing: 'hands' },
     base: { shoulderFlexion: 6, shoulderExternalRotation: 26, elbowFlexion: 98, ...HAND_SHAPES.fist, neckFlexion: 8 },
     isSequence: true,
-    duration: 16,
     posterTime: 0,
-    keyframes: [
-      ...createCircles({ period: 2, count: 4 }, circleWrists),
-      ...createCircles({ start: 8, period: 2, count: 4, isReversed: true }, circleWrists),
-    ],
+    ...createTwoWayCircles({ period: 2, count: 4 }, circleWrists),
   }),
   'finger-tendon-glide': defineStill(SEATED, {
     camera: { azimuth: 12, elevation: 4, framing: 'hands' },
@@ -136,12 +133,8 @@ export const MOBILITY_SEATED: Record<string, Movement> = {
       highlightL: 0,
     },
     isSequence: true,
-    duration: 18,
     posterTime: 0.9,
-    keyframes: [
-      ...createCircles({ period: 3, count: 3 }, circleRightAnkle),
-      ...createCircles({ start: 9, period: 3, count: 3, isReversed: true }, circleRightAnkle),
-    ],
+    ...createTwoWayCircles({ period: 3, count: 3 }, circleRightAnkle),
   }),
   'seated-heel-toe-rock': defineMovement(SEATED, {
     camera: { azimuth: 66, elevation: 8, framing: 'lowerLegs' },

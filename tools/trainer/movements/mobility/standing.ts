@@ -5,6 +5,7 @@ import {
   bendKnee,
   createCircles,
   createRepetition,
+  createTwoWayCircles,
   defineMovement,
   holdPose,
   pinFoot,
@@ -144,14 +145,11 @@ export const MOBILITY_STANDING: Record<string, Movement> = {
       pelvisPitch: placeAt('head', { z: 0.06 }),
     },
     isSequence: true,
-    duration: 16,
     posterTime: 1,
-    keyframes: [false, true].flatMap((isReversed) =>
-      createCircles({ start: isReversed ? 8 : 0, period: 4, count: 2, isReversed }, (cosine, sine) => ({
-        pelvisX: 0.11 * sine,
-        pelvisZ: 0.03 + 0.09 * cosine,
-      })),
-    ),
+    ...createTwoWayCircles({ period: 4, count: 2 }, (cosine, sine) => ({
+      pelvisX: 0.11 * sine,
+      pelvisZ: 0.03 + 0.09 * cosine,
+    })),
   }),
   'standing-back-extension': defineMovement(STANDING, {
     camera: { azimuth: 84, elevation: 6 },

@@ -1,13 +1,12 @@
-import type { Triple } from '../../rig/bones';
+import { DEFAULT_VALUES } from '../../rig/channels';
 import type { HandPin } from '../../rig/handPins';
 import type { Pose } from '../../rig/pose';
-import { CHAIR, DESK } from '../../rig/props';
 
 export const HAND_SHAPES = {
+  relaxed: { knuckleFlexion: DEFAULT_VALUES.knuckleFlexionL, fingerFlexion: DEFAULT_VALUES.fingerFlexionL },
   flat: { knuckleFlexion: 0, fingerFlexion: 0 },
   spread: { knuckleFlexion: -4, fingerFlexion: 0, fingerSpread: 14 },
   hook: { knuckleFlexion: 0, fingerFlexion: 105 },
-  tabletop: { knuckleFlexion: 80, fingerFlexion: 0 },
   fist: { knuckleFlexion: 78, fingerFlexion: 100, thumbOpposition: 55, thumbFlexion: 40 },
   grip: { knuckleFlexion: 55, fingerFlexion: 80, thumbOpposition: 55, thumbFlexion: 25 },
   pinch: { knuckleFlexion: 5, fingerFlexion: 12, indexFlexion: 50, thumbOpposition: 70, thumbFlexion: 10 },
@@ -109,36 +108,3 @@ export const ARMS_CROSSED: Pose = {
   handL: HANDS.onOppositeShoulder,
   handR: { ...HANDS.onOppositeShoulder, at: [-0.085, 0.055, 0.13], fingers: [-0.64, 0.55, -0.54] },
 };
-
-/** Flat on a level surface, fingers towards +Z. */
-function placeHandOnSurface(at: Triple): HandPin {
-  return { at, fingers: [0.04, -0.08, 1], palm: [0, -1, 0], elbow: [0.6, 0.15, -0.8], curl: 0 };
-}
-
-export function placeHandOnFloor(z: number, x = 0.17): HandPin {
-  return placeHandOnSurface([x, 0, z]);
-}
-
-/** With the elbow down; add a `touchFloor('elbow')` goal to rest the forearm. */
-export function placeForearmOnFloor(z: number, x = 0.14): HandPin {
-  return { ...placeHandOnSurface([x, 0, z]), fingers: [-0.04, -0.08, 1], elbow: [0, -1, -1] };
-}
-
-export function placeHandOnDesk(z: number, x = 0.19): HandPin {
-  return placeHandOnSurface([x, DESK.height, z]);
-}
-
-export function placeHandOnFrontWall(distance: number, { x = 0.2, y = 1.28 } = {}): HandPin {
-  return { at: [x, y, distance], fingers: [-0.05, 1, 0.08], palm: [0, 0, 1], elbow: [0.45, -1, -0.2], curl: 0 };
-}
-
-/** On the wall at the hand's own side. */
-export function placeHandOnSideWall(distance: number, { y = 1.27, z = 0.12 } = {}): HandPin {
-  return { at: [distance, y, z], fingers: [0.08, 1, 0.15], palm: [1, 0, 0], elbow: [0, -1, -0.25], curl: 0 };
-}
-
-/** Holds the side of a seat whose centre is at X = 0. */
-export function placeHandOnSeatEdge(z: number): HandPin {
-  const at: Triple = [CHAIR.seatHalfWidth + 0.002, CHAIR.seatHeight + 0.004, z];
-  return { at, fingers: [0.12, -1, 0], palm: [-1, 0, 0], elbow: [0.3, 0, -1], curl: 14 };
-}

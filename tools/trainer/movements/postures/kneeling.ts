@@ -2,7 +2,7 @@ import { pinFoot } from '../../rig/footPins';
 import { bendElbow, bendKnee, lineUp, touchFloor } from '../../rig/goals';
 import type { Pose } from '../../rig/pose';
 import { type Posture, extendPosture } from '../define';
-import { placeForearmOnFloor, placeHandOnFloor } from './hands';
+import { placeForearmOnFloor, placeHandOnFloor } from './propHands';
 
 /** Both place the knee at Z = 0 when it is on the mat: one with the instep down, one with the toes tucked. */
 export const KNEELING_FOOT = pinFoot({ x: 0.09, y: 0.052, z: -0.4, yaw: 0, pitch: 150 });
@@ -44,15 +44,3 @@ export const FOREARM_PLANK = extendPosture(HIGH_PLANK, {
   ...keepBodyStraight({ y: 0.26, z: 0.05 }),
   pelvisPitch: touchFloor('elbow', { guess: 82 }),
 });
-
-/** Upright at the origin with the knees bent and the feet flat ahead. */
-export const FLOOR_SEATED: Posture = {
-  props: { mat: true },
-  pose: {
-    pelvisY: touchFloor('buttocks', { guess: 0.09 }),
-    pelvisPitch: -14,
-    spineFlexion: 16,
-    foot: pinFoot({ x: 0.12, z: 0.64 }),
-    hand: { ...placeHandOnFloor(-0.03, 0.25), fingers: [0.5, -0.08, 0.8] },
-  },
-};

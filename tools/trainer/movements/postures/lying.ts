@@ -3,10 +3,11 @@ import { placeAt, touchFloor } from '../../rig/goals';
 import type { HandPin } from '../../rig/handPins';
 import type { Pose } from '../../rig/pose';
 import { type Posture, extendPosture } from '../define';
-import { HANDS, placeForearmOnFloor, placeHandOnFloor } from './hands';
+import { HANDS } from './hands';
+import { placeForearmOnFloor, placeHandOnFloor } from './propHands';
 
-/** The bun keeps the skull this far above the mat. */
-const BUN_HEIGHT = 0.018;
+/** The hair keeps the head's landmark this far above the mat. */
+const HAIR_THICKNESS = 0.018;
 
 export const SUPINE_HAND: HandPin = {
   ...placeHandOnFloor(0.095, 0.26),
@@ -23,7 +24,7 @@ export const SUPINE: Posture = {
     pelvisY: touchFloor('buttocks', { guess: 0.1 }),
     pelvisZ: placeAt('neck', { z: -0.515 }),
     pelvisPitch: touchFloor('upperBack', { guess: -90 }),
-    neckFlexion: touchFloor('head', { height: BUN_HEIGHT, guess: 10 }),
+    neckFlexion: touchFloor('head', { height: HAIR_THICKNESS, guess: 10 }),
     scapulaProtraction: -10,
     hand: SUPINE_HAND,
     foot: SUPINE_LONG_FOOT,

@@ -2,7 +2,7 @@ import type { Side } from '../../rig/bones';
 import { pinFoot } from '../../rig/footPins';
 import { balance, bendKnee } from '../../rig/goals';
 import { type Posture, extendPosture } from '../define';
-import { placeHandOnDesk, placeHandOnFrontWall, placeHandOnSideWall } from './hands';
+import { placeHandOnDesk, placeHandOnFrontWall, placeHandOnSideWall } from './propHands';
 
 /** The pelvis follows the feet: it keeps the straighter knee soft and the weight over the support. */
 export const STANDING: Posture = {

@@ -54,6 +54,10 @@ const STANDING_AT_SEAT: Pose = {
 
 const RIGHT_SIDE_LYING = { ...SIDE_LYING, pose: mirrorPose(SIDE_LYING.pose) };
 
+function placePushUpHand(z: number): HandPin {
+  return { ...placeHandOnFloor(z, 0.24), elbow: [0.7, 0.3, -0.7] };
+}
+
 export const STRENGTH_FLOOR: Record<string, Movement> = {
   'glute-bridge': defineMovement(SUPINE_KNEES_BENT, {
     camera: { azimuth: 80, elevation: 12 },
@@ -75,7 +79,7 @@ export const STRENGTH_FLOOR: Record<string, Movement> = {
   'push-up': defineMovement(HIGH_PLANK, {
     camera: { azimuth: 68, elevation: 12 },
     highlights: ['chest', 'shoulders'],
-    base: { hand: { ...placeHandOnFloor(0.47, 0.24), elbow: [0.7, 0.3, -0.7] } },
+    base: { hand: placePushUpHand(0.47) },
     ...createRepetition({ pelvisPitch: bendElbow(90, { guess: 80 }), highlight: 1 }, { out: 2, back: 1.7 }),
   }),
   'half-kneel-to-stand': defineMovement(TALL_KNEELING, {
@@ -162,7 +166,7 @@ export const STRENGTH_FLOOR: Record<string, Movement> = {
     camera: { azimuth: 68, elevation: 12 },
     highlights: ['chest', 'shoulders'],
     base: {
-      hand: { ...placeHandOnFloor(0.77, 0.24), elbow: [0.7, 0.3, -0.7] },
+      hand: placePushUpHand(0.77),
       pelvisZ: lineUp(['knee', 'hip', 'shoulder'], { guess: 0.33 }),
       pelvisY: touchFloor('knee', { guess: 0.28 }),
       pelvisPitch: bendElbow(8, { guess: 56 }),

@@ -52,6 +52,8 @@ const HAND_OVER_OPPOSITE_KNEE: HandPin = {
   curl: 24,
 };
 
+const SPHINX_HAND = placeForearmOnFloor(0.73, 0.17);
+
 export const YOGA_TAI_CHI_FLOOR: Record<string, Movement> = {
   'child-pose': defineHold(QUADRUPED, {
     camera: { azimuth: 76, elevation: 15 },
@@ -106,14 +108,14 @@ export const YOGA_TAI_CHI_FLOOR: Record<string, Movement> = {
     camera: { azimuth: 68, elevation: 12 },
     highlights: ['lowerBack'],
     allowsSliding: true,
-    base: { hand: { ...placeForearmOnFloor(0.73, 0.17), fingers: [-0.5, -0.08, 0.85], elbow: [1, -0.17, 0], lift: 0 } },
+    base: { hand: { ...SPHINX_HAND, fingers: [-0.5, -0.08, 0.85], elbow: [1, -0.17, 0], lift: 0 } },
     entry: [
       [
         1.4,
         {
           pelvisPitch: 82,
           spineFlexion: -14,
-          hand: { ...placeForearmOnFloor(0.73, 0.17), fingers: [-0.3, -0.08, 1], elbow: [1, -0.75, 0], lift: 0 },
+          hand: { ...SPHINX_HAND, fingers: [-0.3, -0.08, 1], elbow: [1, -0.75, 0], lift: 0 },
         },
       ],
       [
@@ -122,7 +124,7 @@ export const YOGA_TAI_CHI_FLOOR: Record<string, Movement> = {
           pelvisPitch: 76,
           spineFlexion: touchFloor('elbow', { guess: -30 }),
           neckFlexion: 0,
-          hand: { ...placeForearmOnFloor(0.73, 0.17), lift: 0 },
+          hand: { ...SPHINX_HAND, lift: 0 },
           highlight: 1,
         },
       ],
