@@ -1,11 +1,11 @@
 import { FAKE_VIDEO_ASSETS } from '../../dev/fakeVideoSource';
 import { launchDownloads, type Downloads } from '../../test/launchDownloads';
-import { STORAGE_RESERVE_BYTES } from './downloadQueue';
 
 const ALL_IDS = FAKE_VIDEO_ASSETS.map((asset) => asset.id);
 const [FIRST, SECOND, THIRD] = ALL_IDS as [string, string, string];
 const LAST_IDS = ALL_IDS.slice(-3);
 const CLIP_BYTES = FAKE_VIDEO_ASSETS[0]!.bytes;
+const STORAGE_RESERVE_BYTES = 50_000_000;
 /** A clip then takes 4 s. */
 const SLOW = { chunkDelayMs: 1000 };
 
@@ -179,6 +179,16 @@ describe('cancellation', () => {
     await downloads.actions.cancelDownloadAll();
     await jest.runAllTimersAsync();
     expect(downloads.listIdsInState('ready')).toEqual(LAST_IDS);
+  });
+
+  test('cancelling Download all withdraws its one-time permission for mobile data', async () => {
+    downloads.source.setResponse(SLOW);
+    downloads.network.setConnectionType('mobile');
+    downloads.actions.prefetchVideos([FIRST]);
+    await downloads.actions.downloadAll();
+    downloads.actions.allowMobileData(ALL_IDS);
+    await downloads.actions.cancelDownloadAll();
+    expect(downloads.getState(FIRST)).toBe('waitingForWifi');
   });
 
   test('Clear cache deletes every file and row, also of a running transfer', async () => {

@@ -17,7 +17,7 @@ import type { VideoCache } from './videoCache';
 import type { DownloadFailure, VideoStatus, VideoStatuses } from './videoStatus';
 
 export const MAX_CONCURRENT_TRANSFERS = 2;
-export const STORAGE_RESERVE_BYTES = 50_000_000;
+const STORAGE_RESERVE_BYTES = 50_000_000;
 
 /** After these failures the received bytes are still valid, so the retry resumes from them. */
 const RESUMABLE_FAILURE_KINDS: readonly DownloadFailure['kind'][] = ['network', 'stall'];
@@ -69,9 +69,11 @@ export class DownloadQueue {
     this.retry(assets);
   }
 
-  /** Cancels the jobs that have no other origin. */
+  /** Cancels the jobs that have no other origin. The remaining jobs of `origin` lose their mobile data permission. */
   cancelOrigin(origin: DownloadOrigin): void {
-    for (const job of this.jobs) job.origins.delete(origin);
+    for (const job of this.jobs) {
+      if (job.origins.delete(origin)) job.isMobileDataAllowed = false;
+    }
     const cancelledJobs = this.jobs.filter((job) => job.origins.size === 0);
     this.deleteVideos(cancelledJobs.map((job) => job.asset));
   }

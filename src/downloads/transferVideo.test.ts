@@ -1,7 +1,7 @@
 import { FAKE_VIDEO_ASSETS } from '../../dev/fakeVideoSource';
 import { launchDownloads, type Downloads } from '../../test/launchDownloads';
-import { STALL_TIMEOUT_MS } from './transferVideo';
 
+const STALL_TIMEOUT_MS = 20_000;
 const ASSET = FAKE_VIDEO_ASSETS[0]!;
 const VIDEO_ID = ASSET.id;
 const [, SECOND, THIRD] = FAKE_VIDEO_ASSETS.map((asset) => asset.id) as [string, string, string];

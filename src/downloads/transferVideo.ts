@@ -4,7 +4,7 @@ import { getPartialFileName, HttpStatusError } from '@/services/videoSource';
 
 import type { DownloadFailure } from './videoStatus';
 
-export const STALL_TIMEOUT_MS = 20_000;
+const STALL_TIMEOUT_MS = 20_000;
 
 export type TransferServices = Pick<AppServices, 'videoSource' | 'videoFileStore' | 'computeSha256'>;
 

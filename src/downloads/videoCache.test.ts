@@ -95,3 +95,22 @@ test('prefetching stays suspended over a relaunch after Clear cache', async () =
   downloads.actions.prefetchVideos([ASSET.id]);
   expect(downloads.listRequestedIds()).toEqual([]);
 });
+
+test('Clear cache frees space on a disk that is too full for a database write', async () => {
+  await cacheVideo();
+  downloads.services.setWritesFailing(true);
+  const { deleteFile } = downloads.fileStore;
+  downloads.fileStore.deleteFile = (fileName) => {
+    deleteFile(fileName);
+    if (fileName === ASSET.remotePath) downloads.services.setWritesFailing(false);
+  };
+  await downloads.actions.clearCache();
+  expect(downloads.fileStore.listFileNames()).toEqual([]);
+});
+
+test('a cache table that cannot be read does not prevent the launch', async () => {
+  await cacheVideo();
+  downloads.services.database.run('DROP TABLE video_cache_entries');
+  await relaunch();
+  expect(downloads.getState(ASSET.id)).toBe('none');
+});

@@ -32,24 +32,24 @@ export class VideoCache {
     const referencedFileNames = new Set<string>();
 
     this.videosById.clear();
-    for (const entry of this.repository.listEntries()) {
-      const asset = assetsById.get(entry.videoId);
-      if (asset && entry.state !== 'ready') {
-        unfinishedIds.push(asset.id);
-        referencedFileNames.add(getPartialFileName(asset.remotePath));
-      } else if (asset && this.hasCurrentFile(entry, asset)) {
-        this.addReadyVideo(asset);
-        referencedFileNames.add(asset.remotePath);
-      } else {
-        staleIds.push(entry.videoId);
-      }
-    }
     try {
+      for (const entry of this.repository.listEntries()) {
+        const asset = assetsById.get(entry.videoId);
+        if (asset && entry.state !== 'ready') {
+          unfinishedIds.push(asset.id);
+          referencedFileNames.add(getPartialFileName(asset.remotePath));
+        } else if (asset && this.hasCurrentFile(entry, asset)) {
+          this.addReadyVideo(asset);
+          referencedFileNames.add(asset.remotePath);
+        } else {
+          staleIds.push(entry.videoId);
+        }
+      }
       const unreferencedFileNames = videoFileStore.listFileNames().filter((name) => !referencedFileNames.has(name));
       unreferencedFileNames.forEach(videoFileStore.deleteFile);
       this.repository.deleteEntries(staleIds);
     } catch {
-      // A full disk must not prevent the launch. Stale rows and files are never used, and the next launch retries.
+      // A full disk or an unreadable cache must not prevent the launch. Only checked rows are used.
     }
     return unfinishedIds;
   }
@@ -65,14 +65,14 @@ export class VideoCache {
     this.addReadyVideo(asset);
   }
 
-  /** Deletes the rows, the files and the partial files of `assets`. */
+  /** Deletes the files and partial files of `assets`, then their rows: on a full disk, deleting a row fails. */
   deleteVideos(assets: readonly VideoAsset[]): void {
-    this.repository.deleteEntries(assets.map((asset) => asset.id));
-    for (const asset of assets) this.videosById.delete(asset.id);
     for (const asset of assets) {
+      this.videosById.delete(asset.id);
       this.services.videoFileStore.deleteFile(asset.remotePath);
       this.services.videoSource.discardPartial(asset.remotePath);
     }
+    this.repository.deleteEntries(assets.map((asset) => asset.id));
   }
 
   /** `remotePath` contains a prefix of the SHA-256, so a changed video has another file name. */
