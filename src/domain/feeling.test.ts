@@ -53,6 +53,11 @@ test('achy offers only easy, low-impact steps', () => {
   expect(exercises.filter(({ difficulty, lowImpact }) => difficulty > 1 || !lowImpact)).toEqual([]);
 });
 
+test('achy offers nothing when only harder courses are left', () => {
+  const harderCourses = ALL_COURSES.filter(({ course }) => course.difficulty > 1);
+  expect(rankCoursesForFeeling(harderCourses, createQuery('achy'))).toEqual([]);
+});
+
 test.each([
   ['knees', 'knee'],
   ['lower-back', 'lower-back'],

@@ -1,6 +1,8 @@
+import { getExercise } from '@/catalogue/exercises';
 import {
   cleanMenuName,
   countCharacters,
+  createMenuStep,
   getMenuNameKey,
   ITEM_SECONDS_RANGE,
   offsetSeconds,
@@ -119,4 +121,9 @@ test.each([
   ['', 5, 10],
 ])('"%s" offset by %d is %d within the range', (text, offset, expectedSeconds) => {
   expect(offsetSeconds(text, offset, ITEM_SECONDS_RANGE)).toBe(expectedSeconds);
+});
+
+test('a new item has the default seconds of its exercise and 10 s of rest', () => {
+  const exercise = { ...getExercise('tree-pose'), defaultSeconds: 45 };
+  expect(createMenuStep(exercise)).toEqual({ exerciseId: 'tree-pose', seconds: 45, restSeconds: 10 });
 });
