@@ -87,7 +87,7 @@ export const BREATHING_RELAXATION_SEATED: Record<string, Movement> = {
     ],
   }),
   'box-breathing': defineStill(SEATED, {
-    camera: { azimuth: 0, elevation: 9 },
+    camera: { azimuth: 24, elevation: 6, framing: 'upperBody' },
     highlights: ['chest', 'abdomen'],
     base: { hand: HANDS.onKnee, eyeClosure: 1, pelvisPitch: 2 },
   }),

@@ -181,7 +181,7 @@ export const CORE_STABILITY_FLOOR: Record<string, Movement> = {
     ],
   }),
   'side-plank': defineMovement(SIDE_ON_FOREARM, {
-    camera: { azimuth: -78, elevation: 12 },
+    camera: { azimuth: -60, elevation: 14 },
     highlights: ['obliques', 'outerHips'],
     base: {
       pelvisZ: placeAt('ankle', { z: 0.785 }),

@@ -59,9 +59,9 @@ export const MOBILITY_FLOOR: Record<string, Movement> = {
   'prone-press-up': defineMovement(PRONE, {
     camera: { azimuth: 74, elevation: 12 },
     highlights: ['lowerBack'],
-    base: { hand: { ...PRONE_HAND, at: [0.25, 0, 0.6] } },
+    base: { hand: { ...PRONE_HAND, at: [0.26, 0, 0.5] } },
     ...createRepetition(
-      { pelvisPitch: 74, spineFlexion: bendElbow(58, { guess: -45 }), neckFlexion: 0, highlight: 1 },
+      { pelvisPitch: 76, spineFlexion: bendElbow(82, { guess: -38 }), neckFlexion: 0, highlight: 1 },
       { out: 3, pause: 2, back: 2.6 },
     ),
   }),

@@ -68,7 +68,7 @@ export const STRENGTH_FLOOR: Record<string, Movement> = {
     ),
   }),
   clamshell: defineMovement(SIDE_LYING, {
-    camera: { azimuth: 52, elevation: 17 },
+    camera: { azimuth: 106, elevation: 20 },
     highlights: ['outerHips'],
     base: { footR: STACKED_FOOT, highlightL: 0 },
     ...createRepetition(
@@ -174,15 +174,15 @@ export const STRENGTH_FLOOR: Record<string, Movement> = {
     ...createRepetition({ pelvisPitch: bendElbow(104, { guess: 74 }), highlight: 1 }, { out: 2, back: 1.7 }),
   }),
   'prone-w-lift': defineMovement(PRONE, {
-    camera: { azimuth: 20, elevation: 26 },
+    camera: { azimuth: 0, elevation: 23 },
     highlights: ['upperBack'],
     props: { towel: { shape: 'folded', x: 0, z: 0.745, size: [0.26, 0.035, 0.14] } },
     base: {
       neckFlexion: -12,
       shoulderFlexion: touchFloor('elbow', { guess: 18 }),
-      shoulderAbduction: 62,
+      shoulderAbduction: 50,
       shoulderExternalRotation: touchFloor('wrist', { height: 0.004, guess: 95 }),
-      elbowFlexion: 104,
+      elbowFlexion: 110,
       ...HAND_SHAPES.flat,
     },
     ...createRepetition(

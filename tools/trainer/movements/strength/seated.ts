@@ -123,7 +123,7 @@ export const STRENGTH_SEATED: Record<string, Movement> = {
     base: { highlight: 1 },
   }),
   'towel-knee-squeeze': defineStill(SEATED_FORWARD, {
-    camera: { azimuth: 22, elevation: 16, framing: 'lowerBody' },
+    camera: { azimuth: 38, elevation: 14 },
     highlights: ['innerThighs'],
     props: { towel: { shape: 'rolled', centre: [0, 0.49, 0.1], axis: 'y', radius: 0.056, length: 0.24 } },
     base: { hand: HAND_ON_SEAT_EDGE, foot: pinFoot({ x: 0.1, z: 0.12, yaw: 2 }), highlight: 1 },

@@ -148,7 +148,7 @@ export const YOGA_TAI_CHI_FLOOR: Record<string, Movement> = {
     ],
   }),
   'lying-twist': defineHold(SUPINE, {
-    camera: { azimuth: -14, elevation: 36 },
+    camera: { azimuth: -160, elevation: 44 },
     highlights: ['obliques', 'outerHips'],
     base: {
       shoulderFlexionR: -7,
