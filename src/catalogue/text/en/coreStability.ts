@@ -267,7 +267,7 @@ export const coreStability: ExerciseTextById = {
     steps: [
       'Lie on your right side, on your forearm, with straight legs and your top foot in front.',
       'Put your left hand on your hip, then lift until head, hips and feet line up.',
-      'Hold for 10 seconds, then lower for 3.',
+      'Hold for 10 seconds, then lower and rest for 3.',
       'Repeat, then roll over and change sides.',
     ],
     formTips: [
