@@ -120,13 +120,13 @@ export const BALANCE_STANDING: Record<string, Movement> = {
     ]),
   }),
   'clock-tap': defineMovement(standBesideWall('R', 0.6), {
-    camera: { azimuth: 42, elevation: 14 },
+    camera: { azimuth: 60, elevation: 20 },
     highlights: ['quadriceps', 'outerHips'],
     base: { footL: HOVERING_FOOT, pelvisY: bendKnee(20, { side: 'R' }), pelvisPitch: 6, shoulderAbductionL: 22 },
     duration: 6,
     posterTime: 3,
     keyframes: [
-      ...tapLeftToes(0, { z: 0.3, heelLift: 22 }),
+      ...tapLeftToes(0, { x: 0.06, z: 0.33, heelLift: 22 }),
       ...tapLeftToes(2, { x: 0.38, yaw: 24, heelLift: 38 }),
       ...tapLeftToes(4, { z: -0.44, heelLift: 50 }),
     ],

@@ -161,7 +161,7 @@ export const CARDIO_STANDING: Record<string, Movement> = {
     ],
   }),
   'shadow-boxing': defineMovement(STANDING, {
-    camera: { azimuth: -16, elevation: 7 },
+    camera: { azimuth: -62, elevation: 7 },
     highlights: ['shoulders', 'obliques'],
     base: {
       ...HAND_SHAPES.fist,
