@@ -22,10 +22,10 @@ const LUNGE_STANCE: Pose = {
   pelvisY: bendKnee(16),
 };
 const LUNGE_BOTTOM: Pose = {
-  footR: pinFoot({ z: -0.8, yaw: 0, heelLift: 66 }),
+  footR: pinFoot({ z: -0.8, yaw: 0, heelLift: 60 }),
   footLoadR: 0.8,
   pelvisPitch: 6,
-  pelvisY: touchFloor('knee', { height: 0.08, guess: 0.55 }),
+  pelvisY: touchFloor('knee', { height: 0.16, guess: 0.62 }),
   highlightL: 1,
 };
 

@@ -9,6 +9,7 @@ import {
   pinFoot,
   placeHandOnDesk,
   placeHandOnFrontWall,
+  placeHandOnSideWall,
   standAtDesk,
   standBesideWall,
   standFacingWall,
@@ -36,6 +37,15 @@ const HAND_IN_HIP_CREASE: HandPin = {
   curl: 8,
 };
 
+const TOE_RAISE_WALL_DISTANCE = 0.44;
+
+/** At waist height, so that the `lowerBody` framing shows the support. */
+const LOW_HAND_ON_WALL: HandPin = {
+  ...placeHandOnSideWall(TOE_RAISE_WALL_DISTANCE, { y: 1, z: 0.22 }),
+  fingers: [0, 0.3, 1],
+  elbow: [0, -0.3, -1],
+};
+
 export const STRENGTH_STANDING: Record<string, Movement> = {
   'wall-push-up': defineMovement(standFacingWall(0.66), {
     camera: { azimuth: 112, elevation: 8 },
@@ -52,12 +62,12 @@ export const STRENGTH_STANDING: Record<string, Movement> = {
     highlights: ['chest', 'shoulders'],
     base: {
       hand: { ...placeHandOnDesk(0.305, 0.22), elbow: [0.6, 0.1, -0.8] },
-      foot: pinFoot({ z: -0.5, yaw: 0, heelLift: 18 }),
-      ...keepBodyStraight({ y: 0.8, z: -0.15 }),
+      foot: pinFoot({ z: -0.66, yaw: 0, heelLift: 22 }),
+      ...keepBodyStraight({ y: 0.78, z: -0.25 }),
       pelvisPitch: bendElbow(10, { guess: 30 }),
     },
     ...createRepetition(
-      { foot: pinFoot({ z: -0.5, yaw: 0, heelLift: 28 }), pelvisPitch: bendElbow(98), highlight: 1 },
+      { foot: pinFoot({ z: -0.66, yaw: 0, heelLift: 34 }), pelvisPitch: bendElbow(98), highlight: 1 },
       { out: 2, back: 1.8 },
     ),
   }),
@@ -72,9 +82,10 @@ export const STRENGTH_STANDING: Record<string, Movement> = {
     base: { hipFlexionL: 4, kneeFlexionL: 76, ankleDorsiflexionL: -20, highlightL: 0 },
     ...createRepetition({ footR: pinFoot({ heelLift: 34 }), highlightR: 1 }, { out: 2, back: 3 }),
   }),
-  'toe-raise': defineMovement(standBesideWall('L'), {
-    camera: { azimuth: -78, elevation: 4 },
+  'toe-raise': defineMovement(standBesideWall('L', TOE_RAISE_WALL_DISTANCE), {
+    camera: { azimuth: -78, elevation: 4, framing: 'lowerBody' },
     highlights: ['shins'],
+    base: { handL: LOW_HAND_ON_WALL },
     ...createRepetition({ foot: pinFoot({ heelLift: -26 }), highlight: 1 }, { out: 2, back: 3 }),
   }),
   'standing-side-leg-lift': defineMovement(standBesideWall('L', 0.6), {
@@ -97,7 +108,7 @@ export const STRENGTH_STANDING: Record<string, Movement> = {
     highlights: ['glutes'],
     base: { ...RIGHT_LEG_UNLOADED, highlightL: 0 },
     ...createRepetition(
-      { hipFlexionR: -18, ankleDorsiflexionR: 14, pelvisPitch: 5, highlightR: 1 },
+      { hipFlexionR: -19, ankleDorsiflexionR: 12, pelvisPitch: 9, highlightR: 1 },
       { out: 2, pause: 2, back: 2 },
     ),
   }),

@@ -106,8 +106,6 @@ export const STRETCHING_STANDING: Record<string, Movement> = {
   }),
   'overhead-triceps-stretch': defineHold(STANDING, {
     camera: { azimuth: -52, elevation: 6, framing: 'upperBody' },
-    highlights: ['shoulders'],
-    base: { highlightL: 0 },
     entry: [
       [1.4, { shoulderFlexionR: 155, shoulderAbductionR: 30, shoulderExternalRotationR: 10, elbowFlexionR: 20 }],
       [
@@ -124,7 +122,7 @@ export const STRETCHING_STANDING: Record<string, Movement> = {
         },
       ],
       [0.8, { handL: HAND_ON_RAISED_ELBOW, scapulaElevation: 14 }],
-      [0.7, { shoulderFlexionR: 167, shoulderAbductionR: 26, elbowFlexionR: 145, highlightR: 1 }],
+      [0.7, { shoulderFlexionR: 167, shoulderAbductionR: 26, elbowFlexionR: 145 }],
     ],
   }),
   'wall-chest-stretch': defineHold(standBesideWall('R', CHEST_WALL_DISTANCE), {
