@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { Modal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/i18n/useTranslation';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -23,40 +24,49 @@ interface ConfirmDialogProps {
 
 const MAX_DIALOG_WIDTH = 400;
 
-export function ConfirmDialog(props: ConfirmDialogProps): ReactElement | null {
-  const { isVisible, title, message, confirmLabel, cancelLabel, isDestructive, onConfirm, onCancel } = props;
+function DialogPanel(props: ConfirmDialogProps): ReactElement {
+  const { title, message, confirmLabel, cancelLabel, isDestructive, onConfirm, onCancel } = props;
   const styles = useStyles();
   const { t } = useTranslation();
-  if (!isVisible) return null;
+  const windowSize = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  // In dp, because on iOS Paper splits the style over two views and applies `maxWidth` to the inner one only.
+  const width = Math.min(MAX_DIALOG_WIDTH, windowSize.width - 2 * SPACING.xxl);
+  const maxHeight = windowSize.height - top - bottom - 2 * SPACING.xxl;
+
+  // Paper's `Dialog` wraps this `Modal` but cannot translate the label of its backdrop.
   return (
-    <Overlay label={title} onClose={onCancel}>
-      <Dialog visible dismissable={false} onDismiss={onCancel} style={styles.dialog}>
-        <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
-          <Text isHeading variant="heading">
-            {title}
-          </Text>
-          <Text color="textSecondary" style={styles.message}>
-            {message}
-          </Text>
-          <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
-          <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
-        </ScrollView>
-      </Dialog>
+    <Modal
+      visible
+      overlayAccessibilityLabel={t('common.close')}
+      onDismiss={onCancel}
+      contentContainerStyle={[styles.dialog, { width }]}
+    >
+      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.content}>
+        <Text isHeading variant="heading">
+          {title}
+        </Text>
+        <Text color="textSecondary" style={styles.message}>
+          {message}
+        </Text>
+        <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
+        <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+      </ScrollView>
+    </Modal>
+  );
+}
+
+export function ConfirmDialog(props: ConfirmDialogProps): ReactElement | null {
+  if (!props.isVisible) return null;
+  return (
+    <Overlay label={props.title} onClose={props.onCancel}>
+      <DialogPanel {...props} />
     </Overlay>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  dialog: {
-    alignSelf: 'center',
-    width: '88%',
-    maxWidth: MAX_DIALOG_WIDTH,
-    maxHeight: '88%',
-    borderRadius: RADIUS.sheet,
-    backgroundColor: colors.sheet,
-  },
-  // Paper gives a dialog's first child a top margin, which the content padding replaces.
-  scrollView: { marginTop: 0 },
+  dialog: { alignSelf: 'center', borderRadius: RADIUS.sheet, backgroundColor: colors.sheet },
   content: { padding: SPACING.xxl, gap: SPACING.sm },
   message: { marginBottom: SPACING.md },
 }));

@@ -7,6 +7,7 @@ import type { ControlVariant } from './controlColors';
 import { Icon } from './Icon';
 import type { IconName } from './iconGlyphs';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { useControlColors } from './useControlColors';
 
 const TONES = {
@@ -29,6 +30,7 @@ interface NoticeProps {
 
 export function Notice({ tone, messages, title, icon, children, style }: NoticeProps): ReactElement {
   const { backgroundColor, contentColor } = useControlColors(TONES[tone].variant);
+  useAnnouncement(tone === 'error' ? messages.join(' ') : undefined);
   return (
     <View role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, { backgroundColor }, style]}>
       <Icon name={icon ?? TONES[tone].icon} size={20} color={contentColor} />

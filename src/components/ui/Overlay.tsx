@@ -29,5 +29,5 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, justifyContent: 'flex-end' },
+  window: { flex: 1 },
 });

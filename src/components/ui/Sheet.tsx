@@ -26,11 +26,12 @@ export interface SheetProps {
 
 const ENTRY_DISTANCE = 80;
 
-function SheetPanel(props: SheetProps): ReactElement {
+/** The scrim and the panel, which fill their parent. */
+export function SheetPanel(props: Omit<SheetProps, 'isVisible'>): ReactElement {
   const { title, onClose, footer, isScrollable = true, isFullHeight = !isScrollable, children } = props;
   const styles = useStyles();
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const progress = useEasedValue(1, 0);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [ENTRY_DISTANCE, 0] });
   const layout = { marginTop: top + SPACING.xxl, paddingBottom: Math.max(bottom, SPACING.md) };
@@ -40,25 +41,27 @@ function SheetPanel(props: SheetProps): ReactElement {
       <Animated.View aria-hidden style={[styles.scrim, { opacity: progress }]}>
         <Pressable tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </Animated.View>
-      <Animated.View
-        onAccessibilityEscape={onClose}
-        style={[styles.panel, layout, isFullHeight && styles.fullHeight, { transform: [{ translateY }] }]}
-      >
-        <View style={styles.header}>
-          <Text isHeading variant="heading" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon="close" size={40} label={t('common.close')} onPress={onClose} />
-        </View>
-        {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </Animated.View>
+      <View style={[styles.panelArea, { paddingLeft: left, paddingRight: right }]}>
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, layout, isFullHeight && styles.fullHeight, { transform: [{ translateY }] }]}
+        >
+          <View style={styles.header}>
+            <Text isHeading variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" size={40} label={t('common.close')} onPress={onClose} />
+          </View>
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </View>
     </>
   );
 }
@@ -75,6 +78,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
 const useStyles = createStyles(({ colors }) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  panelArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
     alignSelf: 'center',

@@ -7,6 +7,7 @@ import { getMaxFontScale, getTextStyle, type TextVariant } from '@/theme/typogra
 
 import { resolveColor, type ColorRole } from './colorRole';
 
+/** React Native's `Text` ignores `aria-live`: use `accessibilityLiveRegion`. */
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorRole;

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useLanguage } from '@/i18n/useTranslation';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
@@ -9,6 +9,7 @@ import { getMaxFontScale, getTextStyle } from '@/theme/typography';
 import { Icon } from './Icon';
 import type { IconName } from './iconGlyphs';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export type TextFieldHandle = TextInput;
 
@@ -21,6 +22,9 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   errorMessage?: string;
   ref?: Ref<TextFieldHandle>;
 }
+
+/** Android paints the selection in exactly the given colour. iOS lightens it, and uses the colour for the cursor. */
+const SELECTION_ALPHA_HEX = Platform.OS === 'android' ? '59' : 'FF';
 
 export function TextField({
   label,
@@ -35,6 +39,7 @@ export function TextField({
   const { fontFamily } = getTextStyle('body', useLanguage());
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorMessage !== undefined;
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -47,7 +52,9 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.primary}
+          cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
+          selectionColor={`${colors.primary}${SELECTION_ALPHA_HEX}`}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={getMaxFontScale('body')}
           onFocus={() => setIsFocused(true)}
@@ -58,7 +65,7 @@ export function TextField({
         {trailing}
       </View>
       {hasError && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <Text role="alert" variant="caption" color="danger">
           {errorMessage}
         </Text>
       )}

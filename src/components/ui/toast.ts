@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { Keyboard } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 export interface Toast {
@@ -20,7 +21,11 @@ export function createToastStore(): StoreApi<ToastState> {
   return createStore<ToastState>((set) => ({
     toast: null,
     hostIds: [],
-    showToast: (toast) => set({ toast }),
+    showToast: (toast) => {
+      // The keyboard would cover the toast.
+      Keyboard.dismiss();
+      set({ toast });
+    },
     hideToast: () => set({ toast: null }),
     addHost: (hostId) => {
       set(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));

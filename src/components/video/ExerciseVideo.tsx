@@ -56,7 +56,7 @@ export function ExerciseVideo({ exercise, isMirrored, style, ...options }: Exerc
 
   return (
     <View aria-hidden style={[styles.container, style]}>
-      <View style={[StyleSheet.absoluteFill, isMirrored && styles.mirrored]}>
+      <View collapsable={false} style={[StyleSheet.absoluteFill, isMirrored && styles.mirrored]}>
         {video && <Clip key={video.uri} video={video} onFirstFrame={() => setRenderedVideo(video)} {...options} />}
         <Animated.View style={[StyleSheet.absoluteFill, { opacity: coverOpacity }]}>
           <TrainerPicture exerciseId={exercise.id} inset={SPACING.xxl} style={styles.container} />

@@ -39,7 +39,7 @@ export function AvoidedMovements(): ReactElement {
           />
         ))}
       </ListGroup>
-      <Text aria-live="polite" variant="label" color="textSecondary" align="center">
+      <Text accessibilityLiveRegion="polite" variant="label" color="textSecondary" align="center">
         {t('blocked.availableCount', { available: availableCount, total: EXERCISES.length })}
       </Text>
     </Section>

@@ -53,7 +53,7 @@ export function CourseFilters({ filter, courseCount, onChange }: CourseFiltersPr
           />
         ))}
       </WrapRow>
-      <Text variant="bodyStrong" aria-live="polite" style={[styles.row, styles.count]}>
+      <Text variant="bodyStrong" accessibilityLiveRegion="polite" style={[styles.row, styles.count]}>
         {t('courses.count', { count: courseCount })}
       </Text>
     </View>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { getCatalogueReader } from '@/catalogue/text';
@@ -95,6 +95,16 @@ describe('easier alternatives', () => {
     const { user } = await openExercise('squat');
     await user.press(screen.getByText(getExerciseName('mini-squat')));
     expect(screen.getByRole('heading', { name: getExerciseName('mini-squat') })).toBeOnTheScreen();
+
+    await user.press(getButton('Back'));
+    expect(screen.getByRole('heading', { name: SQUAT.name })).toBeOnTheScreen();
+  });
+
+  test('open once on a double tap', async () => {
+    const { user } = await openExercise('squat');
+    const alternative = screen.getByText(getExerciseName('mini-squat'));
+    fireEvent.press(alternative);
+    fireEvent.press(alternative);
 
     await user.press(getButton('Back'));
     expect(screen.getByRole('heading', { name: SQUAT.name })).toBeOnTheScreen();

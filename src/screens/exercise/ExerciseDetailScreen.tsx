@@ -1,10 +1,11 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getExercise } from '@/catalogue/exercises';
 import { CoverLayout } from '@/components/CoverLayout';
 import { FavouriteButton } from '@/components/FavouriteButton';
 import { NumberedSteps } from '@/components/NumberedSteps';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -37,8 +38,11 @@ export function ExerciseDetailScreen({ route, navigation }: RootScreenProps<'Exe
   const coverHeight = Math.max(MIN_COVER_HEIGHT, useWindowDimensions().height * COVER_HEIGHT_RATIO);
   const videoIds = [exercise.videoId];
   useRequestVideos(videoIds);
-  // The sections after the steps start off screen, so they mount after the first paint.
-  const hasPainted = useDeferredValue(true, false);
+
+  function openAlternative(exerciseId: string): void {
+    // Unlike `navigate`, `push` would add a second screen on a double tap.
+    if (navigation.isFocused()) navigation.push('ExerciseDetail', { exerciseId });
+  }
 
   return (
     <Screen hasTopInset={false}>
@@ -59,16 +63,11 @@ export function ExerciseDetailScreen({ route, navigation }: RootScreenProps<'Exe
         <Section title={t('common.steps')}>
           <NumberedSteps steps={steps} />
         </Section>
-        {hasPainted && (
-          <>
-            <FormTips tips={formTips} />
-            <EasierAlternatives
-              exercise={exercise}
-              onOpen={(exerciseId) => navigation.push('ExerciseDetail', { exerciseId })}
-            />
-            <ExerciseTags exercise={exercise} />
-          </>
-        )}
+        <BelowFold>
+          <FormTips tips={formTips} />
+          <EasierAlternatives exercise={exercise} onOpen={openAlternative} />
+          <ExerciseTags exercise={exercise} />
+        </BelowFold>
       </CoverLayout>
       <ExerciseActions exercise={exercise} />
     </Screen>

@@ -56,9 +56,7 @@ export function ExercisePickerSheet({ menu, onClose }: { menu: Menu; onClose: ()
   function addExercise(exercise: Exercise): void {
     const outcome = attemptMenuWrite(() => addItem(menu.id, createMenuStep(exercise)), t);
     setFailureMessage(outcome.isOk ? undefined : outcome.message);
-    AccessibilityInfo.announceForAccessibility(
-      outcome.isOk ? t('folder.addedTo', { name: menu.name }) : outcome.message,
-    );
+    if (outcome.isOk) AccessibilityInfo.announceForAccessibility(t('folder.addedTo', { name: menu.name }));
   }
 
   return (

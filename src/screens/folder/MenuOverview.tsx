@@ -61,7 +61,7 @@ export function MenuOverview({ menu, summary, onAddExercises }: MenuOverviewProp
 
 const styles = StyleSheet.create({
   overview: { gap: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
-  cover: { width: '100%', aspectRatio: 2.5, maxHeight: 168, borderRadius: RADIUS.sheet },
+  cover: { height: 144, borderRadius: RADIUS.sheet },
   titles: { gap: SPACING.sm },
   hint: { marginTop: -6 },
 });

@@ -12,7 +12,7 @@ export function MoveButtons({ position }: { position: ListPosition }): ReactElem
   const { t } = useTranslation();
   return (
     <View style={styles.group}>
-      <Text aria-live="polite" variant="label" color="textSecondary">
+      <Text accessibilityLiveRegion="polite" variant="label" color="textSecondary">
         {t('folder.position', { number: position.index + 1, total: position.count })}
       </Text>
       <WrapRow>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   listRowNames,
@@ -98,6 +99,13 @@ describe('naming a menu', () => {
     await openMyMenus();
     await createMenu(name);
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('an error is announced to screen readers', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    await openMyMenus(TWO_MENUS);
+    await createMenu('lunch');
+    expect(announce).toHaveBeenCalledWith('You already have a menu with this name.');
   });
 
   test('composing the 40th character neither limits nor rewrites the field', async () => {

@@ -1,12 +1,11 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isBeforeStep } from '@/domain/player/playerState';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
 
-import { CautionsSheet } from './CautionsSheet';
 import { CountdownRing } from './CountdownRing';
 import { MovementPanel } from './MovementPanel';
 import { PlayerControls } from './PlayerControls';
@@ -19,9 +18,18 @@ import { usePlayerLayout } from './usePlayerLayout';
 import { useRunState } from './useRunState';
 import { VideoPane } from './VideoPane';
 
+const LEFT_PANE_WIDTH_RATIO = 0.44;
+
+/** In dp, because Yoga resolves an absolute child's percentage without the padding that its parent reserves for it. */
+function useLeftPaneWidth(): number {
+  const { left, right } = useSafeAreaInsets();
+  return (useWindowDimensions().width - left - right - 2 * SPACING.lg) * LEFT_PANE_WIDTH_RATIO;
+}
+
 /** Every phase and orientation keeps `VideoPane` at one position in the tree, so that its players stay loaded. */
 function PhaseContent(): ReactElement {
   const { isLandscape } = usePlayerLayout();
+  const leftPaneWidth = useLeftPaneWidth();
   const isPreparing = useRunState((state) => isBeforeStep(state.phase));
   const stepIndex = useRunState((state) => state.stepIndex);
   const sheet = usePausingOverlay<StepSheetKind>();
@@ -29,30 +37,33 @@ function PhaseContent(): ReactElement {
   return (
     <>
       {isPreparing && !isLandscape && <CountdownRing />}
-      <VideoPane style={isLandscape && styles.leftPane} />
+      <VideoPane style={isLandscape && [styles.leftPane, { width: leftPaneWidth }]} />
       <Panel key={stepIndex} onOpenSheet={sheet.open} />
       {sheet.content && <StepSheet kind={sheet.content} onClose={sheet.close} />}
     </>
   );
 }
 
-export function ActiveRun(): ReactElement {
+export function ActiveRun({ isCovered }: { isCovered: boolean }): ReactElement {
   // Android rejects the release when its activity is already gone.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { bottom } = useSafeAreaInsets();
   const { isLandscape, isCompact } = usePlayerLayout();
-  const isHeldByCautions = useRunState((state) => state.pauseReason === 'cautions');
+  const leftPaneWidth = useLeftPaneWidth();
   const paddingBottom = Math.max(bottom, isCompact ? SPACING.sm : SPACING.lg);
 
   return (
-    <View style={[styles.screen, isLandscape && styles.wideScreen, { paddingBottom }]}>
-      <View style={[styles.column, isLandscape && styles.rightColumn]}>
+    <View
+      collapsable={false}
+      aria-hidden={isCovered}
+      style={[styles.screen, isLandscape && styles.wideScreen, { paddingBottom }]}
+    >
+      <View style={[styles.column, isLandscape && { paddingLeft: leftPaneWidth + SPACING.xxl }]}>
         <PlayerHeader />
         <StepProgress />
         <PhaseContent />
         <PlayerControls />
       </View>
-      {isHeldByCautions && <CautionsSheet />}
     </View>
   );
 }
@@ -68,6 +79,5 @@ const styles = StyleSheet.create({
   },
   wideScreen: { maxWidth: '100%' },
   column: { flex: 1 },
-  rightColumn: { paddingLeft: '47%' },
-  leftPane: { position: 'absolute', top: 0, bottom: 0, left: 0, width: '44%' },
+  leftPane: { position: 'absolute', top: 0, bottom: 0, left: 0 },
 });

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
+import { SheetPanel } from '@/components/ui/Sheet';
 import { useCatalogueText } from '@/components/useCatalogueText';
 import { useSave } from '@/components/useSave';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -11,7 +12,11 @@ import { usePreferenceStore } from '@/stores/hooks';
 
 import { useCurrentExercise, useDispatch } from './useRunState';
 
-/** Holds a single exercise until the user has seen its cautions. Closing it leaves the player. */
+/**
+ * Pauses a single exercise until the user has seen its cautions. Closing it leaves the player.
+ * It is not a native modal: it mounts while the screen is being pushed, possibly as a dialog is being dismissed, and
+ * iOS drops a presentation that overlaps a dismissal.
+ */
 export function CautionsSheet(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,18 +31,19 @@ export function CautionsSheet(): ReactElement {
   }
 
   return (
-    <Sheet
-      isVisible
-      title={t('player.cautionsTitle')}
-      onClose={() => navigation.goBack()}
-      footer={
-        <>
-          <Button size="large" icon="play" label={t('player.start')} onPress={() => dispatch({ type: 'resume' })} />
-          <Button variant="link" label={t('player.dismissCautions')} onPress={() => void dismissAndStart()} />
-        </>
-      }
-    >
-      <Notice tone="caution" title={name} messages={cautions} />
-    </Sheet>
+    <View role="dialog" aria-modal aria-label={t('player.cautionsTitle')} style={StyleSheet.absoluteFill}>
+      <SheetPanel
+        title={t('player.cautionsTitle')}
+        onClose={() => navigation.goBack()}
+        footer={
+          <>
+            <Button size="large" icon="play" label={t('player.start')} onPress={() => dispatch({ type: 'resume' })} />
+            <Button variant="link" label={t('player.dismissCautions')} onPress={() => void dismissAndStart()} />
+          </>
+        }
+      >
+        <Notice tone="caution" title={name} messages={cautions} />
+      </SheetPanel>
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -53,6 +53,9 @@ export function Completion(): ReactElement {
   const startRun = usePlayerStore((store) => store.startRun);
   const [isMenuSheetVisible, setIsMenuSheetVisible] = useState(false);
 
+  // History can start a run. The store holds one run, so the stack must not keep this Player route below a second one.
+  const openHistory = (): void => navigation.dispatch(StackActions.replace('History'));
+
   const { sourceType, sourceId } = identity;
   const steps = listUnblockedSteps(state.steps).map(toCourseStep);
   const secondaryAction =
@@ -98,7 +101,7 @@ export function Completion(): ReactElement {
             />
           )}
         </View>
-        <WeekSummary onPress={() => navigation.navigate('History')} />
+        <WeekSummary onPress={openHistory} />
         {isCompact && steps.length > 0 && secondaryAction}
       </ScreenBody>
       <ScreenFooter>

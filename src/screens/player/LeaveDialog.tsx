@@ -17,7 +17,7 @@ export function LeaveDialog(): ReactElement | null {
   const navigation = useNavigation();
   const showToast = useShowToast();
   const dialog = usePausingOverlay<NavigationAction>();
-  const isUnderWay = useRunState((state) => state.phase.kind !== 'complete' && state.pauseReason !== 'cautions');
+  const isInProgress = useRunState((state) => state.phase.kind !== 'complete' && state.pauseReason !== 'cautions');
   const recordedSeconds = useRunState((state) =>
     state.pauseReason !== null && shouldRecordRun(state) ? getCompletedSeconds(state) : null,
   );
@@ -37,10 +37,10 @@ export function LeaveDialog(): ReactElement | null {
     navigation.dispatch(action);
   }
 
-  usePreventRemove(true, ({ data }) => (isUnderWay ? dialog.open(data.action) : leavePlayer(data.action)));
+  usePreventRemove(true, ({ data }) => (isInProgress ? dialog.open(data.action) : leavePlayer(data.action)));
 
   const pendingAction = dialog.content;
-  if (!pendingAction || !isUnderWay) return null;
+  if (!pendingAction || !isInProgress) return null;
   return (
     <ConfirmDialog
       isVisible

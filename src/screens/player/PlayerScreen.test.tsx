@@ -69,6 +69,16 @@ describe('a course', () => {
     expect(stores.menu.getState().menus[0]?.items).toHaveLength(5);
   });
 
+  test('Play again in the History opened from the completion screen leaves no second player behind', async () => {
+    const { user, press } = await openPlayer(COURSE);
+    await advanceSeconds(COURSE_SECONDS_WITH_COUNTDOWN);
+    await user.press(screen.getByRole('button', { name: /This week/ }));
+    await user.press(screen.getByRole('button', { name: /^Play .* again$/ }));
+    await press('Close the player');
+    await press('Stop');
+    expect(screen.queryByRole('timer', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('a failed save shows on the completion screen until Retry succeeds', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const { services, t, press, listSessions } = await openPlayer(COURSE);
@@ -350,6 +360,17 @@ describe('with a screen reader', () => {
       'Move. Shoulder Rolls',
       `Rest. Next up: ${getExerciseText('seated-cat-cow').name}`,
     ]);
+  });
+
+  test('the backdrop of the leave dialog has a Korean name', async () => {
+    const { t, press } = await openPlayer(COURSE, { language: 'ko' });
+    await press(t('player.leave.open'));
+    expect(screen.getByTestId('modal-backdrop')).toHaveAccessibleName(t('common.close'));
+  });
+
+  test('the controls behind the cautions are out of reach', async () => {
+    await openPlayer(createExerciseSource('shoulder-roll'));
+    expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
   });
 
   test('every control has a Korean name', async () => {

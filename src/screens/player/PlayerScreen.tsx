@@ -1,22 +1,22 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/ui/Screen';
 
 import { ActiveRun } from './ActiveRun';
+import { CautionsSheet } from './CautionsSheet';
 import { Completion } from './Completion';
 import { LeaveDialog } from './LeaveDialog';
 import { PhaseAnnouncer } from './PhaseAnnouncer';
-import { useDispatch, useRunState } from './useRunState';
+import { useRunState } from './useRunState';
 
 export function PlayerScreen(): ReactElement {
   const isComplete = useRunState((state) => state.phase.kind === 'complete');
-  const dispatch = useDispatch();
-  // The error boundary can remove this screen without a navigation event, and the run must not go on unseen.
-  useEffect(() => () => dispatch({ type: 'pause', reason: 'interruption' }), [dispatch]);
+  const isShowingCautions = useRunState((state) => state.pauseReason === 'cautions');
 
   return (
     <Screen>
-      {isComplete ? <Completion /> : <ActiveRun />}
+      {isComplete ? <Completion /> : <ActiveRun isCovered={isShowingCautions} />}
+      {isShowingCautions && <CautionsSheet />}
       <LeaveDialog />
       <PhaseAnnouncer />
     </Screen>

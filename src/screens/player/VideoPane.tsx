@@ -37,8 +37,10 @@ export function VideoPane({ style }: { style: StyleProp<ViewStyle> }): ReactElem
       {mountedExercises.map((mountedExercise) => {
         const isCurrent = mountedExercise === exercise;
         return (
+          // A collapsable view is flattened when it becomes visible, which detaches the loaded video's surface.
           <View
             key={mountedExercise.id}
+            collapsable={false}
             aria-hidden={!isCurrent || !isVideoReady}
             style={[StyleSheet.absoluteFill, !isCurrent && styles.hidden]}
           >

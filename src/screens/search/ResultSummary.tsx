@@ -26,7 +26,7 @@ export function ResultSummary({ resultCount }: { resultCount: number }): ReactEl
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      <Text aria-live="polite" variant="bodyStrong">
+      <Text accessibilityLiveRegion="polite" variant="bodyStrong">
         {t('common.exerciseCount', { count: resultCount })}
       </Text>
       <ShowBlockedSwitch />
