@@ -14,15 +14,18 @@ import type { DownloadFaultStore } from './downloads/downloadFaults';
 import { browserBackupFileTransfer } from './preview/backupFileTransfer';
 import { openPreviewDatabase } from './preview/database';
 import { installPreviewControls } from './previewControls';
+import { startStandInTiming } from './standInTiming';
 import { addStorageFaults } from './storageFaults';
 
 /** The device services that run in a browser, with stand-ins for SQLite, files and the connection type. */
 export async function createPreviewServices(faultStore: DownloadFaultStore): Promise<AppServices> {
   const videoBaseUrl = `${location.origin}/videos`;
+  const endTiming = startStandInTiming();
   const [database, downloadServices] = await Promise.all([
     openPreviewDatabase(),
     createPreviewDownloadServices(videoBaseUrl, faultStore),
   ]);
+  endTiming();
   const { keyValueStorage, setWritesFailing } = addStorageFaults(database, deviceKeyValueStorage);
 
   const services: AppServices = {

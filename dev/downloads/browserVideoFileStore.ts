@@ -1,4 +1,5 @@
 import { createMemoryVideoFileStore, type FileContent, type WritableVideoFileStore } from '../memoryVideoFileStore';
+import { startStandInTiming } from '../standInTiming';
 
 const DATABASE_NAME = 'yururi-videos';
 const STORE_NAME = 'files';
@@ -27,22 +28,26 @@ export async function createBrowserVideoFileStore(): Promise<WritableVideoFileSt
   const fileStore = createMemoryVideoFileStore({
     files: new Map(records.map(({ fileName, content }) => [fileName, content])),
     onChange(fileName, content) {
+      const endTiming = startStandInTiming();
       URL.revokeObjectURL(blobUrls.get(fileName) ?? '');
       blobUrls.delete(fileName);
       const transaction = database.transaction(STORE_NAME, 'readwrite');
       if (content) transaction.objectStore(STORE_NAME).put({ fileName, content });
       else transaction.objectStore(STORE_NAME).delete(fileName);
       transaction.commit();
+      endTiming();
     },
   });
 
   return {
     ...fileStore,
     getUri(fileName) {
+      const endTiming = startStandInTiming();
       const url =
         blobUrls.get(fileName) ??
         URL.createObjectURL(new Blob([fileStore.getContent(fileName) ?? ''], { type: 'video/mp4' }));
       blobUrls.set(fileName, url);
+      endTiming();
       return url;
     },
   };

@@ -5,6 +5,7 @@ import type { Database } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { AppDatabase } from '@/services/database';
+import { startStandInTiming } from '../standInTiming';
 
 const SNAPSHOT_KEY = 'preview.database';
 const SAVE_DELAY_MS = 500;
@@ -36,7 +37,10 @@ function createSaveScheduler(connection: Database): () => void {
 
   async function saveToIndexedDb(): Promise<void> {
     const exportedWriteCount = writeCount;
-    await set(SNAPSHOT_KEY, exportSnapshot(connection));
+    const endTiming = startStandInTiming();
+    const snapshot = exportSnapshot(connection);
+    endTiming();
+    await set(SNAPSHOT_KEY, snapshot);
     if (exportedWriteCount < savedWriteCount) return;
     savedWriteCount = exportedWriteCount;
     localStorage.removeItem(SNAPSHOT_KEY);
