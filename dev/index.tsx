@@ -11,6 +11,10 @@ import { createDownloadFaultStore } from './downloads/downloadFaults';
 import { exposeStores } from './previewControls';
 
 function createPreviewApp(): ComponentType {
+  // React Native has idle callbacks, and Safari does not.
+  if (typeof requestIdleCallback === 'undefined') {
+    Object.assign(window, { requestIdleCallback: setTimeout, cancelIdleCallback: clearTimeout });
+  }
   const faultStore = createDownloadFaultStore();
   const App = createApp(() => createPreviewServices(faultStore), { onReady: exposeStores });
   return function PreviewApp() {

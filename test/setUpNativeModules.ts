@@ -12,3 +12,6 @@ jest.mock(
 );
 jest.mock('expo-video', () => jest.requireActual('./mocks/expoVideo').expoVideoMock);
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+
+// The presets lack React Native's idle callbacks. The app uses them only to do work early, so here they never fire.
+Object.assign(globalThis, { requestIdleCallback: () => 0, cancelIdleCallback: () => {} });

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { EXERCISES } from '@/catalogue/exercises';
 import { getCatalogueReader } from '@/catalogue/text';
@@ -19,6 +19,10 @@ function getSearchIndex(language: Language): SearchIndex {
 /** The exercises that match `query` in the app's language, best first. It includes blocked exercises. */
 export function useTextSearch(query: string): readonly Exercise[] {
   const language = useLanguage();
-  // The first keystroke builds the index, so that opening a screen does not wait for it.
+  // The index is built when idle, so that neither the screen's opening nor the first keystroke waits for it.
+  useEffect(() => {
+    const requestId = requestIdleCallback(() => getSearchIndex(language));
+    return () => cancelIdleCallback(requestId);
+  }, [language]);
   return useMemo(() => (query === '' ? EXERCISES : searchText(getSearchIndex(language), query)), [language, query]);
 }

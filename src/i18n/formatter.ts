@@ -36,12 +36,22 @@ const LOCALE_TAGS: Record<Language, string> = {
 const SECONDS_PER_MINUTE = 60;
 const BYTES_PER_MEGABYTE = 1_000_000;
 const SMALLEST_SHOWN_MEGABYTES = 0.1;
+const MS_PER_MINUTE = 60_000;
+
+/**
+ * Creating an `Intl.DateTimeFormat` is slow, so it is created once, on first use. It would keep the time zone of its
+ * creation, so it formats in UTC, and each date is shifted by the device's current offset.
+ */
+function createDateFormat(localeTag: string, options: Intl.DateTimeFormatOptions): (date: Date) => string {
+  let dateFormat: Intl.DateTimeFormat | undefined;
+  return (date) => {
+    dateFormat ??= new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC' });
+    return dateFormat.format(date.getTime() - date.getTimezoneOffset() * MS_PER_MINUTE);
+  };
+}
 
 export function createFormatter(language: Language, t: Translate): Formatter {
   const localeTag = LOCALE_TAGS[language];
-  // An `Intl.DateTimeFormat` keeps the time zone of its creation, so none is cached.
-  const createDateFormat = (options: Intl.DateTimeFormatOptions) => (date: Date) =>
-    date.toLocaleString(localeTag, options);
 
   return {
     clock: (seconds) =>
@@ -58,11 +68,11 @@ export function createFormatter(language: Language, t: Translate): Formatter {
       const megabytes = byteCount > 0 ? Math.max(SMALLEST_SHOWN_MEGABYTES, byteCount / BYTES_PER_MEGABYTE) : 0;
       return t('common.megabytes', { size: megabytes.toLocaleString(localeTag, { maximumFractionDigits: 1 }) });
     },
-    day: createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
-    date: createDateFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
-    month: createDateFormat({ month: 'long', year: 'numeric' }),
-    weekdayInitial: createDateFormat({ weekday: 'narrow' }),
-    time: createDateFormat({ hour: 'numeric', minute: '2-digit' }),
+    day: createDateFormat(localeTag, { weekday: 'long', day: 'numeric', month: 'long' }),
+    date: createDateFormat(localeTag, { day: 'numeric', month: 'long', year: 'numeric' }),
+    month: createDateFormat(localeTag, { month: 'long', year: 'numeric' }),
+    weekdayInitial: createDateFormat(localeTag, { weekday: 'narrow' }),
+    time: createDateFormat(localeTag, { hour: 'numeric', minute: '2-digit' }),
     facts: (parts) => parts.filter(Boolean).join(' · '),
   };
 }

@@ -1,13 +1,14 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { useReducedMotion } from '@/theme/reducedMotion';
 import { useTheme, type Theme } from '@/theme/theme';
 
 import { LAZY_SCREENS } from './lazyScreens';
+import { preloadLibraries } from './preloadLibraries';
 import type { RootStackParamList, TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -38,6 +39,7 @@ export function AppNavigator(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const isReducedMotion = useReducedMotion();
+  useEffect(() => preloadLibraries(), []);
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation: isReducedMotion ? 'none' : 'default' }}>

@@ -17,6 +17,8 @@ interface CardGridProps<Item> extends Omit<FlashListProps<GridRow<Item>>, 'data'
   ref?: Ref<CardGridHandle<Item>>;
 }
 
+/** Every mounted card re-renders when `items` changes, so only about one row beyond the screen is mounted. */
+const DRAW_DISTANCE = 140;
 /** By default the list follows its first visible row, which would scroll new items away from the top. */
 const POSITION_TRACKING = { disabled: true };
 
@@ -43,6 +45,7 @@ export function CardGrid<Item>({ items, renderCard, ...listProps }: CardGridProp
           ))}
         </View>
       )}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={POSITION_TRACKING}
       contentContainerStyle={styles.content}
       {...listProps}

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useTheme } from '@/theme/theme';
 
@@ -13,9 +13,9 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning for screen readers. */
-export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <MaterialCommunityIcons aria-hidden name={ICON_GLYPHS[name]} size={size} color={resolveColor(color, colors)} />
   );
-}
+});

@@ -1,9 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getCourse } from '@/catalogue/courses';
+import { CoverLayout } from '@/components/CoverLayout';
 import { SaveAsMenuSheet } from '@/components/menus/SaveAsMenuSheet';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Text } from '@/components/ui/Text';
@@ -15,14 +18,18 @@ import { calculateTotalSeconds } from '@/domain/course';
 import { listPlayedSteps } from '@/domain/coursePlan';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
+import { COURSE_TINTS } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 
 import { BlockedStepsBanner } from './BlockedStepsBanner';
 import { CourseCautions } from './CourseCautions';
-import { CourseCoverLayout } from './CourseCoverLayout';
+import { CourseCover } from './CourseCover';
 import { CourseStepList } from './CourseStepList';
 import { CourseSummary } from './CourseSummary';
 import { useCoursePlan } from './useCoursePlan';
+
+const COVER_HEIGHT_RATIO = 0.29;
+const MIN_COVER_HEIGHT = 150;
 
 export function CourseDetailScreen({ route, navigation }: RootScreenProps<'CourseDetail'>): ReactElement {
   const course = getCourse(route.params.courseId);
@@ -35,6 +42,7 @@ export function CourseDetailScreen({ route, navigation }: RootScreenProps<'Cours
   const exercises = plan.flatMap((step) => step.playedExercise ?? []);
   const videoIds = exercises.map((exercise) => exercise.videoId);
   const canPlay = steps.length > 0;
+  const coverHeight = Math.max(MIN_COVER_HEIGHT, useWindowDimensions().height * COVER_HEIGHT_RATIO);
   useRequestVideos(videoIds);
 
   function playCourse(): void {
@@ -44,11 +52,22 @@ export function CourseDetailScreen({ route, navigation }: RootScreenProps<'Cours
 
   return (
     <Screen hasTopInset={false}>
-      <CourseCoverLayout
-        course={course}
+      <CoverLayout
         title={title}
+        tint={COURSE_TINTS[course.theme]}
+        cover={<CourseCover course={course} height={coverHeight} />}
+        coverHeight={coverHeight}
         onBack={() => navigation.goBack()}
-        onSaveAsMenu={canPlay ? () => setIsSavingMenu(true) : undefined}
+        action={
+          canPlay && (
+            <IconButton
+              variant="onPicture"
+              icon="addToMenu"
+              label={t('common.saveAsMenu')}
+              onPress={() => setIsSavingMenu(true)}
+            />
+          )
+        }
       >
         <View style={styles.overview}>
           <CourseSummary course={course} exercises={exercises} totalSeconds={calculateTotalSeconds(steps)} />
@@ -56,8 +75,10 @@ export function CourseDetailScreen({ route, navigation }: RootScreenProps<'Cours
           <DownloadProblemNote videoIds={videoIds} />
         </View>
         <CourseStepList plan={plan} />
-        <CourseCautions exercises={exercises} />
-      </CourseCoverLayout>
+        <BelowFold>
+          <CourseCautions exercises={exercises} />
+        </BelowFold>
+      </CoverLayout>
       <ScreenFooter>
         {!canPlay && (
           <Text role="alert" variant="bodyStrong" color="warning" align="center">

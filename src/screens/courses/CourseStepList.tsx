@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeRest } from '@/components/describeRest';
 import { PictureRow } from '@/components/PictureRow';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useBlockLabel } from '@/components/useBlockLabel';
@@ -11,9 +13,13 @@ import { findLastPlayedIndex, type PlannedStep } from '@/domain/coursePlan';
 import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/metrics';
 
+/** The rows that fit on a phone's screen below the cover. */
+const INITIAL_ROW_COUNT = 4;
+
 function StepRow({ step, isLastPlayed }: { step: PlannedStep; isLastPlayed: boolean }): ReactElement {
   const navigation = useNavigation();
-  const { t, format } = useTranslation();
+  const translator = useTranslation();
+  const { t, format } = translator;
   const { getExerciseText } = useCatalogueText();
   const getBlockLabel = useBlockLabel();
   const { exercise, playedExercise, blockReason, seconds, restSeconds } = step;
@@ -26,11 +32,9 @@ function StepRow({ step, isLastPlayed }: { step: PlannedStep; isLastPlayed: bool
   }
 
   function describeTime(): string {
+    if (!isSkipped) return describeRest(restSeconds, isLastPlayed, translator);
     const duration = format.duration(seconds);
-    const rest = format.duration(restSeconds);
-    if (isSkipped) return restSeconds > 0 ? t('courses.timeWithRest', { duration, rest }) : duration;
-    if (isLastPlayed) return t('courses.lastStep');
-    return restSeconds > 0 ? t('courses.thenRest', { duration: rest }) : t('courses.noRest');
+    return restSeconds > 0 ? t('courses.timeWithRest', { duration, rest: format.duration(restSeconds) }) : duration;
   }
 
   return (
@@ -56,12 +60,12 @@ function StepRow({ step, isLastPlayed }: { step: PlannedStep; isLastPlayed: bool
 export function CourseStepList({ plan }: { plan: readonly PlannedStep[] }): ReactElement {
   const { t } = useTranslation();
   const lastPlayedIndex = findLastPlayedIndex(plan);
+  const rows = plan.map((step, index) => <StepRow key={index} step={step} isLastPlayed={index === lastPlayedIndex} />);
   return (
     <Section title={t('courses.stepsTitle')}>
       <View style={styles.list}>
-        {plan.map((step, index) => (
-          <StepRow key={index} step={step} isLastPlayed={index === lastPlayedIndex} />
-        ))}
+        {rows.slice(0, INITIAL_ROW_COUNT)}
+        <BelowFold>{rows.slice(INITIAL_ROW_COUNT)}</BelowFold>
       </View>
     </Section>
   );

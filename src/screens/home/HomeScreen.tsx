@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COURSES } from '@/catalogue/courses';
 import { findExercise } from '@/catalogue/exercises';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { useCurrentHour } from '@/components/useCurrentHour';
@@ -35,7 +36,9 @@ export function HomeScreen(): ReactElement {
         </View>
         <RecommendedCourses playableCourses={playableCourses} date={date} />
         <FeelingSection playableCourses={playableCourses} timeOfDay={getTimeOfDay(date)} />
-        <RecentlyDone today={toLocalDate(date)} />
+        <BelowFold>
+          <RecentlyDone today={toLocalDate(date)} />
+        </BelowFold>
       </ScreenBody>
     </Screen>
   );

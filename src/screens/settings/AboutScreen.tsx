@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -27,26 +28,28 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElem
       <ScreenBody>
         <AboutHero />
         <SafetyAdvice />
-        <Section title={t('settings.about.privacy.title')}>
+        <BelowFold>
+          <Section title={t('settings.about.privacy.title')}>
+            <ListGroup>
+              {PRIVACY_TOPICS.map(({ key, icon }) => (
+                <ListRow
+                  key={key}
+                  icon={icon}
+                  title={t(`settings.about.privacy.${key}Title`)}
+                  description={t(`settings.about.privacy.${key}`)}
+                />
+              ))}
+            </ListGroup>
+          </Section>
           <ListGroup>
-            {PRIVACY_TOPICS.map(({ key, icon }) => (
-              <ListRow
-                key={key}
-                icon={icon}
-                title={t(`settings.about.privacy.${key}Title`)}
-                description={t(`settings.about.privacy.${key}`)}
-              />
-            ))}
+            <ListRow
+              icon="textGuide"
+              title={t('settings.licences.title')}
+              trailing={<Icon name="next" color="textSecondary" />}
+              onPress={() => navigation.navigate('Licences')}
+            />
           </ListGroup>
-        </Section>
-        <ListGroup>
-          <ListRow
-            icon="textGuide"
-            title={t('settings.licences.title')}
-            trailing={<Icon name="next" color="textSecondary" />}
-            onPress={() => navigation.navigate('Licences')}
-          />
-        </ListGroup>
+        </BelowFold>
       </ScreenBody>
     </Screen>
   );

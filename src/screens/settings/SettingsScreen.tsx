@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SoundSettings } from '@/components/SoundSettings';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -31,23 +32,25 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
         <Section title={t('player.sound.title')} titleVariant="overline">
           <SoundSettings />
         </Section>
-        <BlockingSection onOpenBlockedList={() => navigation.navigate('BlockedList')} />
-        <Section title={t('settings.sections.data')} titleVariant="overline">
+        <BelowFold>
+          <BlockingSection onOpenBlockedList={() => navigation.navigate('BlockedList')} />
+          <Section title={t('settings.sections.data')} titleVariant="overline">
+            <ListGroup>
+              <ExportRow />
+              <ImportRow />
+              <ResetRow />
+            </ListGroup>
+          </Section>
           <ListGroup>
-            <ExportRow />
-            <ImportRow />
-            <ResetRow />
+            <ListRow
+              icon="info"
+              title={t('settings.about.title')}
+              description={t('settings.about.description')}
+              trailing={<Icon name="next" color="textSecondary" />}
+              onPress={() => navigation.navigate('About')}
+            />
           </ListGroup>
-        </Section>
-        <ListGroup>
-          <ListRow
-            icon="info"
-            title={t('settings.about.title')}
-            description={t('settings.about.description')}
-            trailing={<Icon name="next" color="textSecondary" />}
-            onPress={() => navigation.navigate('About')}
-          />
-        </ListGroup>
+        </BelowFold>
       </ScreenBody>
     </Screen>
   );
