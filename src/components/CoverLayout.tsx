@@ -5,7 +5,7 @@ import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/i18n/useTranslation';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 
 import { IconButton } from './ui/IconButton';
 import { Text } from './ui/Text';
@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   barBackground: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   barTitle: { flex: 1 },
   cover: { overflow: 'hidden', borderBottomLeftRadius: RADIUS.sheet, borderBottomRightRadius: RADIUS.sheet },
-  content: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, gap: SPACING.xl, padding: SPACING.lg },
+  content: { ...CONTENT_COLUMN_STYLE, gap: SPACING.xl, padding: SPACING.lg },
 });

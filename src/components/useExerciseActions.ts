@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppStores } from '@/stores/hooks';
 
-import { useCatalogueText } from './useCatalogueText';
+import { useExerciseName } from './useExerciseName';
 import { useSave } from './useSave';
 import { useSaveWithUndo } from './useSaveWithUndo';
 
@@ -16,7 +16,7 @@ interface ExerciseActions {
 export function useExerciseActions(): ExerciseActions {
   const { preference } = useAppStores();
   const { t } = useTranslation();
-  const { getExerciseText } = useCatalogueText();
+  const getExerciseName = useExerciseName();
   const save = useSave();
   const saveWithUndo = useSaveWithUndo();
 
@@ -25,7 +25,7 @@ export function useExerciseActions(): ExerciseActions {
     const changeBlocked = (exerciseId: string, isBlocked: boolean): void =>
       saveWithUndo({
         message: t(isBlocked ? 'common.exerciseBlocked' : 'common.exerciseUnblocked', {
-          name: getExerciseText(exerciseId).name,
+          name: getExerciseName(exerciseId),
         }),
         write: () => setBlocked(exerciseId, isBlocked),
         undo: () => setBlocked(exerciseId, !isBlocked),
@@ -46,5 +46,5 @@ export function useExerciseActions(): ExerciseActions {
         });
       },
     };
-  }, [preference, t, getExerciseText, save, saveWithUndo]);
+  }, [preference, t, getExerciseName, save, saveWithUndo]);
 }

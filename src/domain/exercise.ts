@@ -52,3 +52,8 @@ export type ExerciseLookup = (exerciseId: string) => Exercise | undefined;
 export function isFloorPosture(posture: Posture): boolean {
   return posture !== 'standing' && posture !== 'seated';
 }
+
+/** The equipment without the chair of a seated exercise, which its posture already implies. */
+export function listExtraEquipmentIds({ posture, equipmentIds }: Exercise): Exercise['equipmentIds'] {
+  return equipmentIds.filter((equipmentId) => equipmentId !== 'chair' || posture !== 'seated');
+}

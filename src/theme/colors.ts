@@ -71,7 +71,7 @@ export const PICTURE_COLORS = {
   textSecondary: '#44554F',
   /** Fill of a control or badge that lies on a picture. */
   surface: '#FFFFFF',
-  halo: 'rgba(255, 255, 255, 0.45)',
+  overlay: 'rgba(255, 255, 255, 0.45)',
   favourite: '#D23556',
 } as const;
 

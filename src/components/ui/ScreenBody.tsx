@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
 
 interface ScreenBodyProps extends ScrollViewProps {
   /** False when a tab bar or `ScreenFooter` lies below. */
@@ -25,9 +25,7 @@ export function ScreenBody({ hasBottomInset = true, contentContainerStyle, ...pr
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
     gap: SPACING.xxl,

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
 import { createStyles } from '@/theme/theme';
 
 /** Pins a screen's main action above the bottom inset. */
@@ -19,9 +19,7 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
 const useStyles = createStyles(({ colors }) => ({
   footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
   content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     paddingHorizontal: SPACING.lg,
     gap: SPACING.sm,
   },

@@ -3,7 +3,7 @@ import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/i18n/useTranslation';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, RADIUS, SPACING } from '@/theme/metrics';
 import { createStyles } from '@/theme/theme';
 
 import { IconButton } from './IconButton';
@@ -81,9 +81,7 @@ const useStyles = createStyles(({ colors }) => ({
   panelArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.sheet,

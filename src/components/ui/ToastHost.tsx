@@ -2,7 +2,7 @@ import { useEffect, useId, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, RADIUS, SPACING } from '@/theme/metrics';
 import { createStyles, DARK_THEME, ThemeContext } from '@/theme/theme';
 
 import { Button } from './Button';
@@ -64,14 +64,12 @@ const useStyles = createStyles(({ colors }) => ({
     position: 'absolute',
     left: SPACING.lg,
     right: SPACING.lg,
-    alignItems: 'center',
     pointerEvents: 'box-none',
   },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
     borderRadius: RADIUS.tile,

@@ -10,7 +10,6 @@ export const common = {
   close: 'Close',
   cancel: 'Cancel',
   save: 'Save',
-  delete: 'Delete',
   done: 'Done',
   undo: 'Undo',
   retry: 'Retry',

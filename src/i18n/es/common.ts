@@ -12,7 +12,6 @@ export const common: Messages['common'] = {
   close: 'Cerrar',
   cancel: 'Cancelar',
   save: 'Guardar',
-  delete: 'Eliminar',
   done: 'Listo',
   undo: 'Deshacer',
   retry: 'Reintentar',

@@ -12,7 +12,6 @@ export const common: Messages['common'] = {
   close: 'Fermer',
   cancel: 'Annuler',
   save: 'Enregistrer',
-  delete: 'Supprimer',
   done: 'Terminé',
   undo: 'Annuler',
   retry: 'Réessayer',

@@ -12,7 +12,6 @@ export const common: Messages['common'] = {
   close: '閉じる',
   cancel: 'キャンセル',
   save: '保存',
-  delete: '削除',
   done: '完了',
   undo: '元に戻す',
   retry: '再試行',

@@ -12,7 +12,6 @@ export const common: Messages['common'] = {
   close: '닫기',
   cancel: '취소',
   save: '저장',
-  delete: '삭제',
   done: '완료',
   undo: '실행 취소',
   retry: '다시 시도',

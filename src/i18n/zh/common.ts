@@ -12,7 +12,6 @@ export const common: Messages['common'] = {
   close: '关闭',
   cancel: '取消',
   save: '保存',
-  delete: '删除',
   done: '完成',
   undo: '撤销',
   retry: '重试',

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useBlockRules } from '@/stores/hooks';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
 
 import { AvoidedMovements } from './AvoidedMovements';
 import { BlockedRow } from './BlockedRow';
@@ -50,9 +50,7 @@ export function BlockedListScreen({ navigation }: RootScreenProps<'BlockedList'>
 
 const styles = StyleSheet.create({
   content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,

@@ -7,11 +7,12 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useBlockLabel } from '@/components/useBlockLabel';
 import { useCatalogueText } from '@/components/useCatalogueText';
-import { useSaveWithUndo } from '@/components/useSaveWithUndo';
+import { useExerciseActions } from '@/components/useExerciseActions';
+import { useExerciseName } from '@/components/useExerciseName';
 import { type BlockReason, getBlockReason } from '@/domain/blocking';
 import type { Exercise } from '@/domain/exercise';
 import { useTranslation } from '@/i18n/useTranslation';
-import { usePreferenceStore, useSettingsStore } from '@/stores/hooks';
+import { useSettingsStore } from '@/stores/hooks';
 import { SPACING } from '@/theme/metrics';
 
 interface BlockedRowProps {
@@ -29,22 +30,14 @@ function useAvoidedReason(exercise: Exercise | undefined): BlockReason | null {
 
 export function BlockedRow({ exerciseId, onOpen }: BlockedRowProps): ReactElement {
   const { t } = useTranslation();
-  const { getExerciseText, tags } = useCatalogueText();
+  const { tags } = useCatalogueText();
+  const getExerciseName = useExerciseName();
   const { fontScale } = useWindowDimensions();
   const getBlockLabel = useBlockLabel();
-  const saveWithUndo = useSaveWithUndo();
-  const setBlocked = usePreferenceStore((state) => state.setBlocked);
+  const { unblockExercise } = useExerciseActions();
   const exercise = findExercise(exerciseId);
   const avoidedReason = useAvoidedReason(exercise);
-  const name = exercise ? getExerciseText(exerciseId).name : t('common.unknownExercise');
-
-  function unblockExercise(): void {
-    saveWithUndo({
-      message: t('common.exerciseUnblocked', { name }),
-      write: () => setBlocked(exerciseId, false),
-      undo: () => setBlocked(exerciseId, true),
-    });
-  }
+  const name = getExerciseName(exerciseId);
 
   return (
     <Card isPadded={false} style={styles.card}>
@@ -62,7 +55,7 @@ export function BlockedRow({ exerciseId, onOpen }: BlockedRowProps): ReactElemen
         label={t('common.unblock')}
         aria-label={t('blocked.unblockExercise', { name })}
         style={styles.button}
-        onPress={unblockExercise}
+        onPress={() => unblockExercise(exerciseId)}
       />
     </Card>
   );

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { RadioChips } from '@/components/ui/RadioChips';
 import { Text } from '@/components/ui/Text';
 import { WrapRow } from '@/components/ui/WrapRow';
 import { useCatalogueText } from '@/components/useCatalogueText';
@@ -29,19 +30,14 @@ export function CourseFilters({ filter, courseCount, onChange }: CourseFiltersPr
 
   return (
     <View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <View role="radiogroup" aria-label={t('courses.themeFilter')} style={[styles.row, styles.themes]}>
-          {[null, ...THEME_IDS].map((theme) => (
-            <Chip
-              key={theme ?? 'all'}
-              role="radio"
-              label={theme ? tags.theme[theme] : t('courses.allThemes')}
-              isSelected={filter.theme === theme}
-              onPress={() => onChange({ ...filter, theme })}
-            />
-          ))}
-        </View>
-      </ScrollView>
+      <RadioChips
+        label={t('courses.themeFilter')}
+        anyLabel={t('courses.allThemes')}
+        values={THEME_IDS}
+        getLabel={(theme) => tags.theme[theme]}
+        selectedValue={filter.theme}
+        onSelect={(theme) => onChange({ ...filter, theme })}
+      />
       <WrapRow role="group" aria-label={t('courses.durationFilter')} style={styles.row}>
         {DURATION_BANDS.map((band) => (
           <Chip
@@ -63,6 +59,5 @@ export function CourseFilters({ filter, courseCount, onChange }: CourseFiltersPr
 const styles = StyleSheet.create({
   // The vertical padding holds the chips' hit slop.
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-  themes: { flexDirection: 'row', gap: SPACING.sm },
   count: { marginTop: SPACING.sm },
 });

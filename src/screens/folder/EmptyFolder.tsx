@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BackdropCircle } from '@/components/BackdropCircle';
 import { EmptyState } from '@/components/EmptyState';
 import { TrainerPicture } from '@/components/TrainerPicture';
 import { Button } from '@/components/ui/Button';
@@ -10,7 +11,7 @@ import { ScreenBody } from '@/components/ui/ScreenBody';
 import { Text } from '@/components/ui/Text';
 import type { MessageKey } from '@/i18n/messages';
 import { useTranslation } from '@/i18n/useTranslation';
-import { COURSE_TINTS, PICTURE_COLORS } from '@/theme/colors';
+import { COURSE_TINTS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 export type FolderTab = 'favourites' | 'myMenus';
@@ -45,7 +46,7 @@ function PromptCard({ tab, onPress }: { tab: FolderTab; onPress: () => void }): 
   const { titleKey, actionKey, icon, exerciseId, tint } = PROMPTS[tab];
   return (
     <View style={[styles.card, { backgroundColor: tint }]}>
-      <View style={styles.halo} />
+      <BackdropCircle diameter={CIRCLE_DIAMETER} style={styles.circle} />
       <TrainerPicture exerciseId={exerciseId} inset={SPACING.md} style={styles.picture} />
       <View style={styles.text}>
         <Text variant="overline" color="onPictureSecondary">
@@ -97,7 +98,7 @@ export function EmptyFolder({ tab, onCreateMenu }: EmptyFolderProps): ReactEleme
   );
 }
 
-const HALO_SIZE = 220;
+const CIRCLE_DIAMETER = 220;
 /** The title shares the card's width with the picture, so it grows less than other text. */
 const MAX_TITLE_FONT_SCALE = 1.4;
 
@@ -112,15 +113,7 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
     borderRadius: RADIUS.card,
   },
-  halo: {
-    position: 'absolute',
-    right: -48,
-    bottom: -32,
-    width: HALO_SIZE,
-    height: HALO_SIZE,
-    borderRadius: RADIUS.pill,
-    backgroundColor: PICTURE_COLORS.halo,
-  },
+  circle: { right: -48, bottom: -32 },
   picture: { position: 'absolute', top: 0, right: 0, bottom: 0, width: '40%' },
   text: { width: '66%', gap: 6 },
   button: { alignSelf: 'flex-start', paddingRight: SPACING.lg },

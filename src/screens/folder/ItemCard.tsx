@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { findExercise } from '@/catalogue/exercises';
+import { describeRest } from '@/components/describeRest';
 import { PictureRow } from '@/components/PictureRow';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useBlockLabel } from '@/components/useBlockLabel';
+import { useExerciseName } from '@/components/useExerciseName';
 import { getBlockReason } from '@/domain/blocking';
 import type { MenuItem } from '@/domain/menu';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -15,38 +18,34 @@ import { DragHandle } from './DragHandle';
 import type { ListPosition } from './listPosition';
 import { SortableCard } from './SortableCard';
 import type { SortableRow } from './SortableList';
-import { useItemName } from './useItemName';
 
 interface ItemCardProps {
   row: SortableRow<MenuItem>;
   position: ListPosition;
-  /** The rest after the last played item is not part of a run. */
   isLastPlayed: boolean;
   onEdit: () => void;
 }
 
-/** Above this font scale the time moves below the name, which needs the row's width. */
-const LARGE_FONT_SCALE = 1.3;
-
 export function ItemCard({ row, position, isLastPlayed, onEdit }: ItemCardProps): ReactElement {
   const { exerciseId, seconds, restSeconds } = row.item;
-  const { t, format } = useTranslation();
+  const translator = useTranslation();
+  const { t, format } = translator;
   const getBlockLabel = useBlockLabel();
   const rules = useBlockRules();
-  const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
-  const name = useItemName(row.item);
+  const hasLargeText = useHasLargeText();
+  const getExerciseName = useExerciseName();
+  const name = getExerciseName(exerciseId);
   const exercise = findExercise(exerciseId);
   const blockReason = exercise ? getBlockReason(exercise, rules) : null;
   const isSkipped = !exercise || blockReason !== null;
 
-  function describeRest(): string {
-    if (isLastPlayed) return t('courses.lastStep');
-    return restSeconds > 0 ? t('courses.thenRest', { duration: format.duration(restSeconds) }) : t('courses.noRest');
-  }
-
   const facts = isSkipped
     ? [blockReason && getBlockLabel(blockReason), t('folder.skipped')]
-    : [hasLargeText && format.clock(seconds), exercise.isUnilateral && t('courses.bothSides'), describeRest()];
+    : [
+        hasLargeText && format.clock(seconds),
+        exercise.isUnilateral && t('courses.bothSides'),
+        describeRest(restSeconds, isLastPlayed, translator),
+      ];
 
   return (
     <SortableCard isDragged={row.isDragged}>

@@ -4,6 +4,7 @@ import { FormSheet } from '@/components/menus/FormSheet';
 import { attemptMenuWrite } from '@/components/menus/menuWrite';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useExerciseName } from '@/components/useExerciseName';
 import { ITEM_SECONDS_RANGE, parseSeconds, REST_SECONDS_RANGE, type MenuItem } from '@/domain/menu';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useMenuStore } from '@/stores/hooks';
@@ -11,7 +12,6 @@ import { useMenuStore } from '@/stores/hooks';
 import type { ListPosition } from './listPosition';
 import { MoveButtons } from './MoveButtons';
 import { SecondsField } from './SecondsField';
-import { useItemName } from './useItemName';
 import { useMenuActions } from './useMenuActions';
 
 interface ItemSheetProps {
@@ -23,7 +23,8 @@ interface ItemSheetProps {
 
 export function ItemSheet({ menuId, item, position, onClose }: ItemSheetProps): ReactElement {
   const { t } = useTranslation();
-  const name = useItemName(item);
+  const getExerciseName = useExerciseName();
+  const name = getExerciseName(item.exerciseId);
   const updateItem = useMenuStore((state) => state.updateItem);
   const { removeItem } = useMenuActions();
   const [secondsText, setSecondsText] = useState(String(item.seconds));

@@ -10,7 +10,7 @@ import type { Menu } from '@/domain/menu';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { TabScreenProps } from '@/navigation/routes';
 import { useMenuStore, usePreferenceStore } from '@/stores/hooks';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
 
 import { EmptyFolder, type FolderTab } from './EmptyFolder';
 import { FavouriteGrid } from './FavouriteGrid';
@@ -70,9 +70,7 @@ export function MyFolderScreen({ navigation }: TabScreenProps<'MyFolder'>): Reac
 
 const styles = StyleSheet.create({
   tabs: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
   },

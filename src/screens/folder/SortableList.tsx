@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
 
 export interface SortableRow<Item> {
   item: Item;
@@ -82,7 +82,7 @@ export function SortableList<Item extends { id: string }>(props: SortableListPro
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  root: { flex: 1, ...CONTENT_COLUMN_STYLE },
   list: { flex: 1 },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxl },
   // The library measures cells to place a dragged row, so the gap is padding inside them.

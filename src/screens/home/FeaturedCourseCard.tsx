@@ -1,30 +1,29 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { BackdropCircle } from '@/components/BackdropCircle';
 import { TrainerPicture } from '@/components/TrainerPicture';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useCatalogueText } from '@/components/useCatalogueText';
 import type { PlayableCourse } from '@/domain/playableCourse';
 import { useTranslation } from '@/i18n/useTranslation';
-import { COURSE_TINTS, PICTURE_COLORS } from '@/theme/colors';
+import { COURSE_TINTS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { useCourseOffer } from './useCourseOffer';
-
-/** Above this font scale the text takes the card's full width and the picture moves beside the button. */
-const LARGE_FONT_SCALE = 1.3;
 
 export function FeaturedCourseCard({ playableCourse }: { playableCourse: PlayableCourse }): ReactElement {
   const { t } = useTranslation();
   const { tags } = useCatalogueText();
   const { title, facts, playLabel, open, play } = useCourseOffer(playableCourse);
-  const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const { theme } = playableCourse.course;
   return (
     <View style={[styles.card, { backgroundColor: COURSE_TINTS[theme] }]}>
-      {!hasLargeText && <View style={styles.halo} />}
+      {!hasLargeText && <BackdropCircle diameter={CIRCLE_DIAMETER} style={styles.circle} />}
       <TrainerPicture
         exerciseId={playableCourse.coverExerciseId}
         inset={SPACING.md}
@@ -55,20 +54,12 @@ export function FeaturedCourseCard({ playableCourse }: { playableCourse: Playabl
   );
 }
 
-const HALO_SIZE = 230;
+const CIRCLE_DIAMETER = 230;
 const SMALL_PICTURE_SIZE = 110;
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: RADIUS.card },
-  halo: {
-    position: 'absolute',
-    right: -44,
-    bottom: -36,
-    width: HALO_SIZE,
-    height: HALO_SIZE,
-    borderRadius: RADIUS.pill,
-    backgroundColor: PICTURE_COLORS.halo,
-  },
+  circle: { right: -44, bottom: -36 },
   picture: { position: 'absolute', top: 0, right: 0, bottom: 0, width: '46%' },
   smallPicture: { top: 'auto', width: '34%', height: SMALL_PICTURE_SIZE },
   // The bottom padding is the room for the Play button, which lies on top.

@@ -58,7 +58,7 @@ export function FeelingSheet({ feeling, playableCourses, timeOfDay, onClose }: F
         )}
       </View>
       <OptionalChoice
-        title={t(feeling === 'achy' ? 'home.feeling.soreArea' : 'home.feeling.bodyArea')}
+        label={t(feeling === 'achy' ? 'home.feeling.soreArea' : 'home.feeling.bodyArea')}
         anyLabel={t('home.feeling.anyArea')}
         values={listBodyAreasFor(feeling)}
         getLabel={(areaId) => tags.bodyArea[areaId]}
@@ -66,7 +66,7 @@ export function FeelingSheet({ feeling, playableCourses, timeOfDay, onClose }: F
         onSelect={setBodyAreaId}
       />
       <OptionalChoice<number>
-        title={t('home.feeling.time')}
+        label={t('home.feeling.time')}
         anyLabel={t('home.feeling.anyTime')}
         values={TIME_LIMITS_SECONDS}
         getLabel={(seconds) => t('home.feeling.upTo', { duration: format.minutes(seconds) })}

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isBeforeStep } from '@/domain/player/playerState';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
 
 import { CountdownRing } from './CountdownRing';
 import { MovementPanel } from './MovementPanel';
@@ -71,9 +71,7 @@ export function ActiveRun({ isCovered }: { isCovered: boolean }): ReactElement {
 const styles = StyleSheet.create({
   screen: {
     flex: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
   },

@@ -19,14 +19,14 @@ const COMPACT_SIZES = { diameter: 116, strokeWidth: 8, clockFontSize: 52, labelF
 /** The first arc of a run loads Reanimated, which must not hold up the screen's opening or the first video. */
 const FIRST_ARC_DELAY_MS = 400;
 
-function useIsArcDue(): boolean {
+function useIsArcMounted(): boolean {
   const isFirstPhase = useRunState((state) => state.phase.id === FIRST_PHASE_ID);
-  const [isDue, setIsDue] = useState(!isFirstPhase);
+  const [isMounted, setIsMounted] = useState(!isFirstPhase);
   useEffect(() => {
-    const timer = setTimeout(() => setIsDue(true), FIRST_ARC_DELAY_MS);
+    const timer = setTimeout(() => setIsMounted(true), FIRST_ARC_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
-  return isDue;
+  return isMounted;
 }
 
 /** The clock of a rest or countdown. */
@@ -39,12 +39,12 @@ export function CountdownRing(): ReactElement {
     ? COMPACT_SIZES
     : REGULAR_SIZES;
   const color = resolveColor(colorRole, colors);
-  const isArcDue = useIsArcDue();
+  const isArcMounted = useIsArcMounted();
 
   return (
     <View style={[styles.ring, { width: diameter, height: diameter }]}>
       <View style={[styles.track, { borderWidth: strokeWidth, borderColor: color }]} />
-      {isArcDue && <RingArc diameter={diameter} strokeWidth={strokeWidth} color={color} />}
+      {isArcMounted && <RingArc diameter={diameter} strokeWidth={strokeWidth} color={color} />}
       <Text
         variant="overline"
         color={colorRole}

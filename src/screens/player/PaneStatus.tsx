@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   badgeRow: { paddingHorizontal: SPACING.md, backgroundColor: PICTURE_COLORS.background },
   filledBadgeRow: { paddingTop: SPACING.md },
   overlay: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
-  dimmed: { backgroundColor: PICTURE_COLORS.halo },
+  dimmed: { backgroundColor: PICTURE_COLORS.overlay },
   side: {
     position: 'absolute',
     top: SPACING.md,

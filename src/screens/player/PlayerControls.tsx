@@ -38,7 +38,7 @@ export function PlayerControls(): ReactElement {
   return (
     <View style={styles.controls}>
       {renderSideButton(left)}
-      <View style={styles.halo}>
+      <View style={styles.mainButtonRing}>
         <IconButton
           variant="primary"
           icon={isPaused ? 'play' : 'pause'}
@@ -61,5 +61,5 @@ const useStyles = createStyles(({ colors }) => ({
     marginTop: 'auto',
     paddingTop: 6,
   },
-  halo: { padding: SPACING.xs, borderRadius: RADIUS.pill, backgroundColor: colors.primaryContainer },
+  mainButtonRing: { padding: SPACING.xs, borderRadius: RADIUS.pill, backgroundColor: colors.primaryContainer },
 }));

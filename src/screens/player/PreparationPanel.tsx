@@ -5,6 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { WrapRow } from '@/components/ui/WrapRow';
 import { useCatalogueText } from '@/components/useCatalogueText';
+import { listExtraEquipmentIds } from '@/domain/exercise';
 import { getStep } from '@/domain/player/playerState';
 import { REST_EXTENSION_SECONDS } from '@/domain/player/timing';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -31,9 +32,7 @@ export function PreparationPanel({ onOpenSheet }: { onOpenSheet: (kind: StepShee
   const hasUndismissedCautions = useHasUndismissedCautions(exercise.id);
   const dispatch = useDispatch();
 
-  const equipmentLabels = exercise.equipmentIds
-    .filter((equipmentId) => equipmentId !== 'chair' || exercise.posture !== 'seated')
-    .map((equipmentId) => tags.equipment[equipmentId]);
+  const equipmentLabels = listExtraEquipmentIds(exercise).map((equipmentId) => tags.equipment[equipmentId]);
 
   return (
     <FadeIn style={[styles.panel, isLandscape && styles.row]}>

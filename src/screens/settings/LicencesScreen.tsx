@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
 import { createStyles } from '@/theme/theme';
 
 import licences from './licences.json';
@@ -60,7 +60,7 @@ export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>): Rea
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  content: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  content: { ...CONTENT_COLUMN_STYLE },
   introduction: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
   licenceText: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   row: { borderTopWidth: 1, borderColor: colors.border },

@@ -1,5 +1,5 @@
 import { getCatalogueReader } from '@/catalogue/text';
-import type { Exercise } from '@/domain/exercise';
+import { listExtraEquipmentIds, type Exercise } from '@/domain/exercise';
 import type { Language } from '@/domain/language';
 import type { Cue } from '@/domain/player/cues';
 import { getTranslator } from '@/i18n/translator';
@@ -11,13 +11,12 @@ function createUtterances(priority: Utterance['priority'], texts: readonly strin
 }
 
 /** The posture, then each support that the posture does not already imply. */
-function describeSetup({ posture, equipmentIds }: Exercise, language: Language): Utterance[] {
+function describeSetup(exercise: Exercise, language: Language): Utterance[] {
   const { t } = getTranslator(language);
-  const supports = equipmentIds
+  const supports = listExtraEquipmentIds(exercise)
     .filter((equipmentId) => equipmentId !== 'mat')
-    .filter((equipmentId) => equipmentId !== 'chair' || posture !== 'seated')
     .map((equipmentId) => t(`voice.support.${equipmentId}`));
-  return createUtterances('normal', [t(`voice.posture.${posture}`), ...supports]);
+  return createUtterances('normal', [t(`voice.posture.${exercise.posture}`), ...supports]);
 }
 
 function describeStart(cue: Extract<Cue, { kind: 'start' }>, language: Language): Utterance[] {
