@@ -13,7 +13,7 @@ export interface Posture {
   props: Props;
 }
 
-type SharedOptions = Pick<Movement, 'camera' | 'isDynamic' | 'allowsSliding' | 'isSequence'> &
+type SharedOptions = Pick<Movement, 'camera' | 'posterFraming' | 'isDynamic' | 'allowsSliding' | 'isSequence'> &
   Partial<Pick<Movement, 'highlights' | 'props' | 'base'>>;
 
 interface MovementOptions extends SharedOptions, Pick<Movement, 'duration' | 'posterTime' | 'keyframes' | 'hold'> {

@@ -20,3 +20,7 @@ describe('fingerprintClip', () => {
 test('fingerprintThumbnail changes with the poster time', () => {
   expect(fingerprintThumbnail({ ...squat, posterTime: 0 })).not.toBe(fingerprintThumbnail(squat));
 });
+
+test('fingerprintThumbnail changes with the poster framing', () => {
+  expect(fingerprintThumbnail({ ...squat, posterFraming: 'lowerLegs' })).not.toBe(fingerprintThumbnail(squat));
+});

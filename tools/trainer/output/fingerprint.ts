@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { BONES } from '../rig/bones';
 import { sampleFrame, sampleFrames, type Frame } from '../rig/frame';
-import type { Movement } from '../rig/movement';
+import { applyPosterFraming, type Movement } from '../rig/movement';
 
 /** Increase a version after any change to the model, the rendering or the encoding that should reach those files. */
 const CLIP_RENDERER_VERSION = 1;
@@ -35,5 +35,6 @@ export function fingerprintClip(movement: Movement): string {
 }
 
 export function fingerprintThumbnail(movement: Movement): string {
-  return hashFrames(movement, [sampleFrame(movement, movement.posterTime)], { version: THUMBNAIL_RENDERER_VERSION });
+  const frame = sampleFrame(movement, movement.posterTime);
+  return hashFrames(applyPosterFraming(movement), [frame], { version: THUMBNAIL_RENDERER_VERSION });
 }

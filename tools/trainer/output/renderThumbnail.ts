@@ -4,7 +4,7 @@ import type { Models } from '../model/buildModels';
 import { fitShot } from '../rendering/framing';
 import { createScene } from '../rendering/scene';
 import { sampleFrame } from '../rig/frame';
-import type { Movement } from '../rig/movement';
+import { applyPosterFraming, type Movement } from '../rig/movement';
 import { describeRawInput, runFfmpeg } from './ffmpeg';
 import { extractAlpha, findContentBounds } from './matting';
 
@@ -30,10 +30,10 @@ function fadeTopEdge(rgba: Uint8ClampedArray): void {
 /** Renders the poster pose as a WebP with alpha, trimmed to its content. */
 export async function renderThumbnail(models: Models, movement: Movement): Promise<RenderedThumbnail> {
   const frame = sampleFrame(movement, movement.posterTime);
-  const shot = fitShot(movement, [frame]);
+  const shot = fitShot(applyPosterFraming(movement), [frame]);
   const renderOver = async (background: Triple) => {
     const options = { shot, size: CANVAS_SIZE, supersampling: SUPERSAMPLING, background, isCompact: true };
-    const renderFrame = await createScene(models, movement, options);
+    const renderFrame = await createScene(models, applyPosterFraming(movement), options);
     return new Uint8Array(renderFrame(frame).buffer);
   };
   const rgba = extractAlpha(await renderOver([0, 0, 0]), await renderOver([255, 255, 255]));

@@ -35,6 +35,8 @@ export interface Movement {
   duration: number;
   /** Time of the thumbnail's pose. */
   posterTime: number;
+  /** Replaces `camera.framing` in the thumbnail. */
+  posterFraming?: Framing;
   /** Seconds, on whole frames. The pose is identical at both ends, so the player can repeat the range. */
   hold?: { start: number; end: number };
   camera: Camera;
@@ -51,4 +53,9 @@ export interface Movement {
   isSequence?: boolean;
   /** The exercise has no visible motion and only its thumbnail is rendered. */
   isStill?: boolean;
+}
+
+export function applyPosterFraming(movement: Movement): Movement {
+  const { camera, posterFraming } = movement;
+  return posterFraming ? { ...movement, camera: { ...camera, framing: posterFraming } } : movement;
 }

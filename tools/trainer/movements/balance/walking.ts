@@ -109,6 +109,7 @@ export const BALANCE_WALKING: Record<string, Movement> = {
   }),
   'toe-walk': defineMovement(BESIDE_WALL, {
     camera: { azimuth: 82, elevation: 5 },
+    posterFraming: 'lowerLegs',
     highlights: ['calves'],
     posterTime: 3.4,
     ...createReturnWalk({
@@ -120,6 +121,7 @@ export const BALANCE_WALKING: Record<string, Movement> = {
   }),
   'heel-walk': defineMovement(BESIDE_WALL, {
     camera: { azimuth: 82, elevation: 5 },
+    posterFraming: 'lowerLegs',
     highlights: ['shins'],
     posterTime: 3.4,
     ...createReturnWalk({
@@ -156,6 +158,7 @@ export const BALANCE_WALKING: Record<string, Movement> = {
   }),
   'backward-heel-to-toe-walk': defineMovement(standBesideWall('R', FINGERTIP_WALL_DISTANCE), {
     camera: { azimuth: 68, elevation: 10 },
+    posterFraming: 'lowerLegs',
     highlights: ['calves', 'outerHips'],
     base: { handR: FINGERTIPS_ON_WALL, foot: pinFoot({ x: NARROW_HALF_WIDTH }) },
     isSequence: true,
