@@ -129,18 +129,6 @@ describe('a course', () => {
     expect(screen.queryByText(DOWNLOAD_NOTE)).toBeNull();
   });
 
-  test('rotating keeps the step and time, and repeats no cue', async () => {
-    const { services } = await openPlayer(COURSE);
-    await advanceSeconds(23);
-    const cuesBefore = [...services.tonePlayer.tones, ...services.speech.utterances];
-    const portrait = Dimensions.get('window');
-    act(() => Dimensions.set({ window: { ...portrait, width: portrait.height, height: portrait.width } }));
-
-    expect(getClock()).toHaveTextContent('12');
-    expect([...services.tonePlayer.tones, ...services.speech.utterances]).toEqual(cuesBefore);
-    act(() => Dimensions.set({ window: portrait }));
-  });
-
   test('Home offers Continue at the same step after the process is killed', async () => {
     const { services, unmount } = await openPlayer(COURSE);
     await advanceSeconds(126);
@@ -148,6 +136,31 @@ describe('a course', () => {
     const { user } = await renderApp({ services });
     await user.press(screen.getByRole('button', { name: 'Continue' }));
     expect(screen.getByText(/^Step 4 of 5/)).toBeOnTheScreen();
+  });
+});
+
+describe('rotating', () => {
+  const portrait = Dimensions.get('window');
+  const rotateToLandscape = () =>
+    act(() => Dimensions.set({ window: { ...portrait, width: portrait.height, height: portrait.width } }));
+
+  afterEach(() => {
+    act(() => Dimensions.set({ window: portrait }));
+  });
+
+  test('keeps the remaining time', async () => {
+    await openPlayer(COURSE);
+    await advanceSeconds(23);
+    rotateToLandscape();
+    expect(getClock()).toHaveTextContent('12');
+  });
+
+  test('repeats no cue', async () => {
+    const { services } = await openPlayer(COURSE);
+    await advanceSeconds(23);
+    const cuesBefore = [...services.tonePlayer.tones, ...services.speech.utterances];
+    rotateToLandscape();
+    expect([...services.tonePlayer.tones, ...services.speech.utterances]).toEqual(cuesBefore);
   });
 });
 
