@@ -28,7 +28,7 @@ function useLeftPaneWidth(): number {
 
 /** Every phase and orientation keeps `VideoPane` at one position in the tree, so that its players stay loaded. */
 function PhaseContent(): ReactElement {
-  const { isLandscape } = usePlayerLayout();
+  const { isLandscape, ringPosition } = usePlayerLayout();
   const leftPaneWidth = useLeftPaneWidth();
   const isPreparing = useRunState((state) => isBeforeStep(state.phase));
   const stepIndex = useRunState((state) => state.stepIndex);
@@ -36,7 +36,7 @@ function PhaseContent(): ReactElement {
   const Panel = isPreparing ? PreparationPanel : MovementPanel;
   return (
     <>
-      {isPreparing && !isLandscape && <CountdownRing />}
+      {isPreparing && ringPosition === 'aboveVideo' && <CountdownRing />}
       <VideoPane style={isLandscape && [styles.leftPane, { width: leftPaneWidth }]} />
       <Panel key={stepIndex} onOpenSheet={sheet.open} />
       {sheet.content && <StepSheet kind={sheet.content} onClose={sheet.close} />}

@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { WeekSummary } from '@/components/WeekSummary';
 import { countDoneSteps, getCompletedSeconds, listUnblockedSteps, toCourseStep } from '@/domain/player/progress';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -20,9 +21,10 @@ import { usePlayerLayout } from './usePlayerLayout';
 import { useRun, useRunTitle } from './useRunState';
 
 function StatTile({ value, label }: { value: string; label: string }): ReactElement {
+  const { isCompact } = usePlayerLayout();
   return (
     <Card accessible style={styles.tile}>
-      <Text variant="numeral" align="center">
+      <Text variant="numeral" align="center" style={isCompact && styles.compactValue}>
         {value}
       </Text>
       <Text variant="caption" color="textSecondary" align="center">
@@ -48,6 +50,7 @@ export function Completion(): ReactElement {
   const { t, format } = useTranslation();
   const navigation = useNavigation();
   const { isCompact, isLandscape } = usePlayerLayout();
+  const hasFooterSpace = !useHasLargeText() && !isCompact;
   const { identity, state } = useRun((run) => run);
   const title = useRunTitle();
   const startRun = usePlayerStore((store) => store.startRun);
@@ -102,10 +105,10 @@ export function Completion(): ReactElement {
           )}
         </View>
         <WeekSummary onPress={openHistory} />
-        {isCompact && steps.length > 0 && secondaryAction}
+        {!hasFooterSpace && steps.length > 0 && secondaryAction}
       </ScreenBody>
       <ScreenFooter>
-        {!isCompact && steps.length > 0 && secondaryAction}
+        {hasFooterSpace && steps.length > 0 && secondaryAction}
         <Button size="large" label={t('common.done')} onPress={() => navigation.goBack()} />
       </ScreenFooter>
       <SaveAsMenuSheet
@@ -125,5 +128,6 @@ const styles = StyleSheet.create({
   titles: { flexShrink: 1, gap: 2, marginVertical: SPACING.xs },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   tile: { flexGrow: 1, flexBasis: 130, gap: 0, paddingHorizontal: SPACING.sm },
+  compactValue: { fontSize: 26, lineHeight: 32 },
   retry: { alignSelf: 'flex-start', paddingHorizontal: SPACING.xl },
 });

@@ -35,14 +35,15 @@ export function CountdownRing(): ReactElement {
   const { colors } = useTheme();
   const phaseKind = useRunState((state) => state.phase.kind);
   const colorRole = useRunState(getPhaseColor);
-  const { diameter, strokeWidth, clockFontSize, labelFontSize } = usePlayerLayout().isCompact
-    ? COMPACT_SIZES
-    : REGULAR_SIZES;
+  const { isCompact, ringPosition } = usePlayerLayout();
+  const { diameter, strokeWidth, clockFontSize, labelFontSize } = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
   const color = resolveColor(colorRole, colors);
   const isArcMounted = useIsArcMounted();
 
   return (
-    <View style={[styles.ring, { width: diameter, height: diameter }]}>
+    <View
+      style={[styles.ring, ringPosition === 'aboveVideo' && styles.aboveVideo, { width: diameter, height: diameter }]}
+    >
       <View style={[styles.track, { borderWidth: strokeWidth, borderColor: color }]} />
       {isArcMounted && <RingArc diameter={diameter} strokeWidth={strokeWidth} color={color} />}
       <Text
@@ -63,9 +64,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: SPACING.md,
     paddingTop: SPACING.sm,
   },
+  aboveVideo: { marginBottom: SPACING.md },
   track: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.pill, opacity: 0.16 },
   label: { lineHeight: 18, letterSpacing: 0.8 },
 });

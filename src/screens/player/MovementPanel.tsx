@@ -17,6 +17,8 @@ import { usePlayerLayout } from './usePlayerLayout';
 import { useCurrentExercise, useIsSingleExercise, useRunState } from './useRunState';
 
 const CLOCK_FONT_SIZE = { compact: 58, regular: 80 };
+/** The width of the widest digits, reserved so that the name does not wrap differently as the clock runs. */
+const CLOCK_WIDTH_RATIO = 1.36;
 /** The name shares its line with the clock and does not scroll, so it grows less than other text. */
 const MAX_NAME_FONT_SCALE = 1.35;
 
@@ -30,6 +32,7 @@ export function MovementPanel({ onOpenSheet }: { onOpenSheet: (kind: StepSheetKi
   const hasUndismissedCautions = useHasUndismissedCautions(exercise.id);
   const { name, formTips } = useCatalogueText().getExerciseText(exercise.id);
 
+  const clockFontSize = isCompact ? CLOCK_FONT_SIZE.compact : CLOCK_FONT_SIZE.regular;
   const isSwitching = phase.kind === 'switching';
   return (
     <FadeIn style={[styles.panel, !isLandscape && styles.belowVideo]}>
@@ -50,7 +53,9 @@ export function MovementPanel({ onOpenSheet }: { onOpenSheet: (kind: StepSheetKi
             </Text>
           )}
         </View>
-        <PhaseClock fontSize={isCompact ? CLOCK_FONT_SIZE.compact : CLOCK_FONT_SIZE.regular} />
+        <View style={[styles.clock, { minWidth: clockFontSize * CLOCK_WIDTH_RATIO }]}>
+          <PhaseClock fontSize={clockFontSize} />
+        </View>
       </View>
       <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
         <RunNotices />
@@ -70,6 +75,7 @@ const styles = StyleSheet.create({
   panel: { flexShrink: 1 },
   belowVideo: { paddingTop: SPACING.xs },
   clockRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  clock: { alignItems: 'flex-end' },
   titles: { flex: 1, paddingVertical: SPACING.xs },
   largeName: { fontSize: 25, lineHeight: 31 },
   content: { gap: 10, paddingBottom: SPACING.xs },

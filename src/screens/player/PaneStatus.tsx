@@ -56,7 +56,7 @@ export function PaneStatus({ isAboveTextGuide }: { isAboveTextGuide: boolean }):
       )}
       {isSwitching && !isPaused && (
         <View style={styles.switchMark}>
-          <Icon name="switchSides" size={64} color="onPicture" />
+          <Icon name="switchSides" size={52} color="onPicture" />
         </View>
       )}
     </View>
@@ -66,7 +66,8 @@ export function PaneStatus({ isAboveTextGuide }: { isAboveTextGuide: boolean }):
 const styles = StyleSheet.create({
   badgeRow: { paddingHorizontal: SPACING.md, backgroundColor: PICTURE_COLORS.background },
   filledBadgeRow: { paddingTop: SPACING.md },
-  overlay: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  // In the centre, a mark would cover the trainer's face in a close-up.
+  overlay: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'flex-end', padding: SPACING.lg },
   dimmed: { backgroundColor: PICTURE_COLORS.overlay },
   side: {
     position: 'absolute',
@@ -87,5 +88,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     backgroundColor: PICTURE_COLORS.text,
   },
-  switchMark: { padding: SPACING.xl, borderRadius: RADIUS.pill, backgroundColor: DARK_COLORS.warning },
+  switchMark: { padding: SPACING.lg, borderRadius: RADIUS.pill, backgroundColor: DARK_COLORS.warning },
 });

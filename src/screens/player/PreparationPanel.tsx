@@ -2,11 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { Text } from '@/components/ui/Text';
 import { WrapRow } from '@/components/ui/WrapRow';
-import { useCatalogueText } from '@/components/useCatalogueText';
 import { listExtraEquipmentIds } from '@/domain/exercise';
-import { getStep } from '@/domain/player/playerState';
 import { REST_EXTENSION_SECONDS } from '@/domain/player/timing';
 import { useTranslation } from '@/i18n/useTranslation';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -17,47 +14,44 @@ import { FadeIn } from './FadeIn';
 import { RunNotices } from './RunNotices';
 import { StepCautions, useHasUndismissedCautions } from './StepCautions';
 import type { StepSheetKind } from './StepSheet';
+import { UpcomingStepTitles } from './UpcomingStepTitles';
 import { usePlayerLayout } from './usePlayerLayout';
-import { useDispatch, useIsSingleExercise, useRunState } from './useRunState';
+import { useCurrentExercise, useDispatch, useIsSingleExercise, useRunState } from './useRunState';
+
+/** Titles that share their line with the ring do not scroll, so they grow less. */
+const MAX_TITLE_FONT_SCALE = { pinned: 1.2, scrolling: 1.5 };
 
 /** What comes after the rest or countdown, and how to get into position for it. */
 export function PreparationPanel({ onOpenSheet }: { onOpenSheet: (kind: StepSheetKind) => void }): ReactElement {
   const styles = useStyles();
-  const { t, format } = useTranslation();
-  const { getExerciseText, tags } = useCatalogueText();
-  const { isLandscape } = usePlayerLayout();
-  const { exercise, seconds } = useRunState(getStep);
+  const { t } = useTranslation();
+  const { isLandscape, ringPosition } = usePlayerLayout();
+  const exercise = useCurrentExercise();
   const isResting = useRunState((state) => state.phase.kind === 'resting');
   const isSingleExercise = useIsSingleExercise();
   const hasUndismissedCautions = useHasUndismissedCautions(exercise.id);
   const dispatch = useDispatch();
 
-  const equipmentLabels = listExtraEquipmentIds(exercise).map((equipmentId) => tags.equipment[equipmentId]);
-
   return (
     <FadeIn style={[styles.panel, isLandscape && styles.row]}>
-      {isLandscape && <CountdownRing />}
+      {ringPosition === 'besideDetails' && <CountdownRing />}
+      {ringPosition === 'besideTitles' && (
+        <View style={styles.titleRow}>
+          <UpcomingStepTitles maxFontScale={MAX_TITLE_FONT_SCALE.pinned} />
+          <CountdownRing />
+        </View>
+      )}
       <ScrollView
         persistentScrollbar
         style={isLandscape && styles.rowScrollView}
         contentContainerStyle={styles.content}
       >
-        <View style={[styles.details, !isLandscape && styles.cardBottom]}>
-          <View style={styles.titles}>
-            <Text variant="overline" color="textSecondary">
-              {format.facts([t('player.nextUp'), format.duration(seconds)])}
-            </Text>
-            <Text isHeading variant="heading" maxFontSizeMultiplier={1.5}>
-              {getExerciseText(exercise.id).name}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {format.facts([tags.posture[exercise.posture], ...equipmentLabels])}
-            </Text>
-          </View>
+        <View style={[styles.details, ringPosition === 'aboveVideo' && styles.cardBottom]}>
+          {ringPosition !== 'besideTitles' && <UpcomingStepTitles maxFontScale={MAX_TITLE_FONT_SCALE.scrolling} />}
           <RunNotices />
           {hasUndismissedCautions && !isSingleExercise && <StepCautions isDismissible exerciseId={exercise.id} />}
         </View>
-        <WrapRow style={!isLandscape && styles.centred}>
+        <WrapRow style={ringPosition === 'aboveVideo' && styles.centred}>
           <Chip
             icon="add"
             label={t(isResting ? 'player.moreRest' : 'player.moreTime', { seconds: REST_EXTENSION_SECONDS })}
@@ -90,6 +84,12 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomRightRadius: RADIUS.sheet,
     backgroundColor: colors.card,
   },
-  titles: { gap: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
   centred: { justifyContent: 'center' },
 }));

@@ -17,6 +17,11 @@ export function useHasUndismissedCautions(exerciseId: string): boolean {
   return usePreferenceStore((state) => !state.dismissedCautionIds.has(exerciseId));
 }
 
+/** Japanese and Chinese put no space after a full stop. */
+function joinSentences(sentences: readonly string[]): string {
+  return sentences.join(' ').replaceAll('。 ', '。');
+}
+
 interface StepCautionsProps {
   exerciseId: string;
   isDismissible?: boolean;
@@ -34,7 +39,7 @@ export function StepCautions({ exerciseId, isDismissible = false }: StepCautions
     <View style={styles.notice}>
       <Icon name="caution" size={18} color="warning" />
       <View style={styles.content}>
-        <Text variant="caption">{cautions.join(' ')}</Text>
+        <Text variant="caption">{joinSentences(cautions)}</Text>
         {isDismissible && (
           <Touchable
             hitSlop={(MIN_TOUCH_SIZE - DISMISS_HEIGHT) / 2}

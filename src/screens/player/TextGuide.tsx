@@ -9,8 +9,8 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { PICTURE_COLORS } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 
-/** From this height the steps fit in a size that is legible from the mat. */
-const MIN_LARGE_TEXT_HEIGHT = 340;
+/** From this height the steps fit above the picture, in a size that is legible from the mat. */
+const MIN_STACKED_HEIGHT = 340;
 
 interface TextGuideProps {
   exercise: Exercise;
@@ -21,25 +21,25 @@ interface TextGuideProps {
 export function TextGuide({ exercise, isMirrored }: TextGuideProps): ReactElement {
   const { t } = useTranslation();
   const { steps } = useCatalogueText().getExerciseText(exercise.id);
-  const [hasLargeText, setHasLargeText] = useState(false);
-  const textStyle = hasLargeText ? styles.largeText : styles.text;
+  const [isStacked, setIsStacked] = useState(false);
+  const textStyle = isStacked ? styles.largeText : styles.text;
   return (
     <View
-      style={styles.guide}
-      onLayout={(event) => setHasLargeText(event.nativeEvent.layout.height >= MIN_LARGE_TEXT_HEIGHT)}
+      style={[styles.guide, isStacked && styles.stackedGuide]}
+      onLayout={(event) => setIsStacked(event.nativeEvent.layout.height >= MIN_STACKED_HEIGHT)}
     >
       <TrainerPicture
         exerciseId={exercise.id}
         inset={SPACING.sm}
-        style={[styles.picture, isMirrored && styles.mirrored]}
+        style={[isStacked ? styles.stackedPicture : styles.picture, isMirrored && styles.mirrored]}
       />
       <ScrollView
         persistentScrollbar
         tabIndex={0}
         role="group"
         aria-label={t('common.steps')}
-        style={styles.scrollView}
-        contentContainerStyle={styles.steps}
+        style={isStacked ? styles.stackedScrollView : styles.scrollView}
+        contentContainerStyle={[styles.steps, isStacked && styles.stackedSteps]}
       >
         {steps.map((step, index) => (
           <View key={step} accessible style={styles.step}>
@@ -59,12 +59,16 @@ export function TextGuide({ exercise, isMirrored }: TextGuideProps): ReactElemen
 const styles = StyleSheet.create({
   guide: { flex: 1, flexDirection: 'row', backgroundColor: PICTURE_COLORS.background },
   picture: { width: '34%' },
+  stackedGuide: { flexDirection: 'column-reverse' },
+  stackedPicture: { flex: 1, minHeight: 110 },
+  stackedScrollView: { flexGrow: 0, flexShrink: 1 },
+  stackedSteps: { paddingLeft: SPACING.lg, paddingBottom: 0, gap: SPACING.xs },
   mirrored: { transform: [{ scaleX: -1 }] },
   scrollView: { flex: 1 },
   steps: { flexGrow: 1, justifyContent: 'center', gap: 6, padding: SPACING.md, paddingLeft: 0 },
   step: { flexDirection: 'row', gap: SPACING.sm },
   text: { fontSize: 14, lineHeight: 19 },
-  largeText: { fontSize: 16, lineHeight: 22, marginVertical: 2 },
+  largeText: { fontSize: 16, lineHeight: 22 },
   number: { minWidth: 11 },
   instruction: { flex: 1 },
 });

@@ -13,11 +13,11 @@ import { usePlayerLayout } from './usePlayerLayout';
 import { useCurrentExercise, useIsPaused, useRunState } from './useRunState';
 
 /** The pane shrinks to these heights before the text below it starts to scroll. */
-const MIN_HEIGHT = { compact: { preparing: 120, moving: 184 }, regular: { preparing: 176, moving: 240 } };
+const MIN_HEIGHT = { compact: { preparing: 160, moving: 184 }, regular: { preparing: 192, moving: 290 } };
 
 /** The current clip, with the next one loaded behind it so that a step change shows no blank frame. */
 export function VideoPane({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
-  const { isLandscape, isCompact } = usePlayerLayout();
+  const { isLandscape, isCompact, ringPosition } = usePlayerLayout();
   const exercise = useCurrentExercise();
   const phase = useRunState((state) => state.phase);
   const isPaused = useIsPaused();
@@ -29,11 +29,12 @@ export function VideoPane({ style }: { style: StyleProp<ViewStyle> }): ReactElem
   );
 
   const isPreparing = isBeforeStep(phase);
+  const isCardTop = isPreparing && ringPosition === 'aboveVideo';
   const mountedExercises = nextExercise && nextExercise !== exercise ? [exercise, nextExercise] : [exercise];
   const minHeight = MIN_HEIGHT[isCompact ? 'compact' : 'regular'][isPreparing ? 'preparing' : 'moving'];
 
   return (
-    <View style={[styles.pane, !isLandscape && [{ flex: 1, minHeight }, isPreparing && styles.cardTop], style]}>
+    <View style={[styles.pane, !isLandscape && [{ flex: 1, minHeight }, isCardTop && styles.cardTop], style]}>
       {mountedExercises.map((mountedExercise) => {
         const isCurrent = mountedExercise === exercise;
         return (
