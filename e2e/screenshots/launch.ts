@@ -5,7 +5,16 @@ export const scenes: Scene[] = [
     name: 'storage-failure',
     arrange: async (app) => {
       await app.open({ prepare: () => Promise.reject(new Error('database disk image is malformed')) });
-      await app.page.getByRole('button', { name: /details/ }).click();
+      await app.page.getByRole('button', { name: app.t('common.failure.showDetails') }).click();
+    },
+  },
+  {
+    name: 'crash',
+    arrange: async (app) => {
+      await app.open();
+      // Home throws when it renders this value.
+      await app.page.evaluate(() => window.appStores.history.setState({ recentSessions: undefined }));
+      await app.page.getByText(app.t('common.failure.crashTitle')).waitFor();
     },
   },
 ];

@@ -25,8 +25,11 @@ export function loadScenes(): Scene[] {
 
 export async function waitForStablePicture(page: Page) {
   await page.mouse.move(0, 0);
-  await page.evaluate(() =>
-    Promise.allSettled([...document.images].filter((image) => image.loading !== 'lazy').map((image) => image.decode())),
-  );
   await page.waitForTimeout(TRANSITION_MS);
+  await page.evaluate(() => {
+    const images = [...document.images];
+    // decode() of an off-screen lazy image stays pending.
+    for (const image of images) image.loading = 'eager';
+    return Promise.allSettled(images.map((image) => image.decode()));
+  });
 }

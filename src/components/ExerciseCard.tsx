@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
   pictureArea: { height: 152, paddingTop: SPACING.xl, backgroundColor: PICTURE_COLORS.background },
   dimmed: { opacity: 0.4 },
   videoBadge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
-  caption: { flexGrow: 1, justifyContent: 'space-between', padding: SPACING.md, paddingTop: 10, gap: 6 },
+  caption: { flexGrow: 1, justifyContent: 'space-between', padding: 10, gap: 6 },
   favourite: { position: 'absolute', top: -SPACING.xs, right: 0 },
 });

@@ -30,20 +30,24 @@ const LATIN_STYLES = {
   caption: { fontFamily: BODY, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: BODY_STRONG, fontSize: 11.5, lineHeight: 16 },
   numeralSmall: { fontFamily: HEADING, fontSize: 17, lineHeight: 22, fontVariant: ['tabular-nums'] },
-  numeral: { fontFamily: HEADING_STRONG, fontSize: 34, lineHeight: 40, fontVariant: ['tabular-nums'] },
-  clock: { fontFamily: HEADING_STRONG, fontSize: 76, lineHeight: 82, fontVariant: ['tabular-nums'] },
+  // The font's tabular 1 has a slab serif, which makes a large 11 hard to read.
+  numeral: { fontFamily: HEADING_STRONG, fontSize: 34, lineHeight: 40, fontVariant: ['proportional-nums'] },
+  clock: { fontFamily: HEADING_STRONG, fontSize: 76, lineHeight: 82, fontVariant: ['proportional-nums'] },
 } satisfies Record<string, VariantStyle>;
 
 export type TextVariant = keyof typeof LATIN_STYLES;
 
 const CJK_LANGUAGES: readonly Language[] = ['ja', 'zh', 'ko'];
+/** Full-width glyphs look larger than Latin ones, and a heading would leave its last character on a line alone. */
+const CJK_HEADING_RATIO = 0.92;
 const CJK_MIN_LINE_HEIGHT_RATIO = 1.38;
 
 /** The bundled fonts have no CJK glyphs, so those languages use the system face, except for numerals. */
 function convertToCjkStyle(style: VariantStyle): TextStyle {
   if (style.fontVariant) return style;
   return {
-    fontSize: style.fontSize,
+    fontSize:
+      style.fontSize > LATIN_STYLES.button.fontSize ? Math.round(style.fontSize * CJK_HEADING_RATIO) : style.fontSize,
     fontWeight: FONT_WEIGHTS[style.fontFamily],
     lineHeight: Math.max(style.lineHeight, Math.round(style.fontSize * CJK_MIN_LINE_HEIGHT_RATIO)),
   };
@@ -57,9 +61,18 @@ export function getTextStyle(variant: TextVariant, language: Language): TextStyl
   return (CJK_LANGUAGES.includes(language) ? CJK_STYLES : LATIN_STYLES)[variant];
 }
 
-/** Text that is already large grows less with the system font scale, so that long words still fit a line. */
+const MAX_BODY_FONT_SCALE = 2;
+
+/** Large text grows less with the system font scale, so that long words fit a line and a title stays the largest. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  clock: 1,
+  display: 1.4,
+  numeral: 1.4,
+  title: 1.4,
+  heading: 1.65,
+  subheading: 1.8,
+};
+
 export function getMaxFontScale(variant: TextVariant): number {
-  const { fontSize } = LATIN_STYLES[variant];
-  if (fontSize >= LATIN_STYLES.clock.fontSize) return 1;
-  return fontSize >= LATIN_STYLES.title.fontSize ? 1.4 : 2;
+  return MAX_FONT_SCALES[variant] ?? MAX_BODY_FONT_SCALE;
 }

@@ -35,7 +35,7 @@ export const BACK_CARE_COURSES: readonly CourseDefinition[] = [
     id: 'back-gentle-day',
     theme: 'back-care',
     timesOfDay: ['morning', 'afternoon', 'evening', 'night'],
-    coverExerciseId: 'knee-roll',
+    coverExerciseId: 'pelvic-tilt',
     steps: [
       createStep('belly-breathing', 55, 5),
       createStep('pelvic-tilt', 45, 5),

@@ -7,7 +7,7 @@ export const DESK_REFRESH_COURSES: readonly CourseDefinition[] = [
     id: 'desk-quick-reset',
     theme: 'desk-refresh',
     timesOfDay: ['morning', 'afternoon', 'evening'],
-    coverExerciseId: 'seated-cat-cow',
+    coverExerciseId: 'seated-trunk-turn',
     steps: [
       createStep('shoulder-roll', 30, 5),
       createStep('seated-cat-cow', 35, 5),

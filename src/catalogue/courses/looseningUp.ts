@@ -67,7 +67,7 @@ export const LOOSENING_UP_COURSES: readonly CourseDefinition[] = [
     id: 'loosen-first-day-back',
     theme: 'loosening-up',
     timesOfDay: ['morning', 'afternoon', 'evening'],
-    coverExerciseId: 'seated-trunk-turn',
+    coverExerciseId: 'seated-march',
     steps: [
       createStep('shoulder-roll', 35, 5),
       createStep('seated-heel-toe-rock', 40, 5),

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 
 import { useTranslation } from '@/i18n/useTranslation';
+import { SPACING } from '@/theme/metrics';
 
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -34,7 +35,7 @@ export function FormSheet({ hasUnsavedInput, onClose, footer, ...props }: FormSh
         <>
           {isConfirming && hasUnsavedInput && (
             <Notice tone="caution" title={t('folder.discard.title')} messages={[t('folder.discard.message')]}>
-              <WrapRow>
+              <WrapRow style={styles.answers}>
                 <Button
                   variant="secondary"
                   size="small"
@@ -61,5 +62,6 @@ export function FormSheet({ hasUnsavedInput, onClose, footer, ...props }: FormSh
 }
 
 const styles = StyleSheet.create({
+  answers: { marginTop: SPACING.xs },
   answer: { flexGrow: 1 },
 });

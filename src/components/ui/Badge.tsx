@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACING } from '@/theme/metrics';
+import { getMaxFontScale } from '@/theme/typography';
 
 import type { ControlVariant } from './controlColors';
 import { Icon } from './Icon';
@@ -19,13 +20,22 @@ interface BadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A larger badge would cover the trainer. */
+const MAX_ON_PICTURE_FONT_SCALE = 1.3;
+
 export function Badge({ label, icon, variant = 'secondary', style }: BadgeProps): ReactElement {
   const { backgroundColor, contentColor } = useControlColors(variant);
   const color = variant === 'secondary' ? 'textSecondary' : contentColor;
+  const isOnPicture = variant === 'onPicture' || variant === 'onPictureStrong';
   return (
     <View style={[styles.badge, { backgroundColor }, style]}>
       {icon && <Icon name={icon} size={13} color={color} />}
-      <Text variant="badge" color={color} style={styles.label}>
+      <Text
+        variant="badge"
+        color={color}
+        maxFontSizeMultiplier={isOnPicture ? MAX_ON_PICTURE_FONT_SCALE : getMaxFontScale('badge')}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -39,7 +49,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     gap: SPACING.xs,
     maxWidth: '100%',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: 7,
     paddingVertical: 3,
     borderRadius: RADIUS.tile,
   },

@@ -59,7 +59,7 @@ export function SheetPanel(props: Omit<SheetProps, 'isVisible'>): ReactElement {
           ) : (
             children
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <View style={[styles.footer, isFullHeight && styles.footerDivider]}>{footer}</View>}
         </Animated.View>
       </View>
     </>
@@ -97,4 +97,5 @@ const useStyles = createStyles(({ colors }) => ({
   title: { flex: 1 },
   body: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, gap: SPACING.lg },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, gap: SPACING.sm },
+  footerDivider: { borderTopWidth: 1, borderColor: colors.border },
 }));

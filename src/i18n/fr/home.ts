@@ -23,7 +23,7 @@ export const home: Messages['home'] = {
   continue: {
     action: 'Reprendre',
     discard: 'Ne pas reprendre',
-    progress: 'Étape %{stepNumber} sur %{stepCount} · encore %{time}',
+    progress: 'Étape %{stepNumber} sur %{stepCount} · reste %{time}',
   },
   feeling: {
     question: 'Comment allez-vous aujourd’hui ?',

@@ -38,11 +38,9 @@ export const CourseCard = memo(function CourseCard({ course }: { course: Course 
         onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
         style={styles.fill}
       >
-        <TrainerPicture
-          exerciseId={course.coverExerciseId}
-          inset={SPACING.md}
-          style={[styles.cover, { backgroundColor: COURSE_TINTS[course.theme] }]}
-        />
+        <View style={[styles.cover, { backgroundColor: COURSE_TINTS[course.theme] }]}>
+          <TrainerPicture exerciseId={course.coverExerciseId} inset={SPACING.sm} style={styles.fill} />
+        </View>
         <View style={styles.marks}>
           <Badge variant="onPicture" label={minutes} />
           {isDownloaded && (
@@ -66,7 +64,8 @@ export const CourseCard = memo(function CourseCard({ course }: { course: Course 
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  cover: { aspectRatio: 4 / 3 },
+  // The top padding keeps the trainer's head clear of the badge.
+  cover: { height: 152, paddingTop: SPACING.xl },
   marks: {
     position: 'absolute',
     top: SPACING.sm,
@@ -77,7 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   downloadMark: { padding: 3, borderRadius: RADIUS.pill, backgroundColor: PICTURE_COLORS.surface },
-  text: { gap: 2, padding: SPACING.md },
+  text: { gap: 2, padding: 10 },
   // Long French and Spanish words must fit one line of a card on a 320 dp screen.
   title: { fontSize: 15, lineHeight: 21 },
 });

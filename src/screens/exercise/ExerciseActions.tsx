@@ -7,6 +7,7 @@ import type { IconName } from '@/components/ui/iconGlyphs';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { WrapRow } from '@/components/ui/WrapRow';
 import { useExerciseActions } from '@/components/useExerciseActions';
 import type { Exercise } from '@/domain/exercise';
@@ -20,8 +21,9 @@ import { StartButton } from './StartButton';
 const MAX_LABEL_FONT_SCALE = 1.3;
 
 function ActionButton({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <Touchable onPress={onPress} style={styles.action}>
+    <Touchable onPress={onPress} style={[styles.action, !hasLargeText && styles.narrowAction]}>
       <Icon name={icon} size={24} />
       <Text variant="badge" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {label}
@@ -55,12 +57,13 @@ const styles = StyleSheet.create({
   row: { justifyContent: 'space-evenly' },
   action: {
     alignItems: 'center',
-    justifyContent: 'center',
+    alignSelf: 'flex-start',
     gap: 2,
     minWidth: 60,
-    maxWidth: 100,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.xs,
+    padding: SPACING.xs,
     borderRadius: RADIUS.tile,
   },
+  // A long label wraps, so that Start stays on the same line.
+  narrowAction: { maxWidth: 100 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { WrapRow } from '@/components/ui/WrapRow';
@@ -14,15 +14,19 @@ const SITUATION_CHIPS = [
   { situationId: 'before-bed', name: 'beforeBed' },
 ] as const;
 
+/** In a narrower window the icons would push the third chip onto a second line. */
+const MIN_WIDTH_WITH_ICONS = 360;
+
 export function SituationChips(): ReactElement {
   const { t } = useTranslation();
   const openSearch = useOpenSearch();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
   return (
     <WrapRow>
       {SITUATION_CHIPS.map(({ situationId, name }) => (
         <Chip
           key={situationId}
-          icon={name}
+          icon={hasIcons ? name : undefined}
           label={t(`home.situation.${name}`)}
           onPress={() => openSearch({ situationIds: [situationId] })}
           style={styles.chip}
