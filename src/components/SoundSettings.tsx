@@ -20,29 +20,34 @@ export function SoundSettings(): ReactElement {
   return (
     <ListGroup>
       <SwitchRow
+        icon="mute"
         title={t('player.sound.mute')}
         description={t('player.sound.muteHint')}
         isOn={settings.isMuted}
         onChange={(isMuted) => saveSettings({ isMuted })}
       />
       <SwitchRow
+        icon="voice"
         title={t('player.sound.voice')}
         description={t(isVoiceMissing ? 'player.sound.noVoice' : 'player.sound.voiceHint')}
         isOn={settings.isVoiceEnabled}
         onChange={(isVoiceEnabled) => saveSettings({ isVoiceEnabled })}
       />
       <SwitchRow
+        icon="tones"
         title={t('player.sound.tones')}
         description={t('player.sound.tonesHint')}
         isOn={settings.areTonesEnabled}
         onChange={(areTonesEnabled) => saveSettings({ areTonesEnabled })}
       />
       <SwitchRow
+        icon="vibration"
         title={t('player.sound.vibration')}
         isOn={settings.isVibrationEnabled}
         onChange={(isVibrationEnabled) => saveSettings({ isVibrationEnabled })}
       />
       <SwitchRow
+        icon="time"
         title={t('player.sound.longerRests')}
         description={t('player.sound.longerRestsHint', { seconds: LONGER_REST_SECONDS })}
         isOn={settings.hasLongerRests}

@@ -32,12 +32,12 @@ export function WeekSummary({ onPress }: WeekSummaryProps): ReactElement {
   const content = (
     <>
       <View style={styles.titleRow}>
-        <Text variant="bodyStrong" style={styles.title}>
-          {t('history.thisWeek')}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {format.facts([t('history.dayCount', { count: activeDates.size }), format.minutes(completedSeconds)])}
-        </Text>
+        <View style={styles.titles}>
+          <Text variant="bodyStrong">{t('history.thisWeek')}</Text>
+          <Text variant="caption" color="textSecondary">
+            {format.facts([t('history.dayCount', { count: activeDates.size }), format.minutes(completedSeconds)])}
+          </Text>
+        </View>
         {onPress && <Icon name="next" size={18} color="textSecondary" />}
       </View>
       <View aria-hidden style={styles.days}>
@@ -73,8 +73,15 @@ const MARK_SIZE = 32;
 
 const useStyles = createStyles(({ colors }) => ({
   content: { padding: SPACING.lg, gap: SPACING.md },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
-  title: { flexGrow: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   days: { flexDirection: 'row', justifyContent: 'space-between' },
   day: { alignItems: 'center', gap: SPACING.xs },
   mark: {

@@ -32,7 +32,13 @@ const LATIN_STYLES = {
   numeralSmall: { fontFamily: HEADING, fontSize: 17, lineHeight: 22, fontVariant: ['tabular-nums'] },
   // The font's tabular 1 has a slab serif, which makes a large 11 hard to read.
   numeral: { fontFamily: HEADING_STRONG, fontSize: 34, lineHeight: 40, fontVariant: ['proportional-nums'] },
-  clock: { fontFamily: HEADING_STRONG, fontSize: 76, lineHeight: 82, fontVariant: ['proportional-nums'] },
+  clock: {
+    fontFamily: HEADING_STRONG,
+    fontSize: 76,
+    lineHeight: 82,
+    letterSpacing: 2,
+    fontVariant: ['proportional-nums'],
+  },
 } satisfies Record<string, VariantStyle>;
 
 export type TextVariant = keyof typeof LATIN_STYLES;

@@ -55,6 +55,9 @@ export const ICON_GLYPHS = {
   textGuide: 'text-box-outline',
   time: 'clock-outline',
   tip: 'lightbulb-on-outline',
+  tones: 'music-note-outline',
+  vibration: 'vibrate',
+  voice: 'account-voice',
   wifi: 'wifi',
 } as const;
 

@@ -58,7 +58,7 @@ export const home = {
     anyTime: 'Any length',
     upTo: 'Up to %{duration}',
     noRefinedMatch: 'No playable course fits this area and time. Allow more time or choose another area.',
-    allBlocked: 'The steps that would suit you are all blocked. You can unblock some in Settings.',
+    allBlocked: 'The steps that would suit you are all blocked.',
     showExercises: 'See matching exercises',
   },
   recentlyDone: 'Recently done',

@@ -60,7 +60,7 @@ export const home: Messages['home'] = {
     anyTime: 'Sin límite',
     upTo: 'Hasta %{duration}',
     noRefinedMatch: 'Ninguna rutina disponible encaja con esta zona y este tiempo. Elige más tiempo u otra zona.',
-    allBlocked: 'Todos los pasos que te irían bien están bloqueados. Puedes desbloquear algunos en Ajustes.',
+    allBlocked: 'Todos los pasos que te irían bien están bloqueados.',
     showExercises: 'Ver ejercicios adecuados',
   },
   recentlyDone: 'Actividad reciente',

@@ -61,7 +61,7 @@ export const home: Messages['home'] = {
     upTo: '%{duration} max.',
     noRefinedMatch:
       'Aucune séance disponible ne correspond à cette zone et à cette durée. Prévoyez plus de temps ou choisissez une autre zone.',
-    allBlocked: 'Les étapes qui vous conviendraient sont toutes bloquées. Vous pouvez en débloquer dans les réglages.',
+    allBlocked: 'Les étapes qui vous conviendraient sont toutes bloquées.',
     showExercises: 'Voir les exercices adaptés',
   },
   recentlyDone: 'Activité récente',

@@ -5,8 +5,8 @@ export const history: Messages['history'] = {
   openHint: '履歴を開きます',
   thisWeek: '今週',
   dayCount: {
-    one: '%{count}日',
-    other: '%{count}日',
+    one: '%{count}日間',
+    other: '%{count}日間',
   },
   today: '今日',
   yesterday: '昨日',

@@ -60,7 +60,7 @@ export const home: Messages['home'] = {
     anyTime: '指定なし',
     upTo: '%{duration}以内',
     noRefinedMatch: 'この部位と時間に合う、再生できるコースはありません。時間を延ばすか、別の部位を選んでください。',
-    allBlocked: '今の調子に合う種目は、すべてブロックされています。設定から解除できます。',
+    allBlocked: '今の調子に合う種目は、すべてブロックされています。',
     showExercises: '合う種目をさがす',
   },
   recentlyDone: '最近の運動',

@@ -59,7 +59,7 @@ export const home: Messages['home'] = {
     anyTime: '상관없음',
     upTo: '%{duration} 이내',
     noRefinedMatch: '이 부위와 시간에 맞는 재생 가능한 코스가 없어요. 시간을 늘리거나 다른 부위를 골라 보세요.',
-    allBlocked: '지금 컨디션에 맞는 운동이 모두 차단되어 있어요. 설정에서 차단을 해제할 수 있어요.',
+    allBlocked: '지금 컨디션에 맞는 운동이 모두 차단되어 있어요.',
     showExercises: '맞는 운동 보기',
   },
   recentlyDone: '최근 운동',

@@ -58,7 +58,7 @@ export const home: Messages['home'] = {
     anyTime: '不限',
     upTo: '%{duration}以内',
     noRefinedMatch: '没有符合该部位和时长且可播放的课程。请放宽时长或换个部位。',
-    allBlocked: '适合你的动作都已被屏蔽。可以在设置中取消屏蔽。',
+    allBlocked: '适合你的动作都已被屏蔽。',
     showExercises: '查看适合的动作',
   },
   recentlyDone: '最近练过',

@@ -60,7 +60,7 @@ const SMALL_PICTURE_SIZE = 110;
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: RADIUS.card },
   circle: { right: -44, bottom: -36 },
-  picture: { position: 'absolute', top: 0, right: 0, bottom: 0, width: '46%' },
+  picture: { position: 'absolute', top: 0, right: 0, bottom: 0, width: '46%', maxWidth: 190 },
   smallPicture: { top: 'auto', width: '34%', height: SMALL_PICTURE_SIZE },
   // The bottom padding is the room for the Play button, which lies on top.
   body: { minHeight: 204, padding: SPACING.xl, paddingBottom: 84 },

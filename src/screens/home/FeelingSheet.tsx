@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,6 +33,7 @@ interface FeelingSheetProps {
 export function FeelingSheet({ feeling, playableCourses, timeOfDay, onClose }: FeelingSheetProps): ReactElement {
   const { t, format } = useTranslation();
   const { tags } = useCatalogueText();
+  const navigation = useNavigation();
   const openSearch = useOpenSearch();
   const [bodyAreaId, setBodyAreaId] = useState<BodyAreaId | null>(null);
   const [maxSeconds, setMaxSeconds] = useState<number | null>(null);
@@ -44,6 +46,11 @@ export function FeelingSheet({ feeling, playableCourses, timeOfDay, onClose }: F
     openSearch(getFeelingFilters(query));
   };
 
+  const openBlockedList = (): void => {
+    onClose();
+    navigation.navigate('BlockedList');
+  };
+
   return (
     <Sheet isVisible title={t(`home.feeling.title.${feeling}`)} onClose={onClose}>
       {feeling === 'achy' && <Notice tone="caution" messages={[t('home.feeling.seekCare')]} />}
@@ -54,7 +61,17 @@ export function FeelingSheet({ feeling, playableCourses, timeOfDay, onClose }: F
           </CourseOfferRow>
         ))}
         {matches.length === 0 && (
-          <Notice tone="info" messages={[t(isRefined ? 'home.feeling.noRefinedMatch' : 'home.feeling.allBlocked')]} />
+          <Notice tone="info" messages={[t(isRefined ? 'home.feeling.noRefinedMatch' : 'home.feeling.allBlocked')]}>
+            {!isRefined && (
+              <Button
+                variant="link"
+                size="small"
+                label={t('common.blockedList')}
+                onPress={openBlockedList}
+                style={styles.link}
+              />
+            )}
+          </Notice>
         )}
       </View>
       <OptionalChoice
@@ -79,5 +96,6 @@ export function FeelingSheet({ feeling, playableCourses, timeOfDay, onClose }: F
 }
 
 const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start', paddingHorizontal: 0 },
   matches: { gap: SPACING.sm },
 });

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { getTimeOfDay } from '@/domain/timeOfDay';
 import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/metrics';
+import { getMaxFontScale } from '@/theme/typography';
 
 const NOON_HOUR = 12;
 
@@ -19,7 +20,7 @@ export function HomeHeader({ date }: { date: Date }): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <Text variant="overline" color="textSecondary">
+        <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={getMaxFontScale('title')}>
           {format.day(date)}
         </Text>
         <Text isHeading variant="title">

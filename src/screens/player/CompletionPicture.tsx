@@ -13,7 +13,7 @@ import { usePlayerLayout } from './usePlayerLayout';
 /** An upright full-body picture, which suits the round frame whatever was played. */
 const PICTURE_EXERCISE_ID = 'arm-circle';
 const DIAMETER = { compact: 132, regular: 208 };
-const PICTURE_INSET_RATIO = 0.08;
+const PICTURE_INSET_RATIO = 0.13;
 const CHECK_MARK_RATIO = 0.15;
 
 export function CompletionPicture(): ReactElement {

@@ -25,7 +25,7 @@ const MAX_NAME_FONT_SCALE = 1.35;
 /** The name and clock of the current movement, above the text that scrolls when space is short. */
 export function MovementPanel({ onOpenSheet }: { onOpenSheet: (kind: StepSheetKind) => void }): ReactElement {
   const { t } = useTranslation();
-  const { isCompact, isLandscape } = usePlayerLayout();
+  const { isCompact, isLandscape, areActionsFirst } = usePlayerLayout();
   const exercise = useCurrentExercise();
   const phase = useRunState((state) => state.phase);
   const isSingleExercise = useIsSingleExercise();
@@ -58,13 +58,14 @@ export function MovementPanel({ onOpenSheet }: { onOpenSheet: (kind: StepSheetKi
         </View>
       </View>
       <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
+        {areActionsFirst && <StepActions onOpenSheet={onOpenSheet} />}
         <RunNotices />
         {hasUndismissedCautions ? (
           <StepCautions exerciseId={exercise.id} />
         ) : (
           <Text color="textSecondary">{formTips.at(phase.isSecondSide ? -1 : 0)}</Text>
         )}
-        <StepActions onOpenSheet={onOpenSheet} />
+        {!areActionsFirst && <StepActions onOpenSheet={onOpenSheet} />}
         {!isSingleExercise && <NextUp />}
       </ScrollView>
     </FadeIn>

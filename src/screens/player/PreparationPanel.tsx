@@ -25,12 +25,27 @@ const MAX_TITLE_FONT_SCALE = { pinned: 1.2, scrolling: 1.5 };
 export function PreparationPanel({ onOpenSheet }: { onOpenSheet: (kind: StepSheetKind) => void }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isLandscape, ringPosition } = usePlayerLayout();
+  const { isLandscape, ringPosition, areActionsFirst } = usePlayerLayout();
   const exercise = useCurrentExercise();
   const isResting = useRunState((state) => state.phase.kind === 'resting');
   const isSingleExercise = useIsSingleExercise();
   const hasUndismissedCautions = useHasUndismissedCautions(exercise.id);
   const dispatch = useDispatch();
+
+  const actions = (
+    <WrapRow style={!areActionsFirst && styles.centred}>
+      <Chip
+        icon="add"
+        label={t(isResting ? 'player.moreRest' : 'player.moreTime', { seconds: REST_EXTENSION_SECONDS })}
+        onPress={() => dispatch({ type: 'extendRest' })}
+      />
+      {isSingleExercise ? (
+        <Chip icon="skipForward" label={t('player.startNow')} onPress={() => dispatch({ type: 'skip' })} />
+      ) : (
+        <Chip icon="howTo" label={t('player.howTo')} onPress={() => onOpenSheet('howTo')} />
+      )}
+    </WrapRow>
+  );
 
   return (
     <FadeIn style={[styles.panel, isLandscape && styles.row]}>
@@ -48,21 +63,11 @@ export function PreparationPanel({ onOpenSheet }: { onOpenSheet: (kind: StepShee
       >
         <View style={[styles.details, ringPosition === 'aboveVideo' && styles.cardBottom]}>
           {ringPosition !== 'besideTitles' && <UpcomingStepTitles maxFontScale={MAX_TITLE_FONT_SCALE.scrolling} />}
+          {areActionsFirst && actions}
           <RunNotices />
           {hasUndismissedCautions && !isSingleExercise && <StepCautions isDismissible exerciseId={exercise.id} />}
         </View>
-        <WrapRow style={ringPosition === 'aboveVideo' && styles.centred}>
-          <Chip
-            icon="add"
-            label={t(isResting ? 'player.moreRest' : 'player.moreTime', { seconds: REST_EXTENSION_SECONDS })}
-            onPress={() => dispatch({ type: 'extendRest' })}
-          />
-          {isSingleExercise ? (
-            <Chip icon="skipForward" label={t('player.startNow')} onPress={() => dispatch({ type: 'skip' })} />
-          ) : (
-            <Chip icon="howTo" label={t('player.howTo')} onPress={() => onOpenSheet('howTo')} />
-          )}
-        </WrapRow>
+        {!areActionsFirst && actions}
       </ScrollView>
     </FadeIn>
   );
