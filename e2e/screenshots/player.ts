@@ -9,6 +9,7 @@ const EXERCISE_IDS = ['sit-to-stand', 'side-neck-stretch', 'wall-push-up', 'squa
 const STEP_SECONDS = 40;
 
 interface RunOptions {
+  allExerciseIds?: string[];
   stepIndex?: number;
   sourceType?: SourceType;
   hasCautions?: boolean;
@@ -18,8 +19,9 @@ interface RunOptions {
 /** Opens the player in the countdown before `stepIndex`, through a stored checkpoint and Home's Continue button. */
 async function openRun(app: AppDriver, options: RunOptions = {}) {
   const { stepIndex = 1, sourceType = 'course', hasCautions = false, isOffline = false } = options;
+  const { allExerciseIds = EXERCISE_IDS } = options;
   const isExercise = sourceType === 'exercise';
-  const exerciseIds = isExercise ? EXERCISE_IDS.slice(stepIndex, stepIndex + 1) : EXERCISE_IDS;
+  const exerciseIds = isExercise ? allExerciseIds.slice(stepIndex, stepIndex + 1) : allExerciseIds;
   const source = isExercise
     ? { sourceId: exerciseIds[0]!, title: app.catalogue.getExerciseText(exerciseIds[0]!).name }
     : { sourceId: 'desk-quick-reset', title: app.catalogue.getCourseText('desk-quick-reset').title };
@@ -121,5 +123,9 @@ export const scenes: Scene[] = [
     arrange: (app) => openRun(app, { sourceType: 'exercise', stepIndex: 3, hasCautions: true }),
   },
   { name: 'exercise-playing', arrange: (app) => openMovement(app, { sourceType: 'exercise', stepIndex: 3 }) },
+  {
+    name: 'leg-close-up',
+    arrange: (app) => openMovement(app, { sourceType: 'exercise', stepIndex: 0, allExerciseIds: ['ankle-circle'] }),
+  },
   { name: 'exercise-complete', arrange: (app) => finishPhases(app, 1, { sourceType: 'exercise', stepIndex: 3 }) },
 ];

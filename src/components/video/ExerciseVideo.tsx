@@ -18,10 +18,18 @@ interface ClipProps extends PlaybackOptions {
   onFirstFrame: () => void;
 }
 
+/** An edge of a close-up cuts the figure, so in a tall container the clip must touch that edge. */
+function getClipStyle(videoId: string): StyleProp<ViewStyle> {
+  const thumbnail = THUMBNAILS[videoId];
+  if (thumbnail?.isCutAtBottom) return [styles.square, { bottom: 0 }];
+  if (thumbnail?.isClipCutAtTop) return [styles.square, { top: 0 }];
+  return StyleSheet.absoluteFill;
+}
+
 function Clip({ video, onFirstFrame, ...options }: ClipProps): ReactElement {
   const player = useClipPlayer(video, options);
   return (
-    <View style={THUMBNAILS[video.asset.id]?.isCutAtBottom ? styles.bottomSquare : StyleSheet.absoluteFill}>
+    <View style={getClipStyle(video.asset.id)}>
       <VideoView
         player={player}
         contentFit="contain"
@@ -34,6 +42,7 @@ function Clip({ video, onFirstFrame, ...options }: ClipProps): ReactElement {
         onFirstFrameRender={onFirstFrame}
         style={styles.video}
       />
+      {THUMBNAILS[video.asset.id]?.isClipCutAtTop && <View style={styles.topFade} />}
     </View>
   );
 }
@@ -69,7 +78,12 @@ export function ExerciseVideo({ exercise, isMirrored, style, ...options }: Exerc
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden', backgroundColor: PICTURE_COLORS.background, pointerEvents: 'none' },
   mirrored: { transform: [{ scaleX: -1 }] },
-  // The bottom edge of a close-up cuts the figure, so in a tall container the clip must touch the bottom.
-  bottomSquare: { position: 'absolute', bottom: 0, width: '100%', maxHeight: '100%', aspectRatio: 1 },
+  square: { position: 'absolute', width: '100%', maxHeight: '100%', aspectRatio: 1 },
+  // Only the shadow shows. It softens the cut, which a status bar inset would leave in the middle of the cover.
+  topFade: {
+    height: 1,
+    backgroundColor: PICTURE_COLORS.background,
+    boxShadow: `0 0 20px 22px ${PICTURE_COLORS.background}`,
+  },
   video: { position: 'absolute', width: '100%', height: '100%' },
 });

@@ -6,7 +6,7 @@ import type { OutputPaths } from './paths';
 export interface RenderRecord {
   id: string;
   clipFingerprint?: string;
-  thumbnail?: { fingerprint: string; aspectRatio: number; isCutAtBottom: boolean };
+  thumbnail?: { fingerprint: string; aspectRatio: number; isCutAtBottom: boolean; isClipCutAtTop: boolean };
 }
 
 function readEntries<Entry>(filePath: string): Entry[] {

@@ -22,7 +22,14 @@ function createClip(id: string, content = 'abc') {
 }
 
 function createThumbnail(id: string) {
-  return { id, fingerprint: 'thumbnail', content: Buffer.from(id), aspectRatio: 1.5, isCutAtBottom: false };
+  return {
+    id,
+    fingerprint: 'thumbnail',
+    content: Buffer.from(id),
+    aspectRatio: 1.5,
+    isCutAtBottom: false,
+    isClipCutAtTop: false,
+  };
 }
 
 describe('publishClip', () => {

@@ -18,6 +18,7 @@ export interface RenderedThumbnail {
   content: Uint8Array;
   aspectRatio: number;
   isCutAtBottom: boolean;
+  isClipCutAtTop: boolean;
 }
 
 /** The app can align a cut with the bottom of a tile but not with its top. */
@@ -42,5 +43,10 @@ export async function renderThumbnail(models: Models, movement: Movement): Promi
   const input = [...describeRawInput('rgba', CANVAS_SIZE, CANVAS_SIZE), '-i', '-'];
   const output = ['-vf', `crop=${width}:${height}:${left}:${top}`, ...ENCODER_OPTIONS, '-f', 'image2pipe', '-'];
   const content = await runFfmpeg([...input, ...output], [new Uint8Array(rgba.buffer)]);
-  return { content, aspectRatio: Number((width / height).toFixed(3)), isCutAtBottom: shot.cutEdge === 'bottom' };
+  return {
+    content,
+    aspectRatio: Number((width / height).toFixed(3)),
+    isCutAtBottom: shot.cutEdge === 'bottom',
+    isClipCutAtTop: fitShot(movement, [frame]).cutEdge === 'top',
+  };
 }

@@ -8,11 +8,12 @@ function getImportName(id: string): string {
 /** The source of src/catalogue/thumbnails.ts, as Prettier would format it. Metro bundles only statically imported assets. */
 export function generateThumbnailModule(records: RenderRecord[]): string {
   const thumbnails = records.flatMap(({ id, thumbnail }) => (thumbnail ? [{ id, ...thumbnail }] : []));
-  const entries = thumbnails.flatMap(({ id, aspectRatio, isCutAtBottom }) => [
+  const entries = thumbnails.flatMap(({ id, aspectRatio, isCutAtBottom, isClipCutAtTop }) => [
     `  ${id.includes('-') ? `'${id}'` : id}: {`,
     `    source: ${getImportName(id)},`,
     `    aspectRatio: ${aspectRatio},`,
     `    isCutAtBottom: ${isCutAtBottom},`,
+    `    isClipCutAtTop: ${isClipCutAtTop},`,
     '  },',
   ]);
   return [
