@@ -13,6 +13,7 @@ import { RADIUS, SPACING } from '@/theme/metrics';
 import { useCurrentExercise, useRunState } from './useRunState';
 
 const MAX_FONT_SCALE = 1.3;
+const HALF_OPAQUE_HEX = '80';
 
 /** The side and pause marks. They lie on a video, but take their own row above a text guide, which must stay legible. */
 export function PaneStatus({ isAboveTextGuide }: { isAboveTextGuide: boolean }): ReactElement {
@@ -68,7 +69,7 @@ const styles = StyleSheet.create({
   filledBadgeRow: { paddingTop: SPACING.md },
   // In the centre, a mark would cover the trainer's face in a close-up.
   overlay: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'flex-end', padding: SPACING.lg },
-  dimmed: { backgroundColor: PICTURE_COLORS.overlay },
+  dimmed: { backgroundColor: `${PICTURE_COLORS.background}${HALF_OPAQUE_HEX}` },
   side: {
     position: 'absolute',
     top: SPACING.md,

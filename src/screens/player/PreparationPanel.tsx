@@ -33,7 +33,7 @@ export function PreparationPanel({ onOpenSheet }: { onOpenSheet: (kind: StepShee
   const dispatch = useDispatch();
 
   const actions = (
-    <WrapRow style={!areActionsFirst && styles.centred}>
+    <WrapRow style={!areActionsFirst && styles.pinnedActions}>
       <Chip
         icon="add"
         label={t(isResting ? 'player.moreRest' : 'player.moreTime', { seconds: REST_EXTENSION_SECONDS })}
@@ -67,8 +67,8 @@ export function PreparationPanel({ onOpenSheet }: { onOpenSheet: (kind: StepShee
           <RunNotices />
           {hasUndismissedCautions && !isSingleExercise && <StepCautions isDismissible exerciseId={exercise.id} />}
         </View>
-        {!areActionsFirst && actions}
       </ScrollView>
+      {!areActionsFirst && actions}
     </FadeIn>
   );
 }
@@ -77,7 +77,7 @@ const useStyles = createStyles(({ colors }) => ({
   panel: { flexShrink: 1 },
   row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.lg },
   rowScrollView: { flex: 1 },
-  content: { gap: 10, paddingBottom: SPACING.xs },
+  content: { paddingBottom: SPACING.xs },
   details: { gap: SPACING.sm },
   cardBottom: {
     padding: 14,
@@ -96,5 +96,5 @@ const useStyles = createStyles(({ colors }) => ({
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  centred: { justifyContent: 'center' },
+  pinnedActions: { justifyContent: 'center', paddingTop: 6, paddingBottom: SPACING.xs },
 }));

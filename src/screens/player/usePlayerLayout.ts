@@ -19,7 +19,7 @@ export function usePlayerLayout(): PlayerLayout {
   const isLandscape = width > height;
   const isCompact = height < MIN_REGULAR_HEIGHT;
   const portraitRingPosition = isCompact ? 'besideTitles' : 'aboveVideo';
-  const areActionsFirst = useHasLargeText() || isCompact;
+  const areActionsFirst = useHasLargeText() || isCompact || isLandscape;
   return {
     isLandscape,
     isCompact,
