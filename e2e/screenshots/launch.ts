@@ -12,6 +12,7 @@ export const scenes: Scene[] = [
     name: 'crash',
     arrange: async (app) => {
       await app.open();
+      await app.page.getByRole('heading', { name: app.t('home.recentlyDone') }).waitFor();
       // Home throws when it renders this value.
       await app.page.evaluate(() => window.appStores.history.setState({ recentSessions: undefined }));
       await app.page.getByText(app.t('common.failure.crashTitle')).waitFor();

@@ -87,4 +87,13 @@ describe('How do you feel today?', () => {
     await user.press(screen.getByRole('button', { name: 'Tired' }));
     expect(screen.getByText(t('home.feeling.allBlocked'))).toBeOnTheScreen();
   });
+
+  test('with everything blocked, the sheet opens the Blocked list', async () => {
+    const { user, t } = await renderApp({ prepare: blockEverything });
+    await user.press(screen.getByRole('button', { name: 'Tired' }));
+    // The first button of this name is on Home, behind the sheet.
+    await user.press(screen.getAllByRole('button', { name: t('common.blockedList') }).at(-1)!);
+    expect(screen.getByRole('heading', { name: t('common.blockedList') })).toBeOnTheScreen();
+    expect(screen.queryByText(t('home.feeling.allBlocked'))).not.toBeOnTheScreen();
+  });
 });

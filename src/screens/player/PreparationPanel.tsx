@@ -3,7 +3,6 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { WrapRow } from '@/components/ui/WrapRow';
-import { listExtraEquipmentIds } from '@/domain/exercise';
 import { REST_EXTENSION_SECONDS } from '@/domain/player/timing';
 import { useTranslation } from '@/i18n/useTranslation';
 import { RADIUS, SPACING } from '@/theme/metrics';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useCatalogueText } from '@/components/useCatalogueText';
+import { listExtraEquipmentIds } from '@/domain/exercise';
 import { getStep } from '@/domain/player/playerState';
 import { useTranslation } from '@/i18n/useTranslation';
 
@@ -13,9 +14,7 @@ export function UpcomingStepTitles({ maxFontScale }: { maxFontScale: number }): 
   const { t, format } = useTranslation();
   const { getExerciseText, tags } = useCatalogueText();
   const { exercise, seconds } = useRunState(getStep);
-  const equipmentLabels = exercise.equipmentIds
-    .filter((equipmentId) => equipmentId !== 'chair' || exercise.posture !== 'seated')
-    .map((equipmentId) => tags.equipment[equipmentId]);
+  const equipmentLabels = listExtraEquipmentIds(exercise).map((equipmentId) => tags.equipment[equipmentId]);
 
   return (
     <View style={styles.titles}>
