@@ -49,6 +49,7 @@ export function CoverLayout(props: CoverLayoutProps): ReactElement {
         {action}
       </View>
       <ScrollView
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => setIsCoverHidden(nativeEvent.contentOffset.y > coverHeight - BAR_HEIGHT)}
