@@ -14,7 +14,7 @@ export default defineConfig({
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: previewUrl ? 1 : 2,
+  workers: previewUrl ? 1 : '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

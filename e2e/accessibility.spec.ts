@@ -3,7 +3,9 @@ import { expect, test } from './support/fixtures';
 import { loadScenes, waitForStablePicture } from './support/scenes';
 
 for (const scene of loadScenes()) {
-  test(`${scene.name} has no serious accessibility violation`, async ({ app, page }) => {
+  const tag = scene.isPrimary ? [] : ['@other-states'];
+
+  test(`${scene.name} has no serious accessibility violation`, { tag }, async ({ app, page }) => {
     await scene.arrange(app);
     await waitForStablePicture(page);
     // axe-core needs running timers, and a scene may have paused the clock.

@@ -22,7 +22,7 @@ export const scenes: Scene[] = [
       await clickButtons(app, 'common.settings', 'common.blockedList');
     },
   },
-  { name: 'list', arrange: openFilledList },
+  { name: 'list', isPrimary: true, arrange: openFilledList },
   {
     name: 'movements',
     arrange: async (app) => {

@@ -29,6 +29,7 @@ function createFaultScene(name: string, fault: DownloadFault): Scene {
 export const scenes: Scene[] = [
   {
     name: 'list',
+    isPrimary: true,
     arrange: async (app) => {
       await app.open();
       await app.openTab('courses');
@@ -52,7 +53,7 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'detail', arrange: (app) => openWithBlocked(app, []) },
-  { name: 'detail-blocked', arrange: (app) => openWithBlocked(app, EXERCISE_IDS.slice(0, 1)) },
+  { name: 'detail-blocked', isPrimary: true, arrange: (app) => openWithBlocked(app, EXERCISE_IDS.slice(0, 1)) },
   {
     name: 'detail-replaced',
     arrange: async (app) => {

@@ -15,7 +15,7 @@ async function startDownloadAll(app: AppDriver, faults: DownloadFault[]) {
 }
 
 export const scenes: Scene[] = [
-  { name: 'in-progress', arrange: (app) => startDownloadAll(app, ['slow']) },
+  { name: 'in-progress', isPrimary: true, arrange: (app) => startDownloadAll(app, ['slow']) },
   { name: 'waiting-for-wifi', arrange: (app) => startDownloadAll(app, ['mobileData']) },
   { name: 'low-storage', arrange: (app) => startDownloadAll(app, ['lowStorage']) },
   {

@@ -20,11 +20,12 @@ async function scrollToHeading(app: AppDriver, name: string) {
 }
 
 export const scenes: Scene[] = [
-  { name: 'video', arrange: openSquat },
+  { name: 'video', isPrimary: true, arrange: openSquat },
   { name: 'alternatives', arrange: (app) => scrollToHeading(app, app.t('exercise.alternatives')) },
   { name: 'tags', arrange: (app) => scrollToHeading(app, app.t('exercise.about')) },
   {
     name: 'text-only',
+    isPrimary: true,
     arrange: async (app) => {
       await app.open();
       await openExercise(app, 'body-scan');

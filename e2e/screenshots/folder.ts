@@ -37,7 +37,7 @@ async function typeMenuName(app: AppDriver, name: string) {
 }
 
 export const scenes: Scene[] = [
-  { name: 'empty', arrange: (app) => openFolder(app) },
+  { name: 'empty', isPrimary: true, arrange: (app) => openFolder(app) },
   {
     name: 'no-menus',
     arrange: async (app) => {
@@ -45,8 +45,8 @@ export const scenes: Scene[] = [
       await openMyMenus(app);
     },
   },
-  { name: 'favourites', arrange: (app) => openFolder(app, FILLED_FOLDER) },
-  { name: 'menus', arrange: openMenuList },
+  { name: 'favourites', isPrimary: true, arrange: (app) => openFolder(app, FILLED_FOLDER) },
+  { name: 'menus', isPrimary: true, arrange: openMenuList },
   {
     name: 'menu-options',
     arrange: async (app) => {
@@ -68,11 +68,12 @@ export const scenes: Scene[] = [
       await getButton(app.page, app.t('common.close')).click();
     },
   },
-  { name: 'editor', arrange: openFilledMenu('Evening unwind') },
+  { name: 'editor', isPrimary: true, arrange: openFilledMenu('Evening unwind') },
   { name: 'editor-empty', arrange: openFilledMenu('Sunday') },
   { name: 'editor-blocked', arrange: openFilledMenu('Floor') },
   {
     name: 'item',
+    isPrimary: true,
     arrange: async (app) => {
       await openFilledMenu('Lunch')(app);
       await getExerciseButton(app, 'wall-push-up').click();
@@ -82,6 +83,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'picker',
+    isPrimary: true,
     arrange: async (app) => {
       await openFilledMenu('Lunch')(app);
       await getButton(app.page, app.t('folder.addExercises')).click();
@@ -90,6 +92,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'add-to-menu',
+    isPrimary: true,
     arrange: async (app) => {
       await openFolder(app, FILLED_FOLDER);
       await getExerciseButton(app, 'cat-cow').click();

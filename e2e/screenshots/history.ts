@@ -8,7 +8,7 @@ async function openHistory(app, options?) {
 
 export const scenes: Scene[] = [
   { name: 'empty', arrange: (app) => openHistory(app) },
-  { name: 'month', arrange: (app) => openHistory(app, WITH_SAMPLE_SESSIONS) },
+  { name: 'month', isPrimary: true, arrange: (app) => openHistory(app, WITH_SAMPLE_SESSIONS) },
   {
     name: 'deleted-entry',
     arrange: async (app) => {

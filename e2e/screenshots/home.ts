@@ -17,6 +17,7 @@ export const scenes: Scene[] = [
   { name: 'everything-blocked', arrange: (app) => app.open(WITH_EVERYTHING_BLOCKED) },
   {
     name: 'recently-done',
+    isPrimary: true,
     arrange: async (app) => {
       await app.open(WITH_SAMPLE_SESSIONS);
       await app.page.getByText(app.catalogue.getCourseText('morning-five').title).last().scrollIntoViewIfNeeded();
@@ -40,6 +41,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'feeling-achy',
+    isPrimary: true,
     arrange: async (app) => {
       await app.open();
       await chooseFeeling(app, 'achy');

@@ -3,6 +3,7 @@ import type { Scene } from '../support/scenes';
 export const scenes: Scene[] = [
   {
     name: 'storage-failure',
+    isPrimary: true,
     arrange: async (app) => {
       await app.open({ prepare: () => Promise.reject(new Error('database disk image is malformed')) });
       await app.page.getByRole('button', { name: app.t('common.failure.showDetails') }).click();

@@ -83,11 +83,11 @@ async function clickDuringMovement(app: AppDriver, name: string, options?: RunOp
 
 export const scenes: Scene[] = [
   { name: 'countdown', arrange: (app) => openRun(app, { stepIndex: 0, hasCautions: true }) },
-  { name: 'playing', arrange: (app) => openMovement(app) },
+  { name: 'playing', isPrimary: true, arrange: (app) => openMovement(app) },
   { name: 'playing-cautions', arrange: (app) => openMovement(app, { stepIndex: 3, hasCautions: true }) },
   { name: 'side-switch', arrange: (app) => finishPhases(app, 1) },
   { name: 'rest', arrange: (app) => openRest(app) },
-  { name: 'rest-cautions', arrange: (app) => openRest(app, { hasCautions: true }) },
+  { name: 'rest-cautions', isPrimary: true, arrange: (app) => openRest(app, { hasCautions: true }) },
   { name: 'paused', arrange: (app) => clickDuringMovement(app, app.t('player.pause')) },
   {
     name: 'interrupted',
@@ -98,18 +98,18 @@ export const scenes: Scene[] = [
       );
     },
   },
-  { name: 'offline', arrange: (app) => openMovement(app, { isOffline: true, hasCautions: true }) },
+  { name: 'offline', isPrimary: true, arrange: (app) => openMovement(app, { isOffline: true, hasCautions: true }) },
   { name: 'offline-rest', arrange: (app) => openRest(app, { isOffline: true, hasCautions: true }) },
   { name: 'text-only', arrange: (app) => openMovement(app, { stepIndex: 4 }) },
-  { name: 'how-to', arrange: (app) => clickDuringMovement(app, app.t('player.howTo')) },
+  { name: 'how-to', isPrimary: true, arrange: (app) => clickDuringMovement(app, app.t('player.howTo')) },
   {
     name: 'smaller-version',
     arrange: (app) => clickDuringMovement(app, app.t('player.easier'), { sourceType: 'exercise' }),
   },
   { name: 'blocked', arrange: (app) => clickDuringMovement(app, app.t('common.block')) },
-  { name: 'sound', arrange: (app) => clickDuringMovement(app, app.t('player.sound.title')) },
-  { name: 'leave', arrange: (app) => clickDuringMovement(app, app.t('player.leave.open')) },
-  { name: 'complete', arrange: (app) => finishPhases(app, 1, { stepIndex: 4 }) },
+  { name: 'sound', isPrimary: true, arrange: (app) => clickDuringMovement(app, app.t('player.sound.title')) },
+  { name: 'leave', isPrimary: true, arrange: (app) => clickDuringMovement(app, app.t('player.leave.open')) },
+  { name: 'complete', isPrimary: true, arrange: (app) => finishPhases(app, 1, { stepIndex: 4 }) },
   {
     name: 'complete-unsaved',
     arrange: async (app) => {
@@ -120,6 +120,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'exercise-cautions',
+    isPrimary: true,
     arrange: (app) => openRun(app, { sourceType: 'exercise', stepIndex: 3, hasCautions: true }),
   },
   { name: 'exercise-playing', arrange: (app) => openMovement(app, { sourceType: 'exercise', stepIndex: 3 }) },

@@ -26,9 +26,10 @@ async function selectEasyLowerBack(app: AppDriver) {
 
 export const scenes: Scene[] = [
   { name: 'all', arrange: openSearch },
-  { name: 'filter-sheet', arrange: selectEasyLowerBack },
+  { name: 'filter-sheet', isPrimary: true, arrange: selectEasyLowerBack },
   {
     name: 'filtered',
+    isPrimary: true,
     arrange: async (app) => {
       await selectEasyLowerBack(app);
       await app.page.getByRole('button', { name: app.t('common.close'), exact: true }).click();

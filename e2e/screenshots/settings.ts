@@ -30,9 +30,9 @@ function createScrolledScene(name: string, buttonKeys: MessageKey[], headingKey:
 }
 
 export const scenes: Scene[] = [
-  { name: 'top', arrange: (app) => openSettings(app) },
+  { name: 'top', isPrimary: true, arrange: (app) => openSettings(app) },
   createScrolledScene('bottom', [], 'settings.sections.data'),
-  { name: 'language', arrange: (app) => openSettings(app, 'settings.language') },
+  { name: 'language', isPrimary: true, arrange: (app) => openSettings(app, 'settings.language') },
   { name: 'reset', arrange: (app) => openSettings(app, 'settings.reset.title') },
   createImportScene('import-summary', BACKUP_TEXT),
   createImportScene('import-refused', BACKUP_TEXT.slice(0, 100)),
@@ -46,9 +46,13 @@ export const scenes: Scene[] = [
       await app.page.getByText(app.t('common.saveFailed')).waitFor();
     },
   },
-  { name: 'about', arrange: (app) => openSettings(app, 'settings.about.title') },
+  { name: 'about', isPrimary: true, arrange: (app) => openSettings(app, 'settings.about.title') },
   createScrolledScene('about-privacy', ['settings.about.title'], 'settings.about.privacy.title'),
-  { name: 'licences', arrange: (app) => openSettings(app, 'settings.about.title', 'settings.licences.title') },
+  {
+    name: 'licences',
+    isPrimary: true,
+    arrange: (app) => openSettings(app, 'settings.about.title', 'settings.licences.title'),
+  },
   {
     name: 'licence-text',
     arrange: async (app) => {

@@ -10,6 +10,8 @@ const TRANSITION_MS = 400;
 /** One state of one screen. */
 export interface Scene {
   name: string;
+  /** The fullest state of its screen or sheet. `npm test` runs axe-core on these scenes. */
+  isPrimary?: boolean;
   /** Opens the app and reaches the state. It finds controls by translated text, so that it runs in any language. */
   arrange: (app: AppDriver) => Promise<unknown>;
 }

@@ -8,7 +8,7 @@ import { useReducedMotion } from '@/theme/reducedMotion';
 import { useTheme, type Theme } from '@/theme/theme';
 
 import { LAZY_SCREENS } from './lazyScreens';
-import { preloadLibraries } from './preloadLibraries';
+import { preloadScreens } from './preloadScreens';
 import type { RootStackParamList, TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -39,7 +39,7 @@ export function AppNavigator(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const isReducedMotion = useReducedMotion();
-  useEffect(() => preloadLibraries(), []);
+  useEffect(() => preloadScreens(), []);
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation: isReducedMotion ? 'none' : 'default' }}>

@@ -16,7 +16,7 @@ import { useRunState } from './useRunState';
 const REGULAR_SIZES = { diameter: 164, strokeWidth: 11, clockFontSize: 80, labelFontSize: 14 };
 const COMPACT_SIZES = { diameter: 116, strokeWidth: 8, clockFontSize: 52, labelFontSize: 11 };
 
-/** The first arc of a run loads Reanimated, which must not hold up the screen's opening or the first video. */
+/** Mounting the first arc of a run is slow, and must not hold up the screen's opening or the first video. */
 const FIRST_ARC_DELAY_MS = 400;
 
 function useIsArcMounted(): boolean {
