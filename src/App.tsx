@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -19,15 +19,21 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 import { useBoot } from './useBoot';
 
 interface AppOptions {
-  /** Runs once the stores are open and the first screen is mounted. */
+  /** Runs once the stores are open and the background work has started. */
   onReady?: (stores: AppStores) => void;
 }
 
 function ReadyApp({ stores, onReady }: AppOptions & { stores: AppStores }): ReactElement {
   const language = useStore(stores.settings, (state) => state.settings.language);
   const [toastStore] = useState(createToastStore);
-  useEffect(() => stores.startBackgroundWork(), [stores]);
-  useEffect(() => onReady?.(stores), [onReady, stores]);
+  // Reconciling the video cache reads the disk, so it waits for the render after Home's first paint.
+  const hasPainted = useDeferredValue(true, false);
+  useEffect(() => {
+    if (!hasPainted) return;
+    const stopBackgroundWork = stores.startBackgroundWork();
+    onReady?.(stores);
+    return stopBackgroundWork;
+  }, [hasPainted, onReady, stores]);
   return (
     <StoresProvider value={stores}>
       <LanguageContext value={language}>

@@ -1,9 +1,10 @@
+import { parse } from 'valibot';
 import { test } from './fixtures';
 import { loadScenes, waitForStablePicture } from './scenes';
 import { screenshotOptionsSchema, VIEWPORTS } from './screenshotOptions';
 import { emulateTextScale } from './textScale';
 
-const options = screenshotOptionsSchema.parse(JSON.parse(process.env.SCREENSHOT_OPTIONS ?? '{}'));
+const options = parse(screenshotOptionsSchema, JSON.parse(process.env.SCREENSHOT_OPTIONS ?? '{}'));
 const textScale = options['text-scale'];
 
 const variants = options.theme.flatMap((theme) =>

@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
+import { safeParse, summarize } from 'valibot';
 import { screenshotOptionsSchema } from './screenshotOptions';
 
 const { values, positionals } = parseArgs({
@@ -13,14 +13,14 @@ const { values, positionals } = parseArgs({
   },
 });
 
-const options = screenshotOptionsSchema.safeParse(values);
+const options = safeParse(screenshotOptionsSchema, values);
 if (!options.success) {
-  console.error(z.prettifyError(options.error));
+  console.error(summarize(options.issues));
   process.exit(1);
 }
 
 function runNode(args: string[]) {
-  const env = { ...process.env, SCREENSHOT_OPTIONS: JSON.stringify(options.data) };
+  const env = { ...process.env, SCREENSHOT_OPTIONS: JSON.stringify(options.output) };
   const { status } = spawnSync(process.execPath, args, { stdio: 'inherit', env });
   if (status !== 0) process.exit(status ?? 1);
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as valibot from 'valibot';
 import { LANGUAGES } from '@/domain/language';
 
 export const VIEWPORTS = {
@@ -8,9 +8,13 @@ export const VIEWPORTS = {
   landscape: { width: 844, height: 390 },
 };
 
-export const screenshotOptionsSchema = z.object({
-  theme: z.array(z.enum(['dark', 'light'])).default(['dark', 'light']),
-  language: z.array(z.enum(LANGUAGES)).default(['en']),
-  viewport: z.array(z.enum(['phone', 'small', 'tablet', 'landscape'])).default(['phone']),
-  'text-scale': z.coerce.number().positive().default(1),
+function createListSchema<const Value extends string>(values: readonly Value[], defaultValues: Value[]) {
+  return valibot.optional(valibot.array(valibot.picklist(values)), defaultValues);
+}
+
+export const screenshotOptionsSchema = valibot.object({
+  theme: createListSchema(['dark', 'light'], ['dark', 'light']),
+  language: createListSchema(LANGUAGES, ['en']),
+  viewport: createListSchema(['phone', 'small', 'tablet', 'landscape'], ['phone']),
+  'text-scale': valibot.optional(valibot.pipe(valibot.unknown(), valibot.toNumber(), valibot.gtValue(0)), 1),
 });

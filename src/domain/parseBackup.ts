@@ -1,8 +1,8 @@
-// zod is slow to evaluate, so no module that start-up loads may import this one.
-import { z } from 'zod';
+import * as valibot from 'valibot';
 
 import { type Backup, BACKUP_FORMAT, BACKUP_VERSION } from './backup';
 import { LANGUAGES } from './language';
+import { parseLocalDate, toLocalDate } from './localDate';
 import {
   cleanMenuName,
   getMenuNameKey,
@@ -28,63 +28,79 @@ export type BackupResult = { isOk: true; backup: Backup } | { isOk: false; error
 const MIN_DATE_EPOCH_MS = 1e11;
 const MAX_DATE_EPOCH_MS = 8.64e15;
 
-const idSchema = z.string().regex(/^\P{Cc}+$/u);
-const epochMsSchema = z.int().min(MIN_DATE_EPOCH_MS).max(MAX_DATE_EPOCH_MS);
+const idSchema = valibot.pipe(valibot.string(), valibot.regex(/^\P{Cc}+$/u));
+const epochMsSchema = valibot.pipe(
+  valibot.number(),
+  valibot.safeInteger(),
+  valibot.minValue(MIN_DATE_EPOCH_MS),
+  valibot.maxValue(MAX_DATE_EPOCH_MS),
+);
+// `isoDate` alone accepts a day that the month does not have.
+const localDateSchema = valibot.pipe(
+  valibot.string(),
+  valibot.isoDate(),
+  valibot.check((localDate) => toLocalDate(parseLocalDate(localDate)) === localDate),
+);
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.unknown().optional() });
-
-const settingsSchema = z.object({
-  language: z.enum(LANGUAGES),
-  wifiOnly: z.boolean(),
-  skipBlockedInCourses: z.boolean(),
-  isMuted: z.boolean(),
-  isVoiceEnabled: z.boolean(),
-  areTonesEnabled: z.boolean(),
-  isVibrationEnabled: z.boolean(),
-  hasLongerRests: z.boolean(),
-  avoidedMovementFlags: z.array(z.enum(MOVEMENT_FLAGS)),
-} satisfies Record<keyof Settings, z.ZodType>);
-
-const exercisePrefSchema = z.object({
-  exerciseId: idSchema,
-  favourite: z.boolean(),
-  blocked: z.boolean(),
-  favouritedAt: epochMsSchema.nullable(),
-  blockedAt: epochMsSchema.nullable(),
+const headerSchema = valibot.object({
+  format: valibot.literal(BACKUP_FORMAT),
+  version: valibot.optional(valibot.unknown()),
 });
 
-const menuSchema = z.object({
+const settingsSchema = valibot.object({
+  language: valibot.picklist(LANGUAGES),
+  wifiOnly: valibot.boolean(),
+  skipBlockedInCourses: valibot.boolean(),
+  isMuted: valibot.boolean(),
+  isVoiceEnabled: valibot.boolean(),
+  areTonesEnabled: valibot.boolean(),
+  isVibrationEnabled: valibot.boolean(),
+  hasLongerRests: valibot.boolean(),
+  avoidedMovementFlags: valibot.array(valibot.picklist(MOVEMENT_FLAGS)),
+} satisfies Record<keyof Settings, valibot.GenericSchema>);
+
+const exercisePrefSchema = valibot.object({
+  exerciseId: idSchema,
+  favourite: valibot.boolean(),
+  blocked: valibot.boolean(),
+  favouritedAt: valibot.nullable(epochMsSchema),
+  blockedAt: valibot.nullable(epochMsSchema),
+});
+
+const menuSchema = valibot.object({
   id: idSchema,
-  name: z.string().transform(cleanMenuName),
+  name: valibot.pipe(valibot.string(), valibot.transform(cleanMenuName)),
   createdAt: epochMsSchema,
   updatedAt: epochMsSchema,
-  items: z.array(z.object({ id: idSchema, exerciseId: idSchema, seconds: z.number(), restSeconds: z.number() })),
+  items: valibot.array(
+    valibot.object({ id: idSchema, exerciseId: idSchema, seconds: valibot.number(), restSeconds: valibot.number() }),
+  ),
 });
 
-const sessionSchema = z.object({
+const sessionSchema = valibot.object({
   id: idSchema,
-  sourceType: z.enum(SOURCE_TYPES),
+  sourceType: valibot.picklist(SOURCE_TYPES),
   sourceId: idSchema,
-  title: z.string(),
+  title: valibot.string(),
   startedAt: epochMsSchema,
-  localDate: z.iso.date(),
-  completedSeconds: z.int().min(0),
-  finished: z.boolean(),
+  localDate: localDateSchema,
+  completedSeconds: valibot.pipe(valibot.number(), valibot.safeInteger(), valibot.minValue(0)),
+  finished: valibot.boolean(),
 });
 
-const backupSchema = z.object({
-  version: z.literal(BACKUP_VERSION),
+const backupSchema = valibot.object({
+  version: valibot.literal(BACKUP_VERSION),
   exportedAt: epochMsSchema,
   settings: settingsSchema,
-  dismissedCautionIds: z.array(idSchema),
-  exercisePrefs: z.array(exercisePrefSchema),
-  menus: z.array(menuSchema),
-  sessions: z.array(sessionSchema),
+  dismissedCautionIds: valibot.array(idSchema),
+  exercisePrefs: valibot.array(exercisePrefSchema),
+  menus: valibot.array(menuSchema),
+  sessions: valibot.array(sessionSchema),
 });
 
-function formatPath(segments: readonly PropertyKey[]): string {
-  return segments
-    .map((segment) => (typeof segment === 'number' ? `[${segment}]` : `.${String(segment)}`))
+function formatPath(pathItems: readonly valibot.IssuePathItem[]): string {
+  return pathItems
+    .map(({ key }) => (typeof key === 'number' ? `[${key}]` : `.${String(key)}`))
     .join('')
     .slice(1);
 }
@@ -119,18 +135,17 @@ function findInvalidMenu(menus: readonly Menu[]): BackupError | null {
 }
 
 function validateBackup(value: unknown): BackupResult {
-  const { data: header } = headerSchema.safeParse(value);
-  if (!header) return { isOk: false, error: { kind: 'foreign' } };
-  if (typeof header.version === 'number' && header.version > BACKUP_VERSION) {
+  if (!valibot.is(headerSchema, value)) return { isOk: false, error: { kind: 'foreign' } };
+  if (typeof value.version === 'number' && value.version > BACKUP_VERSION) {
     return { isOk: false, error: { kind: 'newer' } };
   }
 
-  const parsed = backupSchema.safeParse(value);
+  const parsed = valibot.safeParse(backupSchema, value, { abortEarly: true });
   if (!parsed.success) {
-    return { isOk: false, error: { kind: 'invalidValue', path: formatPath(parsed.error.issues[0]?.path ?? []) } };
+    return { isOk: false, error: { kind: 'invalidValue', path: formatPath(parsed.issues[0].path ?? []) } };
   }
-  const error = findDuplicateId(parsed.data) ?? findInvalidMenu(parsed.data.menus);
-  return error ? { isOk: false, error } : { isOk: true, backup: parsed.data };
+  const error = findDuplicateId(parsed.output) ?? findInvalidMenu(parsed.output.menus);
+  return error ? { isOk: false, error } : { isOk: true, backup: parsed.output };
 }
 
 /** Detects a backup that an editor saved as UTF-16 or in a legacy code page, which would garble its names. */

@@ -6,7 +6,7 @@ const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
 /**
  * Lets the user pick a file and validates it, changing nothing. Resolves to null when the user cancels.
- * It is not a store action, which would load zod at start-up.
+ * It is not a store action, which would load the schema library at start-up.
  */
 export async function pickBackup(fileTransfer: Pick<BackupFileTransfer, 'pickFile'>): Promise<BackupResult | null> {
   let fileText: string;
