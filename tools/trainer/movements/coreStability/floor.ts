@@ -25,8 +25,8 @@ import {
   type Movement,
 } from '../authoring';
 
-/** The longest hold that fits in one loop together with its rest. */
-const LONGEST_HOLD = { out: 1.2, pause: 8, back: 1.2, rest: 1.6 };
+/** The timing of the written steps. It exceeds the longest repetition, so its movements are sequences. */
+const TIMED_HOLD = { out: 1.2, pause: 8, back: 1.2, rest: 3 };
 
 const HAND_ON_HIP_BONE: HandPin = {
   space: 'pelvis',
@@ -77,6 +77,7 @@ export const CORE_STABILITY_FLOOR: Record<string, Movement> = {
     ],
   }),
   'knee-side-plank': defineMovement(SIDE_ON_FOREARM, {
+    isSequence: true,
     camera: { azimuth: -68, elevation: 17 },
     highlights: ['obliques', 'outerHips'],
     base: { highlightL: 0 },
@@ -87,7 +88,7 @@ export const CORE_STABILITY_FLOOR: Record<string, Movement> = {
         neckSideBend: 0,
         highlightR: 1,
       },
-      LONGEST_HOLD,
+      TIMED_HOLD,
     ),
   }),
 
@@ -142,6 +143,7 @@ export const CORE_STABILITY_FLOOR: Record<string, Movement> = {
     ),
   }),
   'knee-plank': defineMovement(PRONE_ON_FOREARMS, {
+    isSequence: true,
     camera: { azimuth: 76, elevation: 11 },
     highlights: ['abdomen'],
     base: {
@@ -152,7 +154,7 @@ export const CORE_STABILITY_FLOOR: Record<string, Movement> = {
     },
     ...createRepetition(
       { pelvisY: lineUp(['knee', 'hip', 'shoulder'], { degrees: 4, guess: 0.18 }), spineFlexion: 0, highlight: 1 },
-      LONGEST_HOLD,
+      { ...TIMED_HOLD, pause: 10 },
     ),
   }),
   'dead-bug': defineMovement(SUPINE, {
@@ -181,6 +183,7 @@ export const CORE_STABILITY_FLOOR: Record<string, Movement> = {
     ],
   }),
   'side-plank': defineMovement(SIDE_ON_FOREARM, {
+    isSequence: true,
     camera: { azimuth: -60, elevation: 14 },
     highlights: ['obliques', 'outerHips'],
     base: {
@@ -201,14 +204,15 @@ export const CORE_STABILITY_FLOOR: Record<string, Movement> = {
         neckSideBend: 0,
         highlightR: 1,
       },
-      LONGEST_HOLD,
+      { ...TIMED_HOLD, pause: 10 },
     ),
   }),
   'bear-hold': defineMovement(QUADRUPED, {
+    isSequence: true,
     camera: { azimuth: 84, elevation: 6 },
     highlights: ['abdomen', 'quadriceps'],
     base: { foot: TUCKED_FOOT },
-    ...createRepetition({ pelvisY: touchFloor('knee', { height: 0.065 }), highlight: 1 }, LONGEST_HOLD),
+    ...createRepetition({ pelvisY: touchFloor('knee', { height: 0.065 }), highlight: 1 }, TIMED_HOLD),
   }),
   'plank-shoulder-tap': defineMovement(HIGH_PLANK, {
     camera: { azimuth: 30, elevation: 7 },
