@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { resolveColor } from '@/components/ui/colorRole';
@@ -26,7 +26,8 @@ function useIsArcMounted(): boolean {
     const timer = setTimeout(() => setIsMounted(true), FIRST_ARC_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
-  return isMounted;
+  // Deferred, so that a later arc does not delay the first frame of its phase either.
+  return useDeferredValue(isMounted, false);
 }
 
 /** The clock of a rest or countdown. */
