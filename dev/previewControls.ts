@@ -10,7 +10,7 @@ export interface PreviewControls {
 declare global {
   interface Window {
     previewControls: PreviewControls;
-    /** The stores that the screens use. Set when the first screen has mounted. */
+    /** The stores that the screens use. Set after the first screen has been painted. */
     appStores: AppStores;
     /** The system text scale to report to layouts. react-native-web always reports 1. */
     previewFontScale?: number;

@@ -30,6 +30,10 @@ export interface AppDriver extends Translator {
 async function waitForLaunch(page: Page) {
   // A failed launch shows a heading and no tabs.
   await expect(page.getByRole('tablist').or(page.getByRole('heading')).first()).toBeVisible();
+  // The stores are exposed one render after the first screen.
+  if (await page.getByRole('tablist').isVisible()) {
+    await expect.poll(() => page.evaluate(() => 'appStores' in window), { intervals: [50] }).toBe(true);
+  }
 }
 
 async function openApp<Argument>(page: Page, { time = DEFAULT_TIME, prepare, argument }: OpenOptions<Argument> = {}) {
