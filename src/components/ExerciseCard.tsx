@@ -53,7 +53,7 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise:
         </View>
         <View style={styles.caption}>
           <Text variant="subheading">{name}</Text>
-          <WrapRow gap={SPACING.xs}>
+          <WrapRow gap="tight">
             {blockLabel && <CardBadge variant="warning" icon="block" label={blockLabel} />}
             <CardBadge variant="tonal" label={difficultyLabel} />
             {lowImpactLabel && <CardBadge label={lowImpactLabel} />}

@@ -6,22 +6,22 @@ import { IconButton } from './ui/IconButton';
 import { TextField, type TextFieldHandle } from './ui/TextField';
 
 interface SearchFieldProps {
-  /** Starts empty. The owner may change it only to the value of `onChangeQuery`, or to '' to clear the field. */
-  query: string;
+  /** Whether the last value of `onChangeQuery` had any text. The owner sets it to false to clear the field. */
+  hasQuery: boolean;
   onChangeQuery: (query: string) => void;
 }
 
 /** The input is uncontrolled, because writing its text back would interrupt an input method's composition. */
-export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactElement {
+export function SearchField({ hasQuery, onChangeQuery }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const fieldRef = useRef<TextFieldHandle>(null);
   const fieldTextRef = useRef('');
 
   useEffect(() => {
-    if (query !== '' || fieldTextRef.current === '') return;
+    if (hasQuery || fieldTextRef.current === '') return;
     fieldTextRef.current = '';
     fieldRef.current?.clear();
-  }, [query]);
+  }, [hasQuery]);
 
   function changeText(text: string): void {
     fieldTextRef.current = text;
@@ -46,7 +46,7 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
       enterKeyHint="search"
       onChangeText={changeText}
       trailing={
-        query !== '' && (
+        hasQuery && (
           <IconButton icon="close" variant="plain" size={40} label={t('search.clearText')} onPress={clearText} />
         )
       }

@@ -21,5 +21,13 @@ export function createTranslate(language: Language, messagesByLanguage: Partial<
   // One pass, so that a value that looks like a placeholder, such as a menu name, stays as typed.
   i18n.interpolate = (_i18n, message, values) =>
     message.replace(PLACEHOLDER_PATTERN, (placeholder, name: string) => String(values[name] ?? placeholder));
-  return (key, values) => i18n.t(key, values);
+
+  // A lookup takes several passes through lodash, and every card of a list asks for the same few labels.
+  const constantMessages = new Map<MessageKey, string>();
+  return (key, values) => {
+    if (values) return i18n.t(key, values);
+    const message = constantMessages.get(key) ?? i18n.t<string>(key);
+    constantMessages.set(key, message);
+    return message;
+  };
 }

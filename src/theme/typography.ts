@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import type { Language } from '@/domain/language';
 
@@ -17,7 +17,7 @@ interface VariantStyle extends TextStyle {
   lineHeight: number;
 }
 
-const LATIN_STYLES = {
+const LATIN_STYLES = StyleSheet.create({
   display: { fontFamily: HEADING_STRONG, fontSize: 34, lineHeight: 40, letterSpacing: -0.6 },
   title: { fontFamily: HEADING_STRONG, fontSize: 27, lineHeight: 33, letterSpacing: -0.5 },
   heading: { fontFamily: HEADING, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
@@ -39,7 +39,7 @@ const LATIN_STYLES = {
     letterSpacing: 2,
     fontVariant: ['proportional-nums'],
   },
-} satisfies Record<string, VariantStyle>;
+} satisfies Record<string, VariantStyle>);
 
 export type TextVariant = keyof typeof LATIN_STYLES;
 
@@ -59,9 +59,9 @@ function convertToCjkStyle(style: VariantStyle): TextStyle {
   };
 }
 
-const CJK_STYLES = Object.fromEntries(
+const CJK_STYLES = StyleSheet.create(Object.fromEntries(
   Object.entries(LATIN_STYLES).map(([variant, style]) => [variant, convertToCjkStyle(style)]),
-) as Record<TextVariant, TextStyle>;
+) as Record<TextVariant, TextStyle>);
 
 export function getTextStyle(variant: TextVariant, language: Language): TextStyle {
   return (CJK_LANGUAGES.includes(language) ? CJK_STYLES : LATIN_STYLES)[variant];

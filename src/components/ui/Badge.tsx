@@ -24,34 +24,34 @@ interface BadgeProps {
 const MAX_ON_PICTURE_FONT_SCALE = 1.3;
 
 export function Badge({ label, icon, variant = 'secondary', style }: BadgeProps): ReactElement {
-  const { backgroundColor, contentColor } = useControlColors(variant);
+  const { fillStyle, contentColor } = useControlColors(variant);
   const color = variant === 'secondary' ? 'textSecondary' : contentColor;
   const isOnPicture = variant === 'onPicture' || variant === 'onPictureStrong';
+  const textProps = {
+    variant: 'badge',
+    color,
+    maxFontSizeMultiplier: isOnPicture ? MAX_ON_PICTURE_FONT_SCALE : getMaxFontScale('badge'),
+    children: label,
+  } as const;
+  const badgeStyle = [styles.badge, fillStyle, style];
+
+  if (!icon) return <Text {...textProps} style={badgeStyle} />;
   return (
-    <View style={[styles.badge, { backgroundColor }, style]}>
-      {icon && <Icon name={icon} size={13} color={color} />}
-      <Text
-        variant="badge"
-        color={color}
-        maxFontSizeMultiplier={isOnPicture ? MAX_ON_PICTURE_FONT_SCALE : getMaxFontScale('badge')}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+    <View style={[styles.row, badgeStyle]}>
+      <Icon name={icon} size={13} color={color} />
+      <Text {...textProps} style={styles.label} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
     alignSelf: 'flex-start',
-    gap: SPACING.xs,
     maxWidth: '100%',
     paddingHorizontal: 7,
     paddingVertical: 3,
     borderRadius: RADIUS.tile,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { flexShrink: 1 },
 });

@@ -26,10 +26,10 @@ export function Button({
   style,
   ...props
 }: ButtonProps): ReactElement {
-  const { backgroundColor, contentColor } = useControlColors(variant, props.disabled);
+  const { fillStyle, contentColor } = useControlColors(variant, props.disabled);
   const isSmall = size === 'small';
   return (
-    <Touchable style={[styles.button, styles[size], { backgroundColor }, style]} {...props}>
+    <Touchable style={[styles.button, styles[size], fillStyle, style]} {...props}>
       {icon && <Icon name={icon} size={isSmall ? 18 : 22} color={contentColor} />}
       <Text variant={isSmall ? 'label' : 'button'} color={contentColor} align="center" style={styles.label}>
         {label}

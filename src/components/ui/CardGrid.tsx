@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type Ref } from 'react';
+import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
@@ -11,14 +11,18 @@ type GridRow<Item> = readonly (Item | undefined)[];
 
 export type CardGridHandle<Item> = FlashListRef<GridRow<Item>>;
 
-interface CardGridProps<Item> extends Omit<FlashListProps<GridRow<Item>>, 'data' | 'renderItem'> {
+interface CardGridProps<Item> extends Omit<FlashListProps<GridRow<Item>>, 'data' | 'renderItem' | 'onScroll'> {
   items: readonly Item[];
   renderCard: (item: Item) => ReactElement;
   ref?: Ref<CardGridHandle<Item>>;
 }
 
-/** Every mounted card re-renders when `items` changes, so only about one row beyond the screen is mounted. */
-const DRAW_DISTANCE = 140;
+/**
+ * Every mounted card re-renders when `items` changes, which happens at the top of the list. The rows beyond the screen
+ * are therefore mounted only once it scrolls, and released on its return.
+ */
+const DRAW_DISTANCE = { atTop: 20, scrolled: 250 };
+const MAX_SPARE_ROW_COUNT = 1;
 /** By default the list follows its first visible row, which would scroll new items away from the top. */
 const POSITION_TRACKING = { disabled: true };
 
@@ -32,6 +36,7 @@ function splitIntoRows<Item>(items: readonly Item[], columnCount: number): GridR
 /** A virtualized grid with the page padding. Its header is inside that padding. */
 export function CardGrid<Item>({ items, renderCard, ...listProps }: CardGridProps<Item>): ReactElement {
   const columnCount = useColumnCount();
+  const [isScrolled, setIsScrolled] = useState(false);
   const rows = useMemo(() => splitIntoRows(items, columnCount), [items, columnCount]);
   return (
     <FlashList
@@ -45,7 +50,9 @@ export function CardGrid<Item>({ items, renderCard, ...listProps }: CardGridProp
           ))}
         </View>
       )}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
+      maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       maintainVisibleContentPosition={POSITION_TRACKING}
       contentContainerStyle={styles.content}
       {...listProps}

@@ -30,12 +30,13 @@ export function IconButton({
   style,
   ...props
 }: IconButtonProps): ReactElement {
-  const { backgroundColor, contentColor } = useControlColors(variant, props.disabled);
+  const { fillStyle, contentColor } = useControlColors(variant, props.disabled);
+  const sizeStyle = size === MIN_TOUCH_SIZE ? styles.defaultSize : { width: size, height: size };
   return (
     <Touchable
       aria-label={label}
       hitSlop={Math.max(0, (MIN_TOUCH_SIZE - size) / 2)}
-      style={[styles.button, { width: size, height: size, backgroundColor }, props.disabled && styles.disabled, style]}
+      style={[styles.button, fillStyle, sizeStyle, props.disabled && styles.disabled, style]}
       {...props}
     >
       <Icon name={icon} size={Math.round(size * ICON_SIZE_RATIO)} color={iconColor ?? contentColor} />
@@ -45,5 +46,6 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  defaultSize: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
   disabled: { opacity: 0.45 },
 });

@@ -29,10 +29,10 @@ interface NoticeProps {
 }
 
 export function Notice({ tone, messages, title, icon, children, style }: NoticeProps): ReactElement {
-  const { backgroundColor, contentColor } = useControlColors(TONES[tone].variant);
+  const { fillStyle, contentColor } = useControlColors(TONES[tone].variant);
   useAnnouncement(tone === 'error' ? messages.join(' ') : undefined);
   return (
-    <View role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, { backgroundColor }, style]}>
+    <View role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, fillStyle, style]}>
       <Icon name={icon ?? TONES[tone].icon} size={20} color={contentColor} />
       <View style={styles.content}>
         {title !== undefined && (

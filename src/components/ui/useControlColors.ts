@@ -1,18 +1,18 @@
-import { useTheme } from '@/theme/theme';
+import type { ViewStyle } from 'react-native';
 
-import { resolveColor, type ColorRole } from './colorRole';
+import { useFillStyles, type ColorRole } from './colorRole';
 import { CONTROL_COLORS, type ControlColors, type ControlVariant } from './controlColors';
 
 interface ResolvedControlColors {
-  backgroundColor: string | undefined;
+  fillStyle: Pick<ViewStyle, 'backgroundColor'> | null;
   contentColor: ColorRole;
 }
 
 export function useControlColors(variant: ControlVariant, isDisabled = false): ResolvedControlColors {
-  const { colors } = useTheme();
+  const fillStyles = useFillStyles();
   const { fill, content }: ControlColors = CONTROL_COLORS[variant];
   return {
-    backgroundColor: fill ? resolveColor(isDisabled ? 'raised' : fill, colors) : undefined,
+    fillStyle: fill && fillStyles[isDisabled ? 'raised' : fill],
     contentColor: isDisabled ? 'textSecondary' : content,
   };
 }

@@ -13,6 +13,8 @@ interface IndexEntry {
   exercise: Exercise;
   name: SearchKey;
   aliases: readonly SearchKey[];
+  /** The name and aliases in one string. An entry can match only the terms that occur in it. */
+  fullText: string;
 }
 
 export interface SearchIndex {
@@ -28,9 +30,13 @@ function createKey(words: readonly string[]): SearchKey {
   return { words, suffixes: words.map((_, index) => words.slice(index).join('')) };
 }
 
+function createEntry(exercise: Exercise, name: SearchKey, aliases: readonly SearchKey[]): IndexEntry {
+  return { exercise, name, aliases, fullText: [name, ...aliases].map(({ words }) => words.join('')).join(' ') };
+}
+
 function convertToKeystrokeEntry({ exercise, name, aliases }: IndexEntry): IndexEntry {
   const convertKey = ({ words }: SearchKey): SearchKey => createKey(words.map(spellHangulKeys));
-  return { exercise, name: convertKey(name), aliases: aliases.map(convertKey) };
+  return createEntry(exercise, convertKey(name), aliases.map(convertKey));
 }
 
 export function createSearchIndex(
@@ -40,11 +46,8 @@ export function createSearchIndex(
 ): SearchIndex {
   const entries = exercises.map((exercise) => {
     const { name, aliases } = getText(exercise.id);
-    return {
-      exercise,
-      name: createKey(splitSearchWords(name)),
-      aliases: aliases.map((alias) => createKey(splitSearchWords(alias))),
-    };
+    const aliasKeys = aliases.map((alias) => createKey(splitSearchWords(alias)));
+    return createEntry(exercise, createKey(splitSearchWords(name)), aliasKeys);
   });
   return { language, entries, keystrokeEntries: language === 'ko' ? entries.map(convertToKeystrokeEntry) : entries };
 }
@@ -54,7 +57,7 @@ function startsWord(key: SearchKey, term: string): boolean {
 }
 
 function containsTerm(key: SearchKey, term: string): boolean {
-  return startsWord(key, term) || key.words.some((word) => word.includes(term));
+  return key.words.some((word) => word.includes(term)) || startsWord(key, term);
 }
 
 /** Keeps the entries that contain every one of `words`, best match first, and otherwise in their own order. */
@@ -70,6 +73,7 @@ function rankEntries(entries: readonly IndexEntry[], words: readonly string[]): 
     ({ name, aliases }) => terms.every((term) => [name, ...aliases].some((key) => containsTerm(key, term))),
   ];
   return entries
+    .filter(({ fullText }) => terms.every((term) => fullText.includes(term)))
     .map((entry) => ({ exercise: entry.exercise, rank: rankConditions.findIndex((isMet) => isMet(entry)) }))
     .filter(({ rank }) => rank >= 0)
     .sort((first, second) => first.rank - second.rank)

@@ -52,7 +52,7 @@ export function CourseSummary({ course, exercises, totalSeconds }: CourseSummary
         {title}
       </Text>
       <Text color="textSecondary">{description}</Text>
-      <WrapRow gap={6} style={styles.badges}>
+      <WrapRow gap="compact" style={styles.badges}>
         <Badge variant="tonal" icon="time" label={format.clock(totalSeconds)} />
         <Badge label={tags.difficulty[course.difficulty]} />
         {equipmentIds.map((equipmentId) => (

@@ -39,7 +39,7 @@ export function ExerciseActions({ exercise }: { exercise: Exercise }): ReactElem
   const [isAddingToMenu, setIsAddingToMenu] = useState(false);
   return (
     <ScreenFooter>
-      <WrapRow gap={SPACING.xs} style={styles.row}>
+      <WrapRow gap="tight" style={styles.row}>
         <ActionButton
           icon={isBlocked ? 'restart' : 'block'}
           label={t(isBlocked ? 'common.unblock' : 'common.block')}

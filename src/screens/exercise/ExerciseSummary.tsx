@@ -27,7 +27,7 @@ export function ExerciseSummary({ exercise }: { exercise: Exercise }): ReactElem
       <Text isHeading variant="title">
         {getExerciseText(exercise.id).name}
       </Text>
-      <WrapRow gap={6} style={styles.badges}>
+      <WrapRow gap="compact" style={styles.badges}>
         <Badge variant="tonal" label={tags.difficulty[exercise.difficulty]} />
         <Badge icon="time" label={amount} />
         {exercise.lowImpact && <Badge label={t('common.lowImpact')} />}

@@ -30,7 +30,7 @@ export function ExerciseTags({ exercise }: { exercise: Exercise }): ReactElement
         {groups.map(({ title, labels }) => (
           <View key={title} accessible style={styles.group}>
             <Text variant="label">{title}</Text>
-            <WrapRow gap={6}>
+            <WrapRow gap="compact">
               {labels.map((label) => (
                 <Badge key={label} label={label} />
               ))}

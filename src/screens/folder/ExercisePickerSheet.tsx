@@ -78,7 +78,7 @@ export function ExercisePickerSheet({ menu, onClose }: { menu: Menu; onClose: ()
       }
     >
       <View style={styles.search}>
-        <SearchField query={query} onChangeQuery={changeQuery} />
+        <SearchField hasQuery={query !== ''} onChangeQuery={changeQuery} />
       </View>
       <FlatList
         ref={listRef}

@@ -30,7 +30,7 @@ export function MenuOverview({ menu, summary, onAddExercises }: MenuOverviewProp
         <Text isHeading variant="title">
           {menu.name}
         </Text>
-        <WrapRow gap={6}>
+        <WrapRow gap="compact">
           <Badge variant="tonal" icon="time" label={format.clock(totalSeconds)} />
           <Badge label={t('common.exerciseCount', { count: menu.items.length })} />
           {skippedCount > 0 && (

@@ -29,7 +29,7 @@ export function PaneStatus({ isAboveTextGuide }: { isAboveTextGuide: boolean }):
   if (isAboveTextGuide) {
     const isTextOnly = exercise.videoId === null;
     return (
-      <WrapRow gap={6} style={[styles.badgeRow, (isTextOnly || hasSide || isPaused) && styles.filledBadgeRow]}>
+      <WrapRow gap="compact" style={[styles.badgeRow, (isTextOnly || hasSide || isPaused) && styles.filledBadgeRow]}>
         {isPaused && <Badge variant="onPictureStrong" icon="pause" label={t('player.paused')} />}
         {isTextOnly && <Badge variant="onPicture" icon="textGuide" label={t('common.textGuideOnly')} />}
         {hasSide && <Badge variant="onPicture" label={sideLabel} />}

@@ -9,9 +9,9 @@ import { useSearchStore } from '@/stores/hooks';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 function QueryField(): ReactElement {
-  const query = useSearchStore((state) => state.query);
+  const hasQuery = useSearchStore((state) => state.query !== '');
   const setQuery = useSearchStore((state) => state.setQuery);
-  return <SearchField query={query} onChangeQuery={setQuery} />;
+  return <SearchField hasQuery={hasQuery} onChangeQuery={setQuery} />;
 }
 
 function FilterButton({ onPress }: { onPress: () => void }): ReactElement {
