@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getBlockReason } from '@/domain/blocking';
 import type { Exercise } from '@/domain/exercise';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useBlockRules } from '@/stores/hooks';
-import { PICTURE_COLORS } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 
+import { CardPicture } from './CardPicture';
 import { FavouriteButton } from './FavouriteButton';
-import { TrainerPicture } from './TrainerPicture';
 import { Badge } from './ui/Badge';
 import { Card } from './ui/Card';
 import { Text } from './ui/Text';
@@ -19,8 +18,23 @@ import { WrapRow } from './ui/WrapRow';
 import { useBlockLabel } from './useBlockLabel';
 import { useCatalogueText } from './useCatalogueText';
 
-/** The list recycles a card for another exercise on each keystroke, and most of its badges then stay the same. */
-const CardBadge = memo(Badge);
+interface BadgeRowProps {
+  blockLabel: string | null;
+  difficultyLabel: string;
+  lowImpactLabel: string | false;
+}
+
+// The list recycles a card for another exercise on each keystroke, and its badges then often stay the same.
+const VideoBadge = memo(Badge);
+const BadgeRow = memo(function BadgeRow({ blockLabel, difficultyLabel, lowImpactLabel }: BadgeRowProps): ReactElement {
+  return (
+    <WrapRow gap="tight" style={styles.badgeRow}>
+      {blockLabel && <Badge variant="warning" icon="block" label={blockLabel} />}
+      <Badge variant="tonal" label={difficultyLabel} />
+      {lowImpactLabel && <Badge label={lowImpactLabel} />}
+    </WrapRow>
+  );
+});
 
 /** A grid card that opens Exercise Detail. */
 export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise: Exercise }): ReactElement {
@@ -43,34 +57,24 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise:
         onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: exercise.id })}
         style={styles.fill}
       >
-        <View style={styles.pictureArea}>
-          <TrainerPicture
-            exerciseId={exercise.id}
-            inset={SPACING.sm}
-            style={[styles.fill, blockReason && styles.dimmed]}
-          />
-          {videoLabel && <CardBadge variant="onPicture" icon="play" label={videoLabel} style={styles.videoBadge} />}
-        </View>
-        <View style={styles.caption}>
-          <Text variant="subheading">{name}</Text>
-          <WrapRow gap="tight">
-            {blockLabel && <CardBadge variant="warning" icon="block" label={blockLabel} />}
-            <CardBadge variant="tonal" label={difficultyLabel} />
-            {lowImpactLabel && <CardBadge label={lowImpactLabel} />}
-          </WrapRow>
-        </View>
+        <CardPicture exerciseId={exercise.id} isDimmed={blockReason !== null} />
+        {videoLabel && <VideoBadge variant="onPicture" icon="play" label={videoLabel} style={styles.videoBadge} />}
+        <Text variant="subheading" style={styles.name}>
+          {name}
+        </Text>
+        <BadgeRow blockLabel={blockLabel} difficultyLabel={difficultyLabel} lowImpactLabel={lowImpactLabel} />
       </Touchable>
       <FavouriteButton exerciseId={exercise.id} variant="plain" style={styles.favourite} />
     </Card>
   );
 });
 
+const CAPTION_MARGIN = 10;
+
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  // The top padding keeps the trainer's head clear of the badge and the heart.
-  pictureArea: { height: 152, paddingTop: SPACING.xl, backgroundColor: PICTURE_COLORS.background },
-  dimmed: { opacity: 0.4 },
   videoBadge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
-  caption: { flexGrow: 1, justifyContent: 'space-between', padding: 10, gap: 6 },
+  name: { flexGrow: 1, margin: CAPTION_MARGIN, marginBottom: 6 },
+  badgeRow: { margin: CAPTION_MARGIN, marginTop: 0 },
   favourite: { position: 'absolute', top: -SPACING.xs, right: 0 },
 });

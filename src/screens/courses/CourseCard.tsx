@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getExercise } from '@/catalogue/exercises';
-import { TrainerPicture } from '@/components/TrainerPicture';
+import { CardPicture } from '@/components/CardPicture';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -38,9 +38,7 @@ export const CourseCard = memo(function CourseCard({ course }: { course: Course 
         onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
         style={styles.fill}
       >
-        <View style={[styles.cover, { backgroundColor: COURSE_TINTS[course.theme] }]}>
-          <TrainerPicture exerciseId={course.coverExerciseId} inset={SPACING.sm} style={styles.fill} />
-        </View>
+        <CardPicture exerciseId={course.coverExerciseId} tint={COURSE_TINTS[course.theme]} />
         <View style={styles.marks}>
           <Badge variant="onPicture" label={minutes} />
           {isDownloaded && (
@@ -64,8 +62,6 @@ export const CourseCard = memo(function CourseCard({ course }: { course: Course 
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  // The top padding keeps the trainer's head clear of the badge.
-  cover: { height: 152, paddingTop: SPACING.xl },
   marks: {
     position: 'absolute',
     top: SPACING.sm,

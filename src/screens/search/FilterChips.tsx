@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { WrapRow } from '@/components/ui/WrapRow';
 import { useCatalogueText } from '@/components/useCatalogueText';
-import { countActiveFilters, FILTER_GROUPS, type FilterGroup } from '@/domain/search/filters';
+import { countActiveFilters, FILTER_GROUPS, type FilterGroup, type FilterValue } from '@/domain/search/filters';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useSearchStore } from '@/stores/hooks';
 import { SPACING } from '@/theme/metrics';
@@ -30,6 +30,23 @@ function RemovableChip({ label, onRemove }: { label: string; onRemove: () => voi
   );
 }
 
+/** Memoized, like `GroupChip`, so that a change of the filters renders only the chips that it adds. */
+const ValueChip = memo(function ValueChip({ group, value }: { group: FilterGroup; value: FilterValue }): ReactElement {
+  const { tags } = useCatalogueText();
+  const toggleFilter = useSearchStore((state) => state.toggleFilter);
+  return <RemovableChip label={getFilterLabel(tags, group, value)} onRemove={() => toggleFilter(group, value)} />;
+});
+
+interface GroupChipProps {
+  group: FilterGroup;
+  onOpen: (group: FilterGroup) => void;
+}
+
+const GroupChip = memo(function GroupChip({ group, onOpen }: GroupChipProps): ReactElement {
+  const { t } = useTranslation();
+  return <Chip label={t(`search.group.${group}`)} trailingIcon="expand" onPress={() => onOpen(group)} />;
+});
+
 interface FilterChipsProps {
   onOpenGroup: (group: FilterGroup) => void;
 }
@@ -37,10 +54,8 @@ interface FilterChipsProps {
 /** The selected values, each removable, then a chip for each group that has no selection. */
 export const FilterChips = memo(function FilterChips({ onOpenGroup }: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
-  const { tags } = useCatalogueText();
   const { height, fontScale } = useWindowDimensions();
   const filters = useSearchStore((state) => state.filters);
-  const toggleFilter = useSearchStore((state) => state.toggleFilter);
   const toggleLowImpactOnly = useSearchStore((state) => state.toggleLowImpactOnly);
   const filterCount = countActiveFilters(filters);
 
@@ -52,17 +67,11 @@ export const FilterChips = memo(function FilterChips({ onOpenGroup }: FilterChip
   const chips = (
     <>
       {FILTER_GROUPS.flatMap((group) =>
-        filters[group].map((value) => (
-          <RemovableChip
-            key={`${group}:${value}`}
-            label={getFilterLabel(tags, group, value)}
-            onRemove={() => toggleFilter(group, value)}
-          />
-        )),
+        filters[group].map((value) => <ValueChip key={`${group}:${value}`} group={group} value={value} />),
       )}
       {filters.isLowImpactOnly && <RemovableChip label={t('common.lowImpact')} onRemove={toggleLowImpactOnly} />}
       {CHIP_GROUPS.filter((group) => filters[group].length === 0).map((group) => (
-        <Chip key={group} label={t(`search.group.${group}`)} trailingIcon="expand" onPress={() => onOpenGroup(group)} />
+        <GroupChip key={group} group={group} onOpen={onOpenGroup} />
       ))}
     </>
   );

@@ -20,28 +20,32 @@ function LowImpactSwitch(): ReactElement {
   return <SwitchRow title={t('search.lowImpactOnly')} isOn={isOn} onChange={toggleLowImpactOnly} />;
 }
 
-function FilterFooter({ onClose }: { onClose: () => void }): ReactElement {
+function ClearFiltersButton(): ReactElement {
   const { t } = useTranslation();
   const hasFilters = useSearchStore((state) => countActiveFilters(state.filters) > 0);
   const clearFilters = useSearchStore((state) => state.clearFilters);
+  return (
+    <Button
+      variant="link"
+      size="small"
+      label={t('search.clearFilters')}
+      disabled={!hasFilters}
+      onPress={clearFilters}
+    />
+  );
+}
+
+function ShowResultsButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
   const resultCount = useSearchResults().exercises.length;
   return (
-    <WrapRow style={styles.footer}>
-      <Button
-        variant="link"
-        size="small"
-        label={t('search.clearFilters')}
-        disabled={!hasFilters}
-        onPress={clearFilters}
-      />
-      <Button
-        aria-live="polite"
-        variant={resultCount > 0 ? 'primary' : 'secondary'}
-        label={resultCount > 0 ? t('search.showResults', { count: resultCount }) : t('search.noResults')}
-        onPress={onClose}
-        style={styles.resultButton}
-      />
-    </WrapRow>
+    <Button
+      aria-live="polite"
+      variant={resultCount > 0 ? 'primary' : 'secondary'}
+      label={resultCount > 0 ? t('search.showResults', { count: resultCount }) : t('search.noResults')}
+      onPress={onPress}
+      style={styles.resultButton}
+    />
   );
 }
 
@@ -68,7 +72,12 @@ export function FilterSheet({ initialGroup, onClose }: FilterSheetProps): ReactE
       isVisible
       isScrollable={false}
       title={t('search.filters')}
-      footer={<FilterFooter onClose={onClose} />}
+      footer={
+        <WrapRow style={styles.footer}>
+          <ClearFiltersButton />
+          <ShowResultsButton onPress={onClose} />
+        </WrapRow>
+      }
       onClose={onClose}
     >
       <ScrollView ref={scrollRef}>
