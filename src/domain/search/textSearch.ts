@@ -3,18 +3,20 @@ import type { Language } from '../language';
 import { removePendingInput, spellHangulKeys } from './composition';
 import { removePluralEnding, splitAtHanCharacters, splitSearchWords } from './searchWords';
 
+/** Two strings, so that matching a term takes two substring searches. A term never contains a space. */
 interface SearchKey {
-  words: readonly string[];
-  /** The text from the start of each word to the end, without spaces, so that "sittostand" matches "sit to stand". */
-  suffixes: readonly string[];
+  /** The words, separated by spaces. */
+  words: string;
+  /** For each word, a space and then the text from there without spaces, so that "sittostand" matches "sit to stand". */
+  suffixes: string;
 }
 
 interface IndexEntry {
   exercise: Exercise;
+  joinedName: string;
   name: SearchKey;
   aliases: readonly SearchKey[];
-  /** The name and aliases in one string. An entry can match only the terms that occur in it. */
-  fullText: string;
+  nameAndAliases: SearchKey;
 }
 
 export interface SearchIndex {
@@ -27,16 +29,11 @@ export interface SearchIndex {
 type SearchableText = Pick<ExerciseText, 'name' | 'aliases'>;
 
 function createKey(words: readonly string[]): SearchKey {
-  return { words, suffixes: words.map((_, index) => words.slice(index).join('')) };
+  return { words: words.join(' '), suffixes: words.map((_, index) => ` ${words.slice(index).join('')}`).join('') };
 }
 
-function createEntry(exercise: Exercise, name: SearchKey, aliases: readonly SearchKey[]): IndexEntry {
-  return { exercise, name, aliases, fullText: [name, ...aliases].map(({ words }) => words.join('')).join(' ') };
-}
-
-function convertToKeystrokeEntry({ exercise, name, aliases }: IndexEntry): IndexEntry {
-  const convertKey = ({ words }: SearchKey): SearchKey => createKey(words.map(spellHangulKeys));
-  return createEntry(exercise, convertKey(name), aliases.map(convertKey));
+function mergeKeys(keys: readonly SearchKey[]): SearchKey {
+  return { words: keys.map((key) => key.words).join(' '), suffixes: keys.map((key) => key.suffixes).join('') };
 }
 
 export function createSearchIndex(
@@ -44,38 +41,43 @@ export function createSearchIndex(
   getText: (exerciseId: string) => SearchableText,
   language: Language,
 ): SearchIndex {
-  const entries = exercises.map((exercise) => {
-    const { name, aliases } = getText(exercise.id);
-    const aliasKeys = aliases.map((alias) => createKey(splitSearchWords(alias)));
-    return createEntry(exercise, createKey(splitSearchWords(name)), aliasKeys);
-  });
-  return { language, entries, keystrokeEntries: language === 'ko' ? entries.map(convertToKeystrokeEntry) : entries };
+  function createEntries(splitWords: (text: string) => string[]): IndexEntry[] {
+    return exercises.map((exercise) => {
+      const text = getText(exercise.id);
+      const nameWords = splitWords(text.name);
+      const name = createKey(nameWords);
+      const aliases = text.aliases.map((alias) => createKey(splitWords(alias)));
+      return { exercise, joinedName: nameWords.join(''), name, aliases, nameAndAliases: mergeKeys([name, ...aliases]) };
+    });
+  }
+
+  const entries = createEntries(splitSearchWords);
+  const keystrokeEntries =
+    language === 'ko' ? createEntries((text) => splitSearchWords(text).map(spellHangulKeys)) : entries;
+  return { language, entries, keystrokeEntries };
 }
 
 function startsWord(key: SearchKey, term: string): boolean {
-  return key.suffixes.some((suffix) => suffix.startsWith(term));
-}
-
-function containsTerm(key: SearchKey, term: string): boolean {
-  return key.words.some((word) => word.includes(term)) || startsWord(key, term);
+  return key.suffixes.includes(` ${term}`);
 }
 
 /** Keeps the entries that contain every one of `words`, best match first, and otherwise in their own order. */
 function rankEntries(entries: readonly IndexEntry[], words: readonly string[]): Exercise[] {
   const terms = words.map(removePluralEnding);
   const joinedWords = words.join('');
-  const containsAllTerms = (key: SearchKey): boolean => terms.every((term) => containsTerm(key, term));
-  const rankConditions: ((entry: IndexEntry) => boolean)[] = [
-    ({ name }) => name.suffixes[0] === joinedWords,
-    ({ name }) => terms.every((term) => startsWord(name, term)),
-    ({ name }) => containsAllTerms(name),
-    ({ aliases }) => aliases.some(containsAllTerms),
-    ({ name, aliases }) => terms.every((term) => [name, ...aliases].some((key) => containsTerm(key, term))),
-  ];
+  const containsAllTerms = (key: SearchKey): boolean =>
+    terms.every((term) => key.words.includes(term) || startsWord(key, term));
+
+  function getRank({ joinedName, name, aliases }: IndexEntry): number {
+    if (joinedName === joinedWords) return 0;
+    if (terms.every((term) => startsWord(name, term))) return 1;
+    if (containsAllTerms(name)) return 2;
+    return aliases.some(containsAllTerms) ? 3 : 4;
+  }
+
   return entries
-    .filter(({ fullText }) => terms.every((term) => fullText.includes(term)))
-    .map((entry) => ({ exercise: entry.exercise, rank: rankConditions.findIndex((isMet) => isMet(entry)) }))
-    .filter(({ rank }) => rank >= 0)
+    .filter((entry) => entry.joinedName === joinedWords || containsAllTerms(entry.nameAndAliases))
+    .map((entry) => ({ exercise: entry.exercise, rank: getRank(entry) }))
     .sort((first, second) => first.rank - second.rank)
     .map(({ exercise }) => exercise);
 }
