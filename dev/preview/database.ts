@@ -70,7 +70,7 @@ export async function openPreviewDatabase(): Promise<AppDatabase> {
   return drizzle(connection, {
     logger: {
       logQuery: (query) => {
-        if (!/^\s*select/i.test(query)) scheduleSave();
+        if (!/^\s*(select|pragma)/i.test(query)) scheduleSave();
       },
     },
   });

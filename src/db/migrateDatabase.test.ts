@@ -40,6 +40,12 @@ test('foreign keys are enforced after migrating', async () => {
   expect(() => database.insert(menuItems).values(orphanItem).run()).toThrow('FOREIGN KEY');
 });
 
+test('a current database opens while writes fail', async () => {
+  const database = await openTestDatabase(readFixture('database-v1.sqlite'));
+  database.run(sql`PRAGMA query_only = ON`);
+  await expect(migrateDatabase(database)).resolves.toBeUndefined();
+});
+
 test('a database with a newer schema is refused and keeps its rows', async () => {
   const database = await openTestDatabase(readFixture('database-v1.sqlite'));
   const storedItems = database.select().from(menuItems).all();
