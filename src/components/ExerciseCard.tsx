@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getBlockReason } from '@/domain/blocking';
@@ -36,6 +36,13 @@ const BadgeRow = memo(function BadgeRow({ blockLabel, difficultyLabel, lowImpact
   );
 });
 
+/** Like the thumbnail that it lies on, the heart follows the card's text in an interruptible render. */
+function CardFavouriteButton({ exerciseId }: { exerciseId: string }): ReactElement | null {
+  const deferredExerciseId = useDeferredValue<string | null>(exerciseId, null);
+  if (deferredExerciseId === null) return null;
+  return <FavouriteButton exerciseId={deferredExerciseId} variant="plain" style={styles.favourite} />;
+}
+
 /** A grid card that opens Exercise Detail. */
 export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise: Exercise }): ReactElement {
   const navigation = useNavigation();
@@ -64,7 +71,7 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise:
         </Text>
         <BadgeRow blockLabel={blockLabel} difficultyLabel={difficultyLabel} lowImpactLabel={lowImpactLabel} />
       </Touchable>
-      <FavouriteButton exerciseId={exercise.id} variant="plain" style={styles.favourite} />
+      <CardFavouriteButton exerciseId={exercise.id} />
     </Card>
   );
 });

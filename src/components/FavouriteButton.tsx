@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useTranslation } from '@/i18n/useTranslation';
@@ -15,7 +15,11 @@ interface FavouriteButtonProps {
 }
 
 /** The heart that lies on an exercise's picture. */
-export function FavouriteButton({ exerciseId, variant, style }: FavouriteButtonProps): ReactElement {
+export const FavouriteButton = memo(function FavouriteButton({
+  exerciseId,
+  variant,
+  style,
+}: FavouriteButtonProps): ReactElement {
   const { t } = useTranslation();
   const { name } = useCatalogueText().getExerciseText(exerciseId);
   const isFavourite = usePreferenceStore((state) => state.favouriteIds.includes(exerciseId));
@@ -30,4 +34,4 @@ export function FavouriteButton({ exerciseId, variant, style }: FavouriteButtonP
       style={style}
     />
   );
-}
+});

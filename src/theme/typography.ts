@@ -59,9 +59,11 @@ function convertToCjkStyle(style: VariantStyle): TextStyle {
   };
 }
 
-const CJK_STYLES = StyleSheet.create(Object.fromEntries(
-  Object.entries(LATIN_STYLES).map(([variant, style]) => [variant, convertToCjkStyle(style)]),
-) as Record<TextVariant, TextStyle>);
+const CJK_STYLES = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(LATIN_STYLES).map(([variant, style]) => [variant, convertToCjkStyle(style)]),
+  ) as Record<TextVariant, TextStyle>,
+);
 
 export function getTextStyle(variant: TextVariant, language: Language): TextStyle {
   return (CJK_LANGUAGES.includes(language) ? CJK_STYLES : LATIN_STYLES)[variant];
