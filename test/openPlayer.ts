@@ -11,6 +11,22 @@ interface OpenOptions {
   dismissedIds?: string[];
 }
 
+/** Shoulder rolls for 30 s, seated cat-cow, trunk turns, heel-toe rocks and a text-only breathing step. */
+export const COURSE: RunSource = { sourceType: 'course', sourceId: 'desk-quick-reset', title: 'Course' };
+export const DOWNLOAD_NOTE = 'Video not downloaded — connect to download.';
+
+export function createExerciseSource(sourceId: string): RunSource {
+  return { sourceType: 'exercise', sourceId, title: 'Exercise' };
+}
+
+export function advanceSeconds(seconds: number) {
+  return advanceTime(seconds * 1000);
+}
+
+export function getTimer() {
+  return screen.getByRole('timer');
+}
+
 /** Taps Play on the "Recently done" row that an earlier, unfinished run of `source` left on Home. */
 export async function openPlayer(
   source: RunSource,
@@ -32,10 +48,14 @@ export async function openPlayer(
     source.sourceType === 'course'
       ? reader.getCourseText(source.sourceId).title
       : reader.getExerciseText(source.sourceId).name;
-  const press = async (name: string) => {
+  const pressButton = async (name: string) => {
     await app.user.press(screen.getAllByRole('button', { name }).at(-1)!);
     await advanceTime(0);
   };
-  await press(app.t('history.playAgain', { title }));
-  return { ...app, press, listSessions: () => app.stores.history.getState().listSessions('2027-01-13', '2027-01-13') };
+  await pressButton(app.t('history.playAgain', { title }));
+  return {
+    ...app,
+    pressButton,
+    listSessions: () => app.stores.history.getState().listSessions('2027-01-13', '2027-01-13'),
+  };
 }
