@@ -30,8 +30,8 @@ test.each(FEELINGS)('%s alone gives three courses', (feeling) => {
 });
 
 test.each(FEELINGS)('most steps of the best course suit %s', (feeling) => {
-  const [best] = rankCoursesForFeeling(ALL_COURSES, createQuery(feeling));
-  expect(best.suitedStepCount).toBeGreaterThan(best.steps.length / 2);
+  const [bestMatch] = rankCoursesForFeeling(ALL_COURSES, createQuery(feeling));
+  expect(bestMatch.suitedStepCount).toBeGreaterThan(bestMatch.steps.length / 2);
 });
 
 test('no course exceeds the time limit', () => {

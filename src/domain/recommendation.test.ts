@@ -50,7 +50,7 @@ test('the first two recommendations are easy and take at most eight minutes', ()
   expect(courses.filter(({ course }) => course.difficulty > 1 || course.totalSeconds > 480)).toEqual([]);
 });
 
-test('a morning leads with a wake-up course', () => {
+test('the first morning recommendation is a wake-up course', () => {
   expect(recommendCourses(listCatalogueCourses(), new Date(2027, 0, 13, 7))[0].course.theme).toBe('morning-wake-up');
 });
 
@@ -62,7 +62,7 @@ test.each(PERIOD_HOURS)('the first recommendation at %i:00 differs from the day 
   expect(recommendIds(new Date(2027, 0, 14, hour))[0]).not.toBe(recommendIds(new Date(2027, 0, 13, hour))[0]);
 });
 
-test('a course that loses a step gives way to a whole one', () => {
+test('a course with a blocked step is replaced by one without', () => {
   const date = new Date(2027, 0, 13, 8);
   const [first] = recommendCourses(listCatalogueCourses(), date);
   expect(recommendIds(date, { blockedIds: [first.steps[0].exerciseId] })).not.toContain(first.course.id);
@@ -81,7 +81,7 @@ test('nothing is recommended when every exercise is blocked', () => {
   expect(recommendIds(DATES[0], { blockedIds: EXERCISES.map(({ id }) => id) })).toEqual([]);
 });
 
-test('a blocked cover gives way to a remaining exercise', () => {
+test('a blocked cover is replaced by a remaining exercise', () => {
   const [{ course }] = listCatalogueCourses();
   const [playableCourse] = listCatalogueCourses({ blockedIds: [course.coverExerciseId] });
   expect(playableCourse.coverExerciseId).toBe(playableCourse.steps[0].exerciseId);

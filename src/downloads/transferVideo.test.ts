@@ -4,7 +4,7 @@ import { launchDownloads, type Downloads } from '../../test/launchDownloads';
 const STALL_TIMEOUT_MS = 20_000;
 const ASSET = FAKE_VIDEO_ASSETS[0]!;
 const VIDEO_ID = ASSET.id;
-const [, SECOND, THIRD] = FAKE_VIDEO_ASSETS.map((asset) => asset.id) as [string, string, string];
+const [, SECOND_ID, THIRD_ID] = FAKE_VIDEO_ASSETS.map((asset) => asset.id) as [string, string, string];
 
 let downloads: Downloads;
 
@@ -13,19 +13,19 @@ beforeEach(async () => {
 });
 afterEach(() => downloads.stop());
 
-async function requestAndWait(durationMs = 0) {
+async function requestVideoAndAdvanceTime(durationMs = 0) {
   downloads.actions.requestVideos([VIDEO_ID]);
   await jest.advanceTimersByTimeAsync(durationMs);
 }
 
 async function exhaustAttempts() {
   downloads.source.setResponse({ fault: 'notFound' });
-  await requestAndWait(60_000);
+  await requestVideoAndAdvanceTime(60_000);
   downloads.source.setResponse({});
 }
 
 test('a verified video is stored under its relative file name', async () => {
-  await requestAndWait();
+  await requestVideoAndAdvanceTime();
   expect(downloads.fileStore.listFileNames()).toEqual([ASSET.remotePath]);
   expect(downloads.repository.listEntries()).toMatchObject([{ state: 'ready', localUri: ASSET.remotePath }]);
 });
@@ -39,14 +39,14 @@ test.each([
   { fault: 'notFound', failure: { kind: 'httpStatus', status: 404 } },
 ] as const)('a response that is $fault fails and leaves no file', async ({ fault, failure }) => {
   downloads.source.setResponse({ fault });
-  await requestAndWait();
+  await requestVideoAndAdvanceTime();
   expect(downloads.getStatus(VIDEO_ID)).toMatchObject({ state: 'failed', failure });
   expect(downloads.fileStore.listFileNames()).toEqual([]);
 });
 
 test('a response is aborted at the first chunk beyond the size in the manifest', async () => {
   downloads.source.setResponse({ fault: 'oversized', chunkDelayMs: 1000 });
-  await requestAndWait(4000);
+  await requestVideoAndAdvanceTime(4000);
   expect(downloads.source.requests[0]!.signal.aborted).toBe(true);
 });
 
@@ -59,13 +59,13 @@ test('a failed download is retried after 2, 8 and 30 s and then no more', async 
     return fetch(...parameters);
   };
   downloads.source.setResponse({ fault: 'corrupt' });
-  await requestAndWait(600_000);
+  await requestVideoAndAdvanceTime(600_000);
   expect(requestTimesMs).toEqual([0, 2000, 10_000, 40_000]);
 });
 
 test('a retry after a lost connection resumes from the received bytes', async () => {
   downloads.source.setResponse({ fault: 'connectionLost' });
-  await requestAndWait();
+  await requestVideoAndAdvanceTime();
   downloads.source.setResponse({});
   await jest.advanceTimersByTimeAsync(2000);
   expect(downloads.source.requests[1]!.startByte).toBeGreaterThan(0);
@@ -91,7 +91,7 @@ test('a prefetch does not restart a video that used all its attempts', async () 
 
 test('a source that never answers fails after the stall timeout', async () => {
   downloads.source.setResponse({ fault: 'neverAnswers' });
-  await requestAndWait(STALL_TIMEOUT_MS - 1);
+  await requestVideoAndAdvanceTime(STALL_TIMEOUT_MS - 1);
   expect(downloads.getState(VIDEO_ID)).toBe('downloading');
   await jest.advanceTimersByTimeAsync(1);
   expect(downloads.getStatus(VIDEO_ID)).toEqual({ state: 'failed', failure: { kind: 'stall' } });
@@ -99,15 +99,15 @@ test('a source that never answers fails after the stall timeout', async () => {
 
 test('the queue continues past two stalled videos', async () => {
   downloads.source.setResponse({ fault: 'neverAnswers' });
-  downloads.source.setResponse({}, THIRD);
-  downloads.actions.requestVideos([VIDEO_ID, SECOND, THIRD]);
+  downloads.source.setResponse({}, THIRD_ID);
+  downloads.actions.requestVideos([VIDEO_ID, SECOND_ID, THIRD_ID]);
   await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
-  expect(downloads.getState(THIRD)).toBe('ready');
+  expect(downloads.getState(THIRD_ID)).toBe('ready');
 });
 
 test('a slow transfer that keeps progressing does not stall', async () => {
   downloads.source.setResponse({ chunkDelayMs: STALL_TIMEOUT_MS - 1 });
-  await requestAndWait(4 * STALL_TIMEOUT_MS);
+  await requestVideoAndAdvanceTime(4 * STALL_TIMEOUT_MS);
   expect(downloads.source.requests).toHaveLength(1);
   expect(downloads.getState(VIDEO_ID)).toBe('ready');
 });
@@ -116,7 +116,7 @@ test('a transfer that was paused during verification completes without another r
   const { computeSha256 } = downloads.services;
   downloads.services.computeSha256 = (bytes) =>
     new Promise((resolve) => setTimeout(resolve, 1000, computeSha256(bytes)));
-  await requestAndWait(500);
+  await requestVideoAndAdvanceTime(500);
   [false, true].forEach(downloads.services.appLifecycle.setActive);
   await jest.runAllTimersAsync();
   expect(downloads.source.requests).toHaveLength(1);
@@ -127,19 +127,24 @@ test('a database that rejects writes fails the download', async () => {
   jest.spyOn(downloads.services.database, 'insert').mockImplementation(() => {
     throw new Error('database or disk is full');
   });
-  await requestAndWait();
+  await requestVideoAndAdvanceTime();
   expect(downloads.getStatus(VIDEO_ID)).toMatchObject({ state: 'failed', failure: { kind: 'storage' } });
 });
 
-test('a file that fails to play is deleted', async () => {
-  await requestAndWait();
+test('a video that fails to play has the playback failure status', async () => {
+  await requestVideoAndAdvanceTime();
   downloads.actions.reportPlaybackFailure(VIDEO_ID);
   expect(downloads.getStatus(VIDEO_ID)).toEqual({ state: 'failed', failure: { kind: 'playback' } });
+});
+
+test('a file that fails to play is deleted', async () => {
+  await requestVideoAndAdvanceTime();
+  downloads.actions.reportPlaybackFailure(VIDEO_ID);
   expect(downloads.fileStore.listFileNames()).toEqual([]);
 });
 
 test('a file that never plays is fetched again three times', async () => {
-  await requestAndWait();
+  await requestVideoAndAdvanceTime();
   for (let index = 0; index < 10; index += 1) {
     downloads.actions.reportPlaybackFailure(VIDEO_ID);
     await jest.runAllTimersAsync();

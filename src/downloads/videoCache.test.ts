@@ -15,7 +15,7 @@ async function cacheVideo() {
   await jest.runAllTimersAsync();
 }
 
-async function relaunch() {
+async function relaunchDownloads() {
   downloads.stop();
   downloads = await launchDownloads(downloads.services);
   await jest.runAllTimersAsync();
@@ -24,14 +24,14 @@ async function relaunch() {
 test('a cached video is ready after an offline relaunch', async () => {
   await cacheVideo();
   downloads.network.setConnectionType('offline');
-  await relaunch();
+  await relaunchDownloads();
   expect(downloads.getState(ASSET.id)).toBe('ready');
 });
 
 test('a cached video follows a changed base directory', async () => {
   await cacheVideo();
   downloads.fileStore.getUri = (fileName) => `file:///new-container/${fileName}`;
-  await relaunch();
+  await relaunchDownloads();
   expect(downloads.getStatus(ASSET.id)).toMatchObject({ uri: `file:///new-container/${ASSET.remotePath}` });
 });
 
@@ -44,10 +44,10 @@ test.each<[string, () => void]>([
     'sha256 changed',
     () => (downloads.source.assets = [{ ...ASSET, sha256: 'f'.repeat(64), remotePath: `${ASSET.id}.ffffffff.mp4` }]),
   ],
-])('a video whose %s is removed at launch', async (_name, damageCache) => {
+])('a video whose %s is removed at launch', async (_name, corruptCache) => {
   await cacheVideo();
-  damageCache();
-  await relaunch();
+  corruptCache();
+  await relaunchDownloads();
   expect(downloads.getState(ASSET.id)).toBe('none');
   expect(downloads.fileStore.listFileNames()).toEqual([]);
   expect(downloads.repository.listEntries()).toEqual([]);
@@ -59,7 +59,7 @@ test('a file that cannot be deleted does not prevent the launch', async () => {
   downloads.fileStore.deleteFile = () => {
     throw new Error('I/O error');
   };
-  await relaunch();
+  await relaunchDownloads();
   expect(downloads.getState(ASSET.id)).toBe('ready');
 });
 
@@ -67,7 +67,7 @@ test('a download interrupted by a kill resumes at launch', async () => {
   downloads.source.setResponse({ chunkDelayMs: 1000 });
   downloads.actions.requestVideos([ASSET.id]);
   await jest.advanceTimersByTimeAsync(1000);
-  await relaunch();
+  await relaunchDownloads();
   expect(downloads.source.requests[1]!.startByte).toBeGreaterThan(0);
   expect(downloads.getState(ASSET.id)).toBe('ready');
 });
@@ -76,7 +76,7 @@ test('after Download all, a file that the system purged is fetched again at laun
   await downloads.actions.downloadAll();
   await jest.runAllTimersAsync();
   downloads.fileStore.deleteFile(ASSET.remotePath);
-  await relaunch();
+  await relaunchDownloads();
   expect(downloads.listRequestedIds().slice(FAKE_VIDEO_ASSETS.length)).toEqual([ASSET.id]);
   expect(downloads.listIdsInState('ready')).toHaveLength(FAKE_VIDEO_ASSETS.length);
 });
@@ -85,13 +85,13 @@ test.each(['cancelDownloadAll', 'clearCache'] as const)('%s ends Download all fo
   downloads.source.setResponse({ chunkDelayMs: 1000 });
   await downloads.actions.downloadAll();
   await downloads.actions[action]();
-  await relaunch();
+  await relaunchDownloads();
   expect(downloads.listIdsInState('ready')).toEqual([]);
 });
 
 test('prefetching stays suspended over a relaunch after Clear cache', async () => {
   await downloads.actions.clearCache();
-  await relaunch();
+  await relaunchDownloads();
   downloads.actions.prefetchVideos([ASSET.id]);
   expect(downloads.listRequestedIds()).toEqual([]);
 });
@@ -111,6 +111,6 @@ test('Clear cache frees space on a disk that is too full for a database write', 
 test('a cache table that cannot be read does not prevent the launch', async () => {
   await cacheVideo();
   downloads.services.database.run('DROP TABLE video_cache_entries');
-  await relaunch();
+  await relaunchDownloads();
   expect(downloads.getState(ASSET.id)).toBe('none');
 });

@@ -8,12 +8,12 @@ async function launchWithSessions(sessions: Session[]) {
   return { services, getHistory: stores.history.getState };
 }
 
-function createSessionsOf(sourceIds: string[]) {
+function createSessionsForSources(sourceIds: string[]) {
   return sourceIds.map((sourceId, index) => createSessionRecord(index, { sourceId }));
 }
 
 test('recent sessions are the latest of each of the last five sources', async () => {
-  const sessions = createSessionsOf(['a', 'b', 'c', 'd', 'e', 'f', 'c', 'f']);
+  const sessions = createSessionsForSources(['a', 'b', 'c', 'd', 'e', 'f', 'c', 'f']);
   const { getHistory } = await launchWithSessions(sessions);
   expect(getHistory().recentSessions).toEqual([7, 6, 4, 3, 1].map((index) => sessions[index]));
 });
@@ -27,7 +27,7 @@ test('sources of different types with the same id are distinct', async () => {
 });
 
 test('a source with two sessions at the same time is listed once', async () => {
-  const sessions = createSessionsOf(['a', 'a']).map((session) => ({ ...session, startedAt: 1000 }));
+  const sessions = createSessionsForSources(['a', 'a']).map((session) => ({ ...session, startedAt: 1000 }));
   const { getHistory } = await launchWithSessions(sessions);
   expect(getHistory().recentSessions).toEqual([sessions[1]]);
 });
@@ -39,7 +39,7 @@ test('saving a session again replaces its record', async () => {
 });
 
 test('deleting the latest session of a source shows the one before it', async () => {
-  const sessions = createSessionsOf(['a', 'a']);
+  const sessions = createSessionsForSources(['a', 'a']);
   const { getHistory } = await launchWithSessions(sessions);
   getHistory().deleteSession('session-1');
   expect(getHistory().recentSessions).toEqual([sessions[0]]);

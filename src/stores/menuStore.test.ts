@@ -31,9 +31,21 @@ async function launchWithMenus() {
 }
 
 describe('menus', () => {
-  test('a new menu is stored last, with its name trimmed', async () => {
+  test('a new menu is stored last', async () => {
     const { createMenu, loadNames } = await launchWithMenus();
-    createMenu("  '); DROP TABLE menus; -- ");
+    createMenu('Night');
+    expect(await loadNames()).toEqual(['Morning', 'Lunch', 'Evening', 'Night']);
+  });
+
+  test('a name is stored trimmed', async () => {
+    const { createMenu, loadNames } = await launchWithMenus();
+    createMenu('  Night ');
+    expect(await loadNames()).toContain('Night');
+  });
+
+  test('a name that contains SQL is stored as text', async () => {
+    const { createMenu, loadNames } = await launchWithMenus();
+    createMenu("'); DROP TABLE menus; --");
     expect(await loadNames()).toEqual(['Morning', 'Lunch', 'Evening', "'); DROP TABLE menus; --"]);
   });
 

@@ -9,11 +9,20 @@ const FOURTH_STEP_SECONDS = 126;
 afterEach(() => jest.clearAllTimers());
 
 async function launchAfterKill(delaySeconds = 0) {
-  const first = await launchPlayer();
-  first.startCourse();
+  const firstLaunch = await launchPlayer();
+  firstLaunch.startCourse();
   await advanceSeconds(FOURTH_STEP_SECONDS);
   jest.setSystemTime(Date.now() + delaySeconds * 1000);
-  return launchPlayer(first.services);
+  return launchPlayer(firstLaunch.services);
+}
+
+async function completeRunWithFailedSave() {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const harness = await launchPlayer();
+  harness.services.setWritesFailing(true);
+  harness.startCourse();
+  await advanceSeconds(HOUR_SECONDS);
+  return harness;
 }
 
 describe('time', () => {
@@ -36,7 +45,7 @@ describe('time', () => {
     expect([describeRun(), getRunState().pauseReason]).toEqual(['playing shoulder-roll 17', 'interruption']);
   });
 
-  test('a rest that a call interrupted goes on after Resume', async () => {
+  test('a rest that a call interrupted continues after Resume', async () => {
     const { services, player, startCourse, describeRun } = await launchPlayer();
     startCourse();
     await advanceSeconds(36);
@@ -101,14 +110,13 @@ describe('the record', () => {
     expect(listSessions()).toEqual([]);
   });
 
-  test('that could not be saved is reported, and stored by a retry', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
-    const { services, stores, player, startCourse, listSessions } = await launchPlayer();
-    services.setWritesFailing(true);
-    startCourse();
-    await advanceSeconds(HOUR_SECONDS);
+  test('that could not be saved is reported', async () => {
+    const { stores } = await completeRunWithFailedSave();
     expect(stores.player.getState().hasSaveFailed).toBe(true);
+  });
 
+  test('that could not be saved is stored by a retry', async () => {
+    const { services, stores, player, listSessions } = await completeRunWithFailedSave();
     services.setWritesFailing(false);
     player.retrySave();
     expect(stores.player.getState().hasSaveFailed).toBe(false);

@@ -98,9 +98,9 @@ describe('start and end', () => {
   });
 
   test('the last step is easy or a stretch', () => {
-    const isCalm = ({ difficulty, category }: Exercise) =>
+    const isEasyOrStretch = ({ difficulty, category }: Exercise) =>
       difficulty === 1 || (difficulty === 2 && ['stretching', 'yoga-tai-chi'].includes(category));
-    expect(findStepIds(({ exercise, nextExercise }) => !nextExercise && !isCalm(exercise))).toEqual([]);
+    expect(findStepIds(({ exercise, nextExercise }) => !nextExercise && !isEasyOrStretch(exercise))).toEqual([]);
   });
 });
 
@@ -237,10 +237,10 @@ describe('audience', () => {
   });
 
   test('knee care has no kneeling, jump, deep knee bend or standing twist', () => {
-    const strainsKnees = ({ id, movementFlags }: Exercise) =>
+    const hasKneeStrain = ({ id, movementFlags }: Exercise) =>
       STANDING_TWIST_IDS.includes(id) ||
       movementFlags.some((flag) => ['kneeling', 'jumping', 'deep-knee-bend'].includes(flag));
-    expect(findStepIds(({ course, exercise }) => course.theme === 'knee-care' && strainsKnees(exercise))).toEqual([]);
+    expect(findStepIds(({ course, exercise }) => course.theme === 'knee-care' && hasKneeStrain(exercise))).toEqual([]);
   });
 
   test('back care has no jump or challenging step', () => {

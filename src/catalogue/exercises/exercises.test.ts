@@ -200,12 +200,16 @@ describe('tags', () => {
     ).toEqual([]);
   });
 
-  test.each([...GOAL_IDS, ...SITUATION_IDS])('%s matches at least 8 exercises and narrows the list', (tagId) => {
-    const matchCount = findExerciseIds(({ goalIds, situationIds }) =>
-      [...goalIds, ...situationIds].includes(tagId),
-    ).length;
-    expect(matchCount).toBeGreaterThanOrEqual(8);
-    expect(matchCount).toBeLessThanOrEqual(EXERCISES.length * MAX_FILTER_MATCH_RATIO);
+  describe.each([...GOAL_IDS, ...SITUATION_IDS])('%s', (tagId) => {
+    const matchingIds = findExerciseIds(({ goalIds, situationIds }) => [...goalIds, ...situationIds].includes(tagId));
+
+    test('matches at least 8 exercises', () => {
+      expect(matchingIds.length).toBeGreaterThanOrEqual(8);
+    });
+
+    test('narrows the list', () => {
+      expect(matchingIds.length).toBeLessThanOrEqual(EXERCISES.length * MAX_FILTER_MATCH_RATIO);
+    });
   });
 
   test.each(BODY_AREA_IDS)('%s has at least 5 easy exercises', (bodyAreaId) => {

@@ -62,11 +62,16 @@ test('the remaining time stays within its phase', () => {
   assertForEveryTransition((_previous, state) => {
     expect(state.remainingMs).toBeGreaterThanOrEqual(0);
     expect(state.remainingMs).toBeLessThanOrEqual(state.phase.durationMs);
+  });
+});
+
+test('the remaining time of the run is never negative', () => {
+  assertForEveryTransition((_previous, state) => {
     expect(calculateRunRemainingSeconds(state)).toBeGreaterThanOrEqual(0);
   });
 });
 
-test('the step index stays in range and never rests on a blocked step', () => {
+test('the step index stays in range and never points to a blocked step', () => {
   assertForEveryTransition((_previous, state) => {
     expect(getStep(state).isBlocked && state.phase.kind !== 'complete').toBe(false);
   });
@@ -86,7 +91,7 @@ test('a paused run gives no cue', () => {
   });
 });
 
-test('every run completes once it is resumed and left alone', () => {
+test('every run completes once it is resumed and gets no further input', () => {
   fc.assert(
     fc.property(initialState, inputs, (state, inputList) => {
       expect(applyInputs(state, [...inputList, 'resume', LONGER_THAN_ANY_RUN_SECONDS]).phase.kind).toBe('complete');

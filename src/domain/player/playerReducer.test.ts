@@ -13,13 +13,13 @@ import { calculateRunRemainingSeconds, countDoneSteps, getCompletedSeconds, shou
 const THREE_STEPS = ['a', 'b', 'c'].map((id) => createPlayerStep(id));
 const UNILATERAL = { isUnilateral: true, sideSwitchSeconds: 4 };
 
-function play(...inputs: PlayerInput[]) {
+function playThreeSteps(...inputs: PlayerInput[]) {
   return applyInputs(startSteps(THREE_STEPS), inputs);
 }
 
 describe('without input', () => {
   test('a run plays its steps and rests after a 5 s countdown, and omits the last rest', () => {
-    expect(listPhases(play())).toEqual([
+    expect(listPhases(playThreeSteps())).toEqual([
       'countdown a 5',
       'playing a 30',
       'resting b 10',
@@ -31,7 +31,7 @@ describe('without input', () => {
   });
 
   test('a late tick carries its time over several phases', () => {
-    expect(describeState(play(47.5))).toBe('playing b 27.5');
+    expect(describeState(playThreeSteps(47.5))).toBe('playing b 27.5');
   });
 
   test('a run that starts on the floor gives 15 s to get down', () => {
@@ -136,19 +136,19 @@ describe('controls', () => {
     ['More rest does not lengthen a step', [10, 'extendRest'], 'playing a 25'],
     ['a complete run ignores Back', [200, 'back'], 'complete'],
   ])('%s', (_name, inputs, expected) => {
-    expect(describeState(play(...inputs))).toBe(expected);
+    expect(describeState(playThreeSteps(...inputs))).toBe(expected);
   });
 
   test.each(['skip', 'back', 'restart'] as const)('a paused run stays paused after %s', (eventType) => {
-    expect(play(50, PAUSE, eventType).pauseReason).toBe('user');
+    expect(playThreeSteps(50, PAUSE, eventType).pauseReason).toBe('user');
   });
 
   test('a second pause keeps the first reason', () => {
-    expect(play(PAUSE, { type: 'pause', reason: 'overlay' }).pauseReason).toBe('user');
+    expect(playThreeSteps(PAUSE, { type: 'pause', reason: 'overlay' }).pauseReason).toBe('user');
   });
 
   test('Easier restarts the step with the other exercise and the same time', () => {
-    const state = play(20, { type: 'replaceExercise', exercise: createExercise('x') });
+    const state = playThreeSteps(20, { type: 'replaceExercise', exercise: createExercise('x') });
     expect(listPhases(state).slice(0, 3)).toEqual(['countdown x 5', 'playing x 30', 'resting b 10']);
   });
 });
@@ -157,11 +157,11 @@ describe('Block', () => {
   const STEPS_WITH_REPEAT = ['a', 'b', 'c', 'b'].map((id) => createPlayerStep(id));
   const blockedState = applyInputs(startSteps(STEPS_WITH_REPEAT), [50, { type: 'block', exerciseId: 'b' }]);
 
-  test('moves on and removes later repeats', () => {
+  test('removes the step and its later repeats from the run', () => {
     expect(listPhases(blockedState)).toEqual(['playing c 30', 'complete']);
   });
 
-  test('makes Back pass over the blocked step', () => {
+  test('makes Back skip the blocked step', () => {
     expect(describeState(applyInputs(blockedState, ['back']))).toBe('playing a 30');
   });
 
@@ -175,7 +175,7 @@ describe('Block', () => {
   });
 
   test('completes the run when no step is left', () => {
-    expect(describeState(play(90, { type: 'block', exerciseId: 'c' }))).toBe('complete');
+    expect(describeState(playThreeSteps(90, { type: 'block', exerciseId: 'c' }))).toBe('complete');
   });
 });
 
@@ -185,7 +185,7 @@ describe('progress', () => {
     ['paused time', [15, PAUSE, 100], 10],
     ['skipped time', [15, 'skip', 5], 15],
   ])('completedSeconds leaves out %s', (_name, inputs, expected) => {
-    expect(getCompletedSeconds(play(...inputs))).toBe(expected);
+    expect(getCompletedSeconds(playThreeSteps(...inputs))).toBe(expected);
   });
 
   test.each<[string, PlayerInput[], number]>([
@@ -193,11 +193,11 @@ describe('progress', () => {
     ['in a step', [15], 100],
     ['in a rest', [38], 77],
   ])('the time left %s', (_name, inputs, expected) => {
-    expect(calculateRunRemainingSeconds(play(...inputs))).toBe(expected);
+    expect(calculateRunRemainingSeconds(playThreeSteps(...inputs))).toBe(expected);
   });
 
   test('a step counts as done from its midpoint', () => {
-    expect(countDoneSteps(play(20, 'skip', 14, 'skip', 30))).toBe(2);
+    expect(countDoneSteps(playThreeSteps(20, 'skip', 14, 'skip', 30))).toBe(2);
   });
 
   test.each<[PlayerInput[], boolean]>([
@@ -205,6 +205,6 @@ describe('progress', () => {
     [[15], true],
     [['done'], true],
   ])('after %j a run is recorded: %s', (inputs, expected) => {
-    expect(shouldRecordRun(play(...inputs))).toBe(expected);
+    expect(shouldRecordRun(playThreeSteps(...inputs))).toBe(expected);
   });
 });

@@ -32,12 +32,12 @@ const JUMP: Exercise = {
   movementFlags: ['jumping'],
 };
 
-function search(filters: Partial<SearchFilters>, rules = NO_RULES, isShowingBlocked = false) {
+function searchExercises(filters: Partial<SearchFilters>, rules = NO_RULES, isShowingBlocked = false) {
   return selectResults([CHAIR, JUMP], { filters: { ...EMPTY_FILTERS, ...filters }, rules, isShowingBlocked });
 }
 
 test('without filters every exercise is a result', () => {
-  expect(search({}).exercises).toEqual([CHAIR, JUMP]);
+  expect(searchExercises({}).exercises).toEqual([CHAIR, JUMP]);
 });
 
 test.each<Partial<SearchFilters>>([
@@ -49,24 +49,24 @@ test.each<Partial<SearchFilters>>([
   { postures: ['seated'] },
   { isLowImpactOnly: true },
 ])('%j keeps only the exercise that has the value', (filters) => {
-  expect(search(filters).exercises).toEqual([CHAIR]);
+  expect(searchExercises(filters).exercises).toEqual([CHAIR]);
 });
 
 test('values inside a group combine with OR', () => {
-  expect(search({ bodyAreaIds: ['shoulders', 'thighs'] }).exercises).toEqual([CHAIR, JUMP]);
+  expect(searchExercises({ bodyAreaIds: ['shoulders', 'thighs'] }).exercises).toEqual([CHAIR, JUMP]);
 });
 
 test('groups combine with AND', () => {
-  expect(search({ bodyAreaIds: ['shoulders', 'thighs'], difficulties: [3] }).exercises).toEqual([JUMP]);
+  expect(searchExercises({ bodyAreaIds: ['shoulders', 'thighs'], difficulties: [3] }).exercises).toEqual([JUMP]);
 });
 
 test('a blocked exercise is hidden and counted', () => {
   const rules = { ...NO_RULES, blockedExerciseIds: new Set(['chair']) };
-  expect(search({}, rules)).toEqual({ exercises: [JUMP], hiddenCount: 1 });
+  expect(searchExercises({}, rules)).toEqual({ exercises: [JUMP], hiddenCount: 1 });
 });
 
 test('an exercise with an avoided movement is hidden and counted', () => {
-  expect(search({}, { ...NO_RULES, avoidedMovementFlags: ['jumping'] })).toEqual({
+  expect(searchExercises({}, { ...NO_RULES, avoidedMovementFlags: ['jumping'] })).toEqual({
     exercises: [CHAIR],
     hiddenCount: 1,
   });
@@ -74,12 +74,12 @@ test('an exercise with an avoided movement is hidden and counted', () => {
 
 test('a blocked exercise that the filters exclude is not counted as hidden', () => {
   const rules = { ...NO_RULES, blockedExerciseIds: new Set(['chair']) };
-  expect(search({ difficulties: [3] }, rules).hiddenCount).toBe(0);
+  expect(searchExercises({ difficulties: [3] }, rules).hiddenCount).toBe(0);
 });
 
 test('showing blocked exercises hides none', () => {
   const rules: BlockRules = { blockedExerciseIds: new Set(['chair']), avoidedMovementFlags: ['jumping'] };
-  expect(search({}, rules, true)).toEqual({ exercises: [CHAIR, JUMP], hiddenCount: 0 });
+  expect(searchExercises({}, rules, true)).toEqual({ exercises: [CHAIR, JUMP], hiddenCount: 0 });
 });
 
 test('with kneeling, floor and jumping avoided, no catalogue result and no alternative has those flags', () => {

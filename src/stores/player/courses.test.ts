@@ -98,12 +98,12 @@ test('a 15-minute course with ticks delayed by up to 800 ms starts every phase w
   const course = COURSES.find(({ totalSeconds }) => totalSeconds === 900)!;
   const harness = await launchPlayer();
   const phases = recordPhases(harness);
-  const setPunctualTimeout = setTimeout;
+  const originalSetTimeout = setTimeout;
   let timerCount = 0;
   jest.spyOn(globalThis, 'setTimeout').mockImplementation((callback, delayMs = 0) => {
     timerCount += 1;
     // 337 and 801 are coprime, so the delays cover 0-800 ms.
-    return setPunctualTimeout(callback, delayMs + ((timerCount * 337) % 801));
+    return originalSetTimeout(callback, delayMs + ((timerCount * 337) % 801));
   });
 
   harness.startCourse(course.steps, course.id);

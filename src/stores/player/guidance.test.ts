@@ -48,18 +48,28 @@ describe('the voice', () => {
     ]);
   });
 
-  test('finishes a name that outlasts a 5 s rest, and drops the cues of lower priority', async () => {
-    const { services, startCourse, listSpokenTexts } = await launchPlayer();
-    startCourse();
-    await advanceSeconds(34);
-    const stop = jest.spyOn(services.speech, 'stop');
-    services.speech.utterances.length = 0;
-    services.speech.utteranceDurationMs = 6000;
-    await advanceSeconds(8);
+  describe('with a name that outlasts a 5 s rest', () => {
+    async function playRestWithSlowSpeech() {
+      const { services, startCourse, listSpokenTexts } = await launchPlayer();
+      startCourse();
+      await advanceSeconds(34);
+      const stopSpeech = jest.spyOn(services.speech, 'stop');
+      services.speech.utterances.length = 0;
+      services.speech.utteranceDurationMs = 6000;
+      await advanceSeconds(8);
+      return { stopSpeech, listSpokenTexts };
+    }
 
-    const { name, cautions } = getExerciseText('seated-cat-cow');
-    expect(stop).not.toHaveBeenCalled();
-    expect(listSpokenTexts()).toEqual([`Rest. Next: ${name}.`, cautions[0]]);
+    test('finishes the name', async () => {
+      const { stopSpeech } = await playRestWithSlowSpeech();
+      expect(stopSpeech).not.toHaveBeenCalled();
+    });
+
+    test('drops the cues of lower priority', async () => {
+      const { listSpokenTexts } = await playRestWithSlowSpeech();
+      const { name, cautions } = getExerciseText('seated-cat-cow');
+      expect(listSpokenTexts()).toEqual([`Rest. Next: ${name}.`, cautions[0]]);
+    });
   });
 
   test('never names a blocked exercise again', async () => {
@@ -97,12 +107,19 @@ describe('the voice', () => {
     expect(listSpokenTexts().at(-1)).toBe('Begin.');
   });
 
-  test('neither delays the run nor falls silent when the engine never reports an end', async () => {
+  test('does not delay the run when the engine never reports an end', async () => {
     const { services, startCourse, describeRun } = await launchPlayer();
-    const speak = jest.spyOn(services.speech, 'speak').mockImplementation();
+    jest.spyOn(services.speech, 'speak').mockImplementation();
     startCourse();
     await advanceSeconds(5 + SHORT_COURSE.totalSeconds);
     expect(describeRun()).toBe('complete');
+  });
+
+  test('speaks the later cues when the engine never reports an end', async () => {
+    const { services, startCourse } = await launchPlayer();
+    const speak = jest.spyOn(services.speech, 'speak').mockImplementation();
+    startCourse();
+    await advanceSeconds(5 + SHORT_COURSE.totalSeconds);
     expect(speak.mock.lastCall?.[0]).toBe(getTranslator('en').t('voice.finish'));
   });
 });
