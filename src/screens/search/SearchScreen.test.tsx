@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { TextInput } from 'react-native';
 
 import { EXERCISES } from '@/catalogue/exercises';
 import { getCatalogueReader } from '@/catalogue/text';
 import { THUMBNAILS } from '@/catalogue/thumbnails';
+import { Card } from '@/components/ui/Card';
 import type { AppStores } from '@/stores/createAppStores';
 
 import { createFakeNetworkMonitor } from '../../../dev/fakeNetworkMonitor';
@@ -19,6 +20,13 @@ const WALL_PUSH_UP = getExerciseName('wall-push-up');
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 const getOption = (name: string) => screen.getByRole('checkbox', { name });
 const blockWallPushUp = (stores: AppStores) => stores.preference.getState().setBlocked('wall-push-up', true);
+
+async function openSearchWithoutMatch() {
+  const app = await openSearch();
+  act(() => app.stores.search.getState().replaceFilters({ difficulties: [3] }));
+  await enterQuery('zzzz');
+  return app;
+}
 
 test('acceptance 1: offline, Lower back and Easy show results with thumbnails and no network error', async () => {
   const services = await createTestServices({ networkMonitor: createFakeNetworkMonitor('offline') });
@@ -48,11 +56,15 @@ test('acceptance 4: a blocked exercise is found only with Show blocked, and is m
   expect(screen.getByText('Blocked')).toBeOnTheScreen();
 });
 
-test('when only blocked exercises match, the empty state says so and can show them', async () => {
-  const { user } = await openSearch({ prepare: blockWallPushUp });
+test('the empty state says when only blocked exercises match', async () => {
+  await openSearch({ prepare: blockWallPushUp });
   await enterQuery(WALL_PUSH_UP);
   expect(screen.getByText('Only blocked exercises match')).toBeOnTheScreen();
+});
 
+test('"Show anyway" lists the blocked matches', async () => {
+  const { user } = await openSearch({ prepare: blockWallPushUp });
+  await enterQuery(WALL_PUSH_UP);
   await user.press(getButton('Show anyway'));
   expect(screen.getByText(WALL_PUSH_UP)).toBeOnTheScreen();
 });
@@ -73,12 +85,13 @@ test('an avoided exercise is marked with its movement', async () => {
   expect(screen.getByText('Avoided: Weight on the wrists')).toBeOnTheScreen();
 });
 
-test('the reset button of the no-match state clears the text and the filters', async () => {
-  const { user, stores } = await openSearch();
-  act(() => stores.search.getState().replaceFilters({ difficulties: [3] }));
-  await enterQuery('zzzz');
+test('a search without a match shows the no-match state', async () => {
+  await openSearchWithoutMatch();
   expect(screen.getByText(NO_MATCH)).toBeOnTheScreen();
+});
 
+test('the reset button of the no-match state clears the text and the filters', async () => {
+  const { user } = await openSearchWithoutMatch();
   await user.press(getButton('Reset search'));
   expect(screen.getByText(ALL_EXERCISES)).toBeOnTheScreen();
 });
@@ -133,6 +146,38 @@ test('the heart on a card saves a favourite', async () => {
   await enterQuery(WALL_PUSH_UP);
   await user.press(getButton(`Add ${WALL_PUSH_UP} to favourites`));
   expect(stores.preference.getState().favouriteIds).toEqual(['wall-push-up']);
+});
+
+describe('in cards that a new query has recycled', () => {
+  /** Mini Squat is a favourite and Squat is not. */
+  async function openRecycledResults() {
+    const app = await openSearch({
+      prepare: ({ preference }) => preference.getState().setFavourite('mini-squat', true),
+    });
+    await enterQuery('neck');
+    await enterQuery('squat');
+    return app;
+  }
+
+  function getFavouriteButton(exerciseId: string) {
+    const card = screen.UNSAFE_getAllByType(Card).find((node) => within(node).queryByText(getExerciseName(exerciseId)));
+    return within(card!).getByRole('button', { name: /favourites$/ });
+  }
+
+  test("each heart shows the state of its card's exercise", async () => {
+    await openRecycledResults();
+    expect(getFavouriteButton('squat')).toHaveAccessibleName('Add Squat to favourites');
+    expect(getFavouriteButton('mini-squat')).toHaveAccessibleName(
+      `Remove ${getExerciseName('mini-squat')} from favourites`,
+    );
+  });
+
+  test("each heart toggles its card's exercise", async () => {
+    const { user, stores } = await openRecycledResults();
+    await user.press(getFavouriteButton('squat'));
+    await user.press(getFavouriteButton('mini-squat'));
+    expect(stores.preference.getState().favouriteIds).toEqual(['squat']);
+  });
 });
 
 test('after a change of language, the names of that language match', async () => {
