@@ -28,17 +28,17 @@ test('Retry after a failed launch opens Home', async () => {
 
 test('Retry after a render error renders the screen again', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  let isBroken = true;
-  function UnreliableScreen() {
-    if (isBroken) throw new Error('render failed');
+  let shouldThrow = true;
+  function ThrowingScreen() {
+    if (shouldThrow) throw new Error('render failed');
     return <Text>Recovered</Text>;
   }
   render(
     <ErrorBoundary onError={jest.fn()}>
-      <UnreliableScreen />
+      <ThrowingScreen />
     </ErrorBoundary>,
   );
-  isBroken = false;
+  shouldThrow = false;
   await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });

@@ -9,14 +9,19 @@ export interface FolderData {
   blockedIds?: string[];
 }
 
-const SETTLE_MS = 500;
+const TRANSITION_DURATION_MS = 500;
 
-export async function press(name: string | RegExp, role: 'button' | 'tab' = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(SETTLE_MS);
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(TRANSITION_DURATION_MS);
 }
 
-export function typeInto(label: string, text: string) {
+export async function pressTab(name: string) {
+  fireEvent.press(screen.getByRole('tab', { name }));
+  await advanceTime(TRANSITION_DURATION_MS);
+}
+
+export function enterText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
@@ -31,7 +36,7 @@ export async function openFolder({ menus = {}, favouriteIds = [], blockedIds = [
       for (const exerciseId of blockedIds) preference.getState().setBlocked(exerciseId, true);
     },
   });
-  await press('My Folder', 'tab');
+  await pressTab('My Folder');
   return {
     ...app,
     listMenuNames: () => app.stores.menu.getState().menus.map((menu) => menu.name),
@@ -41,7 +46,7 @@ export async function openFolder({ menus = {}, favouriteIds = [], blockedIds = [
 
 export async function openMyMenus(data?: FolderData) {
   const app = await openFolder(data);
-  await press('My Menus', 'tab');
+  await pressTab('My Menus');
   return app;
 }
 
@@ -55,10 +60,10 @@ export function runMoveAction(name: string, actionName: 'moveUp' | 'moveDown') {
 }
 
 /** Sends the visible list the events of a drag, up to the moment at which the finger lifts. */
-export function releaseDrag(from: number, to: number) {
+export function releaseDrag(fromIndex: number, toIndex: number) {
   const getListProps = () => screen.UNSAFE_getAllByType(DraggableFlatList).at(-1)!.props;
-  act(() => getListProps().onDragBegin(from));
-  act(() => getListProps().onPlaceholderIndexChange(to));
-  act(() => getListProps().onRelease(from));
-  return { finishDropAnimation: () => act(() => getListProps().onDragEnd({ from, to })) };
+  act(() => getListProps().onDragBegin(fromIndex));
+  act(() => getListProps().onPlaceholderIndexChange(toIndex));
+  act(() => getListProps().onRelease(fromIndex));
+  return { finishDropAnimation: () => act(() => getListProps().onDragEnd({ from: fromIndex, to: toIndex })) };
 }

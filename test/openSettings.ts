@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, renderApp } from './renderApp';
 
-const SETTLE_MS = 500;
+const TRANSITION_DURATION_MS = 500;
 
 /** Presses the button whose name contains `name`, and lets its writes and transitions finish. */
 export async function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name: new RegExp(name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')) }));
-  await advanceTime(SETTLE_MS);
+  await advanceTime(TRANSITION_DURATION_MS);
 }
 
 export async function openSettings(options?: Parameters<typeof renderApp>[0]) {

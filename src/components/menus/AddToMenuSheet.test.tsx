@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { openFolder, press, typeInto } from '../../../test/openFolder';
+import { enterText, openFolder, pressButton } from '../../../test/openFolder';
 
 async function openSheet(menus: Record<string, string[]>) {
   const app = await openFolder({ menus, favouriteIds: ['bird-dog'] });
-  await press(/^Bird Dog/);
-  await press('Add to menu');
+  await pressButton(/^Bird Dog/);
+  await pressButton('Add to menu');
   return app;
 }
 
@@ -14,10 +14,15 @@ test('a menu shows its count, and that it already has the exercise', async () =>
   expect(screen.getByText('1 exercise · 0:30 · Already in this menu')).toBeOnTheScreen();
 });
 
-test('choosing a menu appends the exercise and confirms it', async () => {
+test('choosing a menu appends the exercise', async () => {
   const { listItems } = await openSheet({ Lunch: ['squat'] });
-  await press(/^Lunch/);
+  await pressButton(/^Lunch/);
   expect(listItems()).toMatchObject([{ exerciseId: 'squat' }, { exerciseId: 'bird-dog' }]);
+});
+
+test('the confirmation names the chosen menu', async () => {
+  await openSheet({ Lunch: ['squat'] });
+  await pressButton(/^Lunch/);
   expect(screen.getByText('Added to Lunch')).toBeOnTheScreen();
 });
 
@@ -29,15 +34,15 @@ test('a full menu says why it cannot be chosen', async () => {
 
 test('a new menu is created with the exercise in it', async () => {
   const { stores } = await openSheet({});
-  typeInto('New menu name', 'Lunch');
-  await press('Create and add');
+  enterText('New menu name', 'Lunch');
+  await pressButton('Create and add');
   expect(stores.menu.getState().menus).toMatchObject([{ name: 'Lunch', items: [{ exerciseId: 'bird-dog' }] }]);
 });
 
 test('a failed write says so and keeps the sheet open', async () => {
   const { services } = await openSheet({ Lunch: [] });
   services.setWritesFailing(true);
-  await press(/^Lunch/);
+  await pressButton(/^Lunch/);
   expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
   expect(screen.getByText('No exercises yet')).toBeOnTheScreen();
 });

@@ -10,7 +10,7 @@ import * as easedValueModule from '../ui/useEasedValue';
 import { ExerciseVideo } from './ExerciseVideo';
 
 /** The fake clip of a hold has the hold range 0.25-0.75 s. */
-const HOLD = getExercise('seated-side-stretch');
+const HOLD_EXERCISE = getExercise('seated-side-stretch');
 
 type Props = Partial<ComponentProps<typeof ExerciseVideo>>;
 
@@ -19,15 +19,17 @@ async function renderVideo(props: Props = {}) {
   const services = await createTestServices();
   const stores = await createAppStores(services);
   stores.startBackgroundWork();
-  stores.download.getState().requestVideos([HOLD.videoId]);
+  stores.download.getState().requestVideos([HOLD_EXERCISE.videoId]);
   const wrapper = ({ children }: { children: ReactNode }) => <StoresProvider value={stores}>{children}</StoresProvider>;
-  const createElement = (changes: Props) => <ExerciseVideo exercise={HOLD} isPlaying {...props} {...changes} />;
+  const createElement = (changes: Props) => (
+    <ExerciseVideo exercise={HOLD_EXERCISE} isPlaying {...props} {...changes} />
+  );
   render(createElement({}), { wrapper });
   await advanceTime(0);
   return {
     services,
     player: getVideoPlayers()[0]!,
-    update: (changes: Props) => screen.rerender(createElement(changes)),
+    updateProps: (changes: Props) => screen.rerender(createElement(changes)),
   };
 }
 
@@ -38,13 +40,14 @@ test("the clip is muted and leaves the user's music playing", async () => {
   expect(player).toMatchObject({ muted: true, audioMixingMode: 'mixWithOthers', showNowPlayingNotification: false });
 });
 
-test('the view is a texture without system controls', async () => {
+test('the view renders to a texture', async () => {
   await renderVideo();
-  expect(getVideoView().props).toMatchObject({
-    surfaceType: 'textureView',
-    nativeControls: false,
-    allowsPictureInPicture: false,
-  });
+  expect(getVideoView().props).toMatchObject({ surfaceType: 'textureView' });
+});
+
+test('the view has no system controls', async () => {
+  await renderVideo();
+  expect(getVideoView().props).toMatchObject({ nativeControls: false, allowsPictureInPicture: false });
 });
 
 test('an exercise without a cached clip creates no player', async () => {
@@ -53,9 +56,9 @@ test('an exercise without a cached clip creates no player', async () => {
 });
 
 test('a preloaded clip starts on the same player', async () => {
-  const { player, update } = await renderVideo({ isPlaying: false });
+  const { player, updateProps } = await renderVideo({ isPlaying: false });
   expect(player.playing).toBe(false);
-  update({ isPlaying: true });
+  updateProps({ isPlaying: true });
   expect(player.playing).toBe(true);
 });
 
@@ -79,9 +82,9 @@ test.each([
 });
 
 test('a new restartKey restarts the clip', async () => {
-  const { player, update } = await renderVideo({ restartKey: 'first' });
+  const { player, updateProps } = await renderVideo({ restartKey: 'first' });
   player.currentTime = 0.5;
-  update({ restartKey: 'second' });
+  updateProps({ restartKey: 'second' });
   expect(player.currentTime).toBe(0);
 });
 

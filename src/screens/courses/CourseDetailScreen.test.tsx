@@ -30,13 +30,22 @@ async function openCourse(prepare?: (stores: AppStores, services: TestServices) 
 const blockExercises = (exerciseIds: string[]) => (stores: AppStores) =>
   exerciseIds.forEach((exerciseId) => stores.preference.getState().setBlocked(exerciseId, true));
 const blockArmCircle = blockExercises(['arm-circle']);
+const disconnectNetwork = (_stores: AppStores, services: TestServices) =>
+  services.networkMonitor.setConnectionType('offline');
+const failVideoRequests = (_stores: AppStores, services: TestServices) =>
+  services.videoSource.setResponse({ fault: 'notFound' });
+const getAlternativesSwitch = () => screen.getByRole('switch', { name: /Use easier alternatives/ });
 const getSkipSwitch = () => screen.getByRole('switch', { name: /Skip blocked steps/ });
 const getPlayButton = () => screen.getByRole('button', { name: 'Play course' });
 
 describe('a course without blocked steps', () => {
-  test('shows its whole total and no banner', async () => {
+  test('shows its whole total', async () => {
     await openCourse();
     expect(screen.getByText('5:00')).toBeOnTheScreen();
+  });
+
+  test('shows no banner', async () => {
+    await openCourse();
     expect(screen.queryByText('Skip blocked steps')).toBeNull();
   });
 
@@ -92,10 +101,15 @@ describe('blocked steps', () => {
     expect(getSkipSwitch()).not.toBeChecked();
   });
 
-  test('an easier alternative replaces a blocked step and keeps the total', async () => {
+  test('an easier alternative replaces a blocked step', async () => {
     const { user } = await openCourse(blockArmCircle);
-    await user.press(screen.getByRole('switch', { name: /Use easier alternatives/ }));
+    await user.press(getAlternativesSwitch());
     expect(screen.getByText(/Instead of Big Arm Circles/)).toBeOnTheScreen();
+  });
+
+  test('an easier alternative keeps the total', async () => {
+    const { user } = await openCourse(blockArmCircle);
+    await user.press(getAlternativesSwitch());
     expect(screen.getByText('5:00')).toBeOnTheScreen();
   });
 
@@ -140,17 +154,19 @@ describe('downloads', () => {
     expect(screen.getByText('Downloading 0.1 MB · 7%')).toBeOnTheScreen();
   });
 
-  test('offline shows the note without Retry, and Play stays enabled', async () => {
-    await openCourse((_stores, services) => services.networkMonitor.setConnectionType('offline'));
+  test('offline shows the note without Retry', async () => {
+    await openCourse(disconnectNetwork);
     expect(screen.getByText(DOWNLOAD_NOTE)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  test('Play is enabled offline', async () => {
+    await openCourse(disconnectNetwork);
     expect(getPlayButton()).toBeEnabled();
   });
 
   test('Retry downloads the videos that failed', async () => {
-    const { user, services } = await openCourse((_stores, { videoSource }) =>
-      videoSource.setResponse({ fault: 'notFound' }),
-    );
+    const { user, services } = await openCourse(failVideoRequests);
     services.videoSource.setResponse({});
     await user.press(screen.getByRole('button', { name: 'Retry' }));
     await advanceTime(0);
@@ -169,15 +185,18 @@ describe('downloads', () => {
     expect(screen.getByText(/Clear the video cache/)).toBeOnTheScreen();
   });
 
-  test('the course completes without a progress indicator when every request returns 404', async () => {
-    const { user, stores } = await openCourse((_stores, { videoSource }) =>
-      videoSource.setResponse({ fault: 'notFound' }),
-    );
+  test('the player shows the note and no progress indicator when every request returns 404', async () => {
+    const { user } = await openCourse(failVideoRequests);
     await user.press(getPlayButton());
     await advanceTime(20_000);
     expect(screen.getByText(DOWNLOAD_NOTE)).toBeOnTheScreen();
     expect(screen.queryByRole('progressbar', { name: 'Download progress' })).toBeNull();
-    await advanceTime(400_000);
+  });
+
+  test('the course is recorded as finished when every request returns 404', async () => {
+    const { user, stores } = await openCourse(failVideoRequests);
+    await user.press(getPlayButton());
+    await advanceTime(420_000);
     expect(stores.history.getState().recentSessions).toMatchObject([{ sourceId: COURSE.id, finished: true }]);
   });
 });

@@ -17,6 +17,7 @@ const DOWNLOAD_DURATION_MS = 2000;
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 const getSquatPlayer = () => getVideoPlayers().find(({ uri }) => uri?.includes('/squat'));
 const blockSquat = (stores: AppStores) => stores.preference.getState().setBlocked('squat', true);
+const avoidDeepKneeBends = (stores: AppStores) => stores.settings.getState().setMovementAvoided('deep-knee-bend', true);
 const createOfflineServices = () => createTestServices({ networkMonitor: createFakeNetworkMonitor('offline') });
 
 async function openSquatWithVideo() {
@@ -91,11 +92,15 @@ describe('the video', () => {
 });
 
 describe('easier alternatives', () => {
-  test('open their own exercise, and Back returns', async () => {
+  test('open their own exercise', async () => {
     const { user } = await openExercise('squat');
     await user.press(screen.getByText(getExerciseName('mini-squat')));
     expect(screen.getByRole('heading', { name: getExerciseName('mini-squat') })).toBeOnTheScreen();
+  });
 
+  test('return to the first exercise on Back', async () => {
+    const { user } = await openExercise('squat');
+    await user.press(screen.getByText(getExerciseName('mini-squat')));
     await user.press(getButton('Back'));
     expect(screen.getByRole('heading', { name: SQUAT.name })).toBeOnTheScreen();
   });
@@ -157,12 +162,13 @@ describe('the actions', () => {
     expect(screen.queryByRole('heading', { name: 'Blocked' })).toBeNull();
   });
 
-  test('an avoided exercise names its movement and links to the Blocked list', async () => {
-    const { user, t } = await openExercise('squat', {
-      prepare: (stores) => stores.settings.getState().setMovementAvoided('deep-knee-bend', true),
-    });
+  test('an avoided exercise names its movement', async () => {
+    await openExercise('squat', { prepare: avoidDeepKneeBends });
     expect(screen.getByRole('heading', { name: 'Avoided: Deep knee bends' })).toBeOnTheScreen();
+  });
 
+  test('an avoided exercise links to the Blocked list', async () => {
+    const { user, t } = await openExercise('squat', { prepare: avoidDeepKneeBends });
     await user.press(getButton('Change what I avoid'));
     expect(screen.getByText(t('blocked.avoidTitle'))).toBeOnTheScreen();
   });

@@ -2,13 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import {
+  enterText,
   listRowNames,
   openFolder,
   openMyMenus,
-  press,
+  pressButton,
+  pressTab,
   releaseDrag,
   runMoveAction,
-  typeInto,
 } from '../../../test/openFolder';
 
 const NO_FAVOURITES = 'Tap the heart on any exercise to save it here';
@@ -17,9 +18,9 @@ const SAVE_FAILED = /could not be saved/;
 const TWO_MENUS = { menus: { Lunch: ['squat', 'cat-cow'], Evening: ['bird-dog'] } };
 
 async function createMenu(name: string) {
-  await press('New menu');
-  typeInto('Menu name', name);
-  await press('Create');
+  await pressButton('New menu');
+  enterText('Menu name', name);
+  await pressButton('Create');
 }
 
 describe('empty states', () => {
@@ -43,26 +44,26 @@ describe('empty states', () => {
 
   test('"Find exercises" opens Search', async () => {
     await openFolder();
-    await press('Find exercises');
+    await pressButton('Find exercises');
     expect(screen.getByRole('tab', { name: 'Search', selected: true })).toBeOnTheScreen();
   });
 });
 
 test('the header opens the Blocked list', async () => {
   await openFolder();
-  await press('Blocked list');
+  await pressButton('Blocked list');
   expect(screen.getByText('Nothing blocked')).toBeOnTheScreen();
 });
 
 describe('Favourites', () => {
   test('acceptance 3: a favourite is listed, and disappears when it is unfavourited', async () => {
     await openFolder();
-    await press('Search', 'tab');
-    typeInto('Exercise name', 'Cat and Cow');
-    await press('Add Cat and Cow to favourites');
-    await press('My Folder', 'tab');
+    await pressTab('Search');
+    enterText('Exercise name', 'Cat and Cow');
+    await pressButton('Add Cat and Cow to favourites');
+    await pressTab('My Folder');
     expect(screen.getByText('Cat and Cow')).toBeOnTheScreen();
-    await press('Remove Cat and Cow from favourites');
+    await pressButton('Remove Cat and Cow from favourites');
     expect(screen.queryByText('Cat and Cow')).toBeNull();
   });
 
@@ -73,7 +74,7 @@ describe('Favourites', () => {
 
   test('a favourite that the catalogue no longer has can be removed', async () => {
     const { stores } = await openFolder({ favouriteIds: ['retired-exercise', 'squat'] });
-    await press('Remove Exercise no longer available from favourites');
+    await pressButton('Remove Exercise no longer available from favourites');
     expect(stores.preference.getState().favouriteIds).toEqual(['squat']);
   });
 });
@@ -110,12 +111,12 @@ describe('naming a menu', () => {
 
   test('composing the 40th character neither limits nor rewrites the field', async () => {
     const { listMenuNames } = await openMyMenus();
-    await press('New menu');
-    typeInto('Menu name', `${'朝'.repeat(39)}からだ`);
+    await pressButton('New menu');
+    enterText('Menu name', `${'朝'.repeat(39)}からだ`);
     const { value, maxLength } = screen.getByLabelText('Menu name').props;
     expect([value, maxLength, screen.queryByRole('alert')]).toEqual([undefined, undefined, null]);
-    typeInto('Menu name', `${'朝'.repeat(39)}体`);
-    await press('Create');
+    enterText('Menu name', `${'朝'.repeat(39)}体`);
+    await pressButton('Create');
     expect(listMenuNames()).toEqual([`${'朝'.repeat(39)}体`]);
   });
 
@@ -125,32 +126,32 @@ describe('naming a menu', () => {
     await createMenu('Lunch');
     expect(screen.getByText(SAVE_FAILED)).toBeOnTheScreen();
     services.setWritesFailing(false);
-    await press('Create');
+    await pressButton('Create');
     expect(listMenuNames()).toEqual(['Lunch']);
   });
 
   test('a dismissal asks first, and "Keep editing" keeps the name', async () => {
     const { listMenuNames } = await openMyMenus();
-    await press('New menu');
-    typeInto('Menu name', 'Lunch');
-    await press('Close');
-    await press('Keep editing');
-    await press('Create');
+    await pressButton('New menu');
+    enterText('Menu name', 'Lunch');
+    await pressButton('Close');
+    await pressButton('Keep editing');
+    await pressButton('Create');
     expect(listMenuNames()).toEqual(['Lunch']);
   });
 
-  test('an untouched sheet closes without a question', async () => {
+  test('an untouched sheet closes without a confirmation', async () => {
     await openMyMenus();
-    await press('New menu');
-    await press('Close');
+    await pressButton('New menu');
+    await pressButton('Close');
     expect(screen.queryByLabelText('Menu name')).toBeNull();
   });
 
   test('a menu can be renamed to its own name in another case', async () => {
     await openMyMenus(TWO_MENUS);
-    await press('Options for Lunch');
-    typeInto('Menu name', 'LUNCH');
-    await press('Save');
+    await pressButton('Options for Lunch');
+    enterText('Menu name', 'LUNCH');
+    await pressButton('Save');
     expect(listRowNames()).toEqual(['LUNCH', 'Evening']);
   });
 });
@@ -163,13 +164,13 @@ describe('My Menus', () => {
 
   test('Play starts the menu', async () => {
     const { stores } = await openMyMenus(TWO_MENUS);
-    await press('Play Lunch');
+    await pressButton('Play Lunch');
     expect(stores.player.getState().run?.identity).toMatchObject({ sourceType: 'menu', title: 'Lunch' });
   });
 
   test('Play on an empty menu says what is missing', async () => {
     await openMyMenus({ menus: { Lunch: [] } });
-    await press('Play Lunch');
+    await pressButton('Play Lunch');
     expect(screen.getByText('Add at least one exercise to play this menu')).toBeOnTheScreen();
   });
 
@@ -181,8 +182,8 @@ describe('My Menus', () => {
 
   test('"Move down" reorders the menus', async () => {
     const { listMenuNames } = await openMyMenus(TWO_MENUS);
-    await press('Options for Lunch');
-    await press('Move down');
+    await pressButton('Options for Lunch');
+    await pressButton('Move down');
     expect(listMenuNames()).toEqual(['Evening', 'Lunch']);
   });
 
@@ -192,20 +193,26 @@ describe('My Menus', () => {
     expect(listRowNames()).toEqual(['Evening', 'Lunch']);
   });
 
+  test('"Delete menu" removes only that menu', async () => {
+    await openMyMenus(TWO_MENUS);
+    await pressButton('Options for Lunch');
+    await pressButton('Delete menu');
+    expect(listRowNames()).toEqual(['Evening']);
+  });
+
   test('Undo returns a deleted menu to its position', async () => {
     await openMyMenus(TWO_MENUS);
-    await press('Options for Lunch');
-    await press('Delete menu');
-    expect(listRowNames()).toEqual(['Evening']);
-    await press('Undo');
+    await pressButton('Options for Lunch');
+    await pressButton('Delete menu');
+    await pressButton('Undo');
     expect(listRowNames()).toEqual(['Lunch', 'Evening']);
   });
 
   test('a failed deletion says so and keeps the menu', async () => {
     const { services, listMenuNames } = await openMyMenus(TWO_MENUS);
     services.setWritesFailing(true);
-    await press('Options for Lunch');
-    await press('Delete menu');
+    await pressButton('Options for Lunch');
+    await pressButton('Delete menu');
     expect(screen.getByText(SAVE_FAILED)).toBeOnTheScreen();
     expect(listMenuNames()).toEqual(['Lunch', 'Evening']);
   });

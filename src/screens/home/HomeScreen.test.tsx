@@ -5,7 +5,7 @@ import { EXERCISES } from '@/catalogue/exercises';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { createSession } from '../../../test/sessionFactory';
 
-function blockEverything(stores) {
+function blockAllExercises(stores) {
   EXERCISES.forEach(({ id }) => stores.preference.getState().setBlocked(id, true));
 }
 
@@ -46,7 +46,7 @@ test('a situation chip opens Search with that filter alone', async () => {
 });
 
 test('with everything blocked, Home says why it recommends nothing', async () => {
-  const { t } = await renderApp({ prepare: blockEverything });
+  const { t } = await renderApp({ prepare: blockAllExercises });
   expect(screen.getByText(t('home.noRecommendations'))).toBeOnTheScreen();
 });
 
@@ -68,7 +68,7 @@ describe('How do you feel today?', () => {
     expect(screen.getByText(t('home.feeling.seekCare'))).toBeOnTheScreen();
   });
 
-  test('sore knees give courses that spare them', async () => {
+  test('sore knees give courses without a knee load', async () => {
     const { user } = await renderApp();
     await user.press(screen.getByRole('button', { name: 'Achy' }));
     await user.press(screen.getByRole('radio', { name: 'Knees' }));
@@ -83,13 +83,13 @@ describe('How do you feel today?', () => {
   });
 
   test('with everything blocked, the sheet says why it is empty', async () => {
-    const { user, t } = await renderApp({ prepare: blockEverything });
+    const { user, t } = await renderApp({ prepare: blockAllExercises });
     await user.press(screen.getByRole('button', { name: 'Tired' }));
     expect(screen.getByText(t('home.feeling.allBlocked'))).toBeOnTheScreen();
   });
 
   test('with everything blocked, the sheet opens the Blocked list', async () => {
-    const { user, t } = await renderApp({ prepare: blockEverything });
+    const { user, t } = await renderApp({ prepare: blockAllExercises });
     await user.press(screen.getByRole('button', { name: 'Tired' }));
     // The first button of this name is on Home, behind the sheet.
     await user.press(screen.getAllByRole('button', { name: t('common.blockedList') }).at(-1)!);

@@ -58,12 +58,18 @@ test('the app switches to the language of the restored backup', async () => {
   expect(screen.getByText('バックアップを復元しました')).toBeOnTheScreen();
 });
 
-test('a failed import is reported and can be tried again', async () => {
+test('a failed import is reported and keeps the data', async () => {
   const { services, t, getMenuNames } = await pickFile(BACKUP_TEXT);
   services.setWritesFailing(true);
   await pressButton('Replace my data');
   expect(screen.getByText(t('common.saveFailed'))).toBeOnTheScreen();
   expect(getMenuNames()).toEqual(['Mine']);
+});
+
+test('a failed import can be retried', async () => {
+  const { services } = await pickFile(BACKUP_TEXT);
+  services.setWritesFailing(true);
+  await pressButton('Replace my data');
   expect(screen.getByRole('button', { name: 'Replace my data' })).toBeEnabled();
 });
 

@@ -28,12 +28,16 @@ jest.mock('expo-file-system', () => ({
 
 beforeEach(() => mockTextByUri.clear());
 
-test('a backup is written to the cache before it is shared as JSON', async () => {
+test('a backup is written before it is shared', async () => {
   const sharedTexts: unknown[] = [];
   jest.mocked(shareAsync).mockImplementation(async (uri) => void sharedTexts.push(mockTextByUri.get(uri)));
   await deviceBackupFileTransfer.shareFile('backup.json', '{}');
   expect(sharedTexts).toEqual(['{}']);
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/backups/backup.json', {
+});
+
+test('a backup is shared from the cache as JSON', async () => {
+  await deviceBackupFileTransfer.shareFile('backup.json', '{}');
+  expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/backups/backup.json', {
     mimeType: 'application/json',
     UTI: 'public.json',
   });
