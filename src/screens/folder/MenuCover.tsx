@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { THUMBNAILS } from '@/catalogue/thumbnails';
 import { BackdropCircle } from '@/components/BackdropCircle';
 import type { MenuSummary } from '@/components/menus/useMenuSummary';
 import { TrainerPicture } from '@/components/TrainerPicture';
@@ -12,16 +13,32 @@ interface MenuCoverProps {
   style: StyleProp<ViewStyle>;
 }
 
-const MAX_PICTURE_COUNT = 3;
+const MAX_PICTURE_COUNT = { upright: 3, withWide: 2 };
+const MIN_WIDE_ASPECT_RATIO = 1.3;
 const CIRCLE_DIAMETER = 240;
+
+function isWidePicture(exerciseId: string): boolean {
+  return (THUMBNAILS[exerciseId]?.aspectRatio ?? 1) >= MIN_WIDE_ASPECT_RATIO;
+}
+
+/** A figure on the floor is limited by its width, so a cover with one shows fewer pictures. */
+function selectPictureIds(exerciseIds: readonly string[]): string[] {
+  const firstIds = exerciseIds.slice(0, MAX_PICTURE_COUNT.upright);
+  return firstIds.some(isWidePicture) ? firstIds.slice(0, MAX_PICTURE_COUNT.withWide) : firstIds;
+}
 
 /** The first exercises of a menu, side by side on its tint. */
 export function MenuCover({ summary, style }: MenuCoverProps): ReactElement {
   return (
     <View style={[styles.cover, { backgroundColor: summary.tint }, style]}>
       <BackdropCircle diameter={CIRCLE_DIAMETER} style={styles.circle} />
-      {summary.coverExerciseIds.slice(0, MAX_PICTURE_COUNT).map((exerciseId) => (
-        <TrainerPicture key={exerciseId} exerciseId={exerciseId} inset={SPACING.sm} style={styles.picture} />
+      {selectPictureIds(summary.coverExerciseIds).map((exerciseId) => (
+        <TrainerPicture
+          key={exerciseId}
+          exerciseId={exerciseId}
+          inset={SPACING.sm}
+          style={isWidePicture(exerciseId) ? styles.widePicture : styles.picture}
+        />
       ))}
     </View>
   );
@@ -31,4 +48,5 @@ const styles = StyleSheet.create({
   cover: { flexDirection: 'row', justifyContent: 'center', overflow: 'hidden', paddingHorizontal: SPACING.sm },
   circle: { top: SPACING.md },
   picture: { flex: 1 },
+  widePicture: { flex: 2 },
 });
