@@ -14,7 +14,7 @@ export const folder = {
   createAndAdd: 'Create and add',
   nameLabel: 'Menu name',
   newNameLabel: 'New menu name',
-  namePlaceholder: 'For example, Lunch break',
+  namePlaceholder: 'e.g. Lunch break',
   addedTo: 'Added to %{name}',
   savedAs: '%{name} is saved in My Folder',
   alreadyAdded: 'Already in this menu',

@@ -16,7 +16,7 @@ export const folder: Messages['folder'] = {
   createAndAdd: 'Crear y añadir',
   nameLabel: 'Nombre del plan',
   newNameLabel: 'Nombre del nuevo plan',
-  namePlaceholder: 'Por ejemplo, Pausa del mediodía',
+  namePlaceholder: 'P. ej., Mediodía',
   addedTo: 'Añadido a %{name}',
   savedAs: 'Has guardado %{name} en Mi carpeta',
   alreadyAdded: 'Ya está en este plan',

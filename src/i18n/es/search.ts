@@ -1,7 +1,7 @@
 import type { Messages } from '../messages';
 
 export const search: Messages['search'] = {
-  fieldLabel: 'Nombre del ejercicio',
+  fieldLabel: 'Ejercicio',
   clearText: 'Borrar el texto',
   filters: 'Filtros',
   activeFilters: {

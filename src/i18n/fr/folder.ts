@@ -16,7 +16,7 @@ export const folder: Messages['folder'] = {
   createAndAdd: 'Créer et ajouter',
   nameLabel: 'Nom du programme',
   newNameLabel: 'Nom du nouveau programme',
-  namePlaceholder: 'Par exemple, Pause déjeuner',
+  namePlaceholder: 'Ex. : Pause midi',
   addedTo: 'Ajouté à « %{name} »',
   savedAs: '« %{name} » est enregistré dans Mon dossier',
   alreadyAdded: 'Déjà dans ce programme',

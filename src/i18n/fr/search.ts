@@ -1,7 +1,7 @@
 import type { Messages } from '../messages';
 
 export const search: Messages['search'] = {
-  fieldLabel: 'Nom de l’exercice',
+  fieldLabel: 'Exercice',
   clearText: 'Effacer le texte',
   filters: 'Filtres',
   activeFilters: {
