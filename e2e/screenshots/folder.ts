@@ -1,6 +1,7 @@
 import type { AppDriver } from '../support/fixtures';
 import { getButton, openFolder, openMenu, openMyMenus } from '../support/folder';
 import type { Scene } from '../support/scenes';
+import { getExerciseCard } from '../support/searchActions';
 
 const FILLED_FOLDER = {
   menus: {
@@ -27,7 +28,7 @@ async function openMenuList(app: AppDriver) {
 }
 
 function getExerciseButton(app: AppDriver, exerciseId: string) {
-  return getButton(app.page, new RegExp(`^${app.catalogue.getExerciseText(exerciseId).name}`)).last();
+  return getExerciseCard(app, exerciseId).last();
 }
 
 async function typeMenuName(app: AppDriver, name: string) {
