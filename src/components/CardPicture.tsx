@@ -29,7 +29,7 @@ export function CardPicture({ exerciseId, tint, isDimmed }: CardPictureProps): R
 
 const styles = StyleSheet.create({
   // The top padding keeps the trainer's head clear of the badges and the heart.
-  area: { height: 152, paddingTop: SPACING.xl, backgroundColor: PICTURE_COLORS.background },
+  area: { height: 152, paddingTop: SPACING.xxl, backgroundColor: PICTURE_COLORS.background },
   figure: { flex: 1 },
   dimmed: { opacity: 0.4 },
   hidden: { opacity: 0 },
