@@ -71,6 +71,9 @@ export function getTextStyle(variant: TextVariant, language: Language): TextStyl
 
 const MAX_BODY_FONT_SCALE = 2;
 
+/** Lower than the limit of body text, which needs the width more than its icon does. */
+export const MAX_ICON_FONT_SCALE = 1.5;
+
 /** Large text grows less with the system font scale, so that long words fit a line and a title stays the largest. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   clock: 1,

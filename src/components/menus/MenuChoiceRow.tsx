@@ -28,7 +28,7 @@ export function MenuChoiceRow({ menu, exerciseId, onPress }: MenuChoiceRowProps)
           ? t('folder.full', { max: MAX_MENU_ITEM_COUNT })
           : format.facts([facts, hasExercise && t('folder.alreadyAdded')])
       }
-      trailing={!isFull && <Icon name="add" size={24} color="primary" />}
+      trailing={!isFull && <Icon isScalable name="add" size={24} color="primary" />}
       onPress={isFull ? undefined : onPress}
     />
   );

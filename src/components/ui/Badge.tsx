@@ -38,7 +38,7 @@ export function Badge({ label, icon, variant = 'secondary', style }: BadgeProps)
   if (!icon) return <Text {...textProps} style={badgeStyle} />;
   return (
     <View style={[styles.row, badgeStyle]}>
-      <Icon name={icon} size={13} color={color} />
+      <Icon isScalable name={icon} size={13} color={color} />
       <Text {...textProps} style={styles.label} />
     </View>
   );

@@ -30,7 +30,7 @@ export function Button({
   const isSmall = size === 'small';
   return (
     <Touchable style={[styles.button, styles[size], fillStyle, style]} {...props}>
-      {icon && <Icon name={icon} size={isSmall ? 18 : 22} color={contentColor} />}
+      {icon && <Icon isScalable name={icon} size={isSmall ? 18 : 22} color={contentColor} />}
       <Text variant={isSmall ? 'label' : 'button'} color={contentColor} align="center" style={styles.label}>
         {label}
       </Text>

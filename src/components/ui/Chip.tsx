@@ -29,11 +29,11 @@ export function Chip({ label, icon, trailingIcon, isSelected = false, style, ...
       style={[styles.chip, isSelected && styles.selected, style]}
       {...props}
     >
-      {icon && <Icon name={icon} size={18} color={color} />}
+      {icon && <Icon isScalable name={icon} size={18} color={color} />}
       <Text variant="label" color={color} style={styles.label}>
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
+      {trailingIcon && <Icon isScalable name={trailingIcon} size={16} color={color} />}
     </Touchable>
   );
 }

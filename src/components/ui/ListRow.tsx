@@ -22,7 +22,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   const { title, description, icon, trailing, isDestructive, onPress, style, ...touchableProps } = props;
   const content = (
     <>
-      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
+      {icon && <Icon isScalable name={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
       <View style={styles.text}>
         <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
           {title}

@@ -6,6 +6,7 @@ import { RADIUS, SPACING } from '@/theme/metrics';
 import type { ControlVariant } from './controlColors';
 import { Icon } from './Icon';
 import type { IconName } from './iconGlyphs';
+import { LineMarker } from './LineMarker';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useControlColors } from './useControlColors';
@@ -28,12 +29,17 @@ interface NoticeProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const ICON_SIZE = 20;
+const LINE_HEIGHT = 20;
+
 export function Notice({ tone, messages, title, icon, children, style }: NoticeProps): ReactElement {
   const { fillStyle, contentColor } = useControlColors(TONES[tone].variant);
   useAnnouncement(tone === 'error' ? messages.join(' ') : undefined);
   return (
     <View role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, fillStyle, style]}>
-      <Icon name={icon ?? TONES[tone].icon} size={20} color={contentColor} />
+      <LineMarker width={ICON_SIZE} lineHeight={LINE_HEIGHT}>
+        <Icon isScalable name={icon ?? TONES[tone].icon} size={ICON_SIZE} color={contentColor} />
+      </LineMarker>
       <View style={styles.content}>
         {title !== undefined && (
           <Text isHeading variant="bodyStrong" color={contentColor} style={styles.text}>
@@ -54,5 +60,5 @@ export function Notice({ tone, messages, title, icon, children, style }: NoticeP
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 10, padding: SPACING.md, borderRadius: RADIUS.tile },
   content: { flex: 1, gap: 6 },
-  text: { fontSize: 14, lineHeight: 20 },
+  text: { fontSize: 14, lineHeight: LINE_HEIGHT },
 });

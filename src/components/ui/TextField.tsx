@@ -48,7 +48,7 @@ export function TextField({
         </Text>
       )}
       <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
-        {icon && <Icon name={icon} color="textSecondary" />}
+        {icon && <Icon isScalable name={icon} color="textSecondary" />}
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}

@@ -29,7 +29,7 @@ export function EasierAlternatives({ exercise, onOpen }: EasierAlternativesProps
             exerciseId={id}
             title={getExerciseText(id).name}
             description={format.facts([tags.difficulty[difficulty], tags.posture[posture]])}
-            trailing={<Icon name="next" color="textSecondary" />}
+            trailing={<Icon isScalable name="next" color="textSecondary" />}
             onPress={() => onOpen(id)}
           />
         </Card>

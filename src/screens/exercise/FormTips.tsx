@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { STEP_MARKER_SIZE } from '@/components/NumberedSteps';
 import { Icon } from '@/components/ui/Icon';
+import { LineMarker } from '@/components/ui/LineMarker';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -13,7 +15,9 @@ export function FormTips({ tips }: { tips: readonly string[] }): ReactElement {
     <Section title={t('common.formTips')}>
       {tips.map((tip) => (
         <View key={tip} style={styles.tip}>
-          <Icon name="check" color="primary" />
+          <LineMarker width={STEP_MARKER_SIZE}>
+            <Icon isScalable name="check" color="primary" />
+          </LineMarker>
           <Text style={styles.text}>{tip}</Text>
         </View>
       ))}
@@ -22,7 +26,6 @@ export function FormTips({ tips }: { tips: readonly string[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The padding and the gap align the icon and the text with those of the numbered steps.
-  tip: { flexDirection: 'row', paddingLeft: 2, gap: SPACING.md + 2 },
+  tip: { flexDirection: 'row', gap: SPACING.md },
   text: { flex: 1 },
 });

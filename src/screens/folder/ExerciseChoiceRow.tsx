@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { PictureRow } from '@/components/PictureRow';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useCatalogueText } from '@/components/useCatalogueText';
 import type { Exercise } from '@/domain/exercise';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -19,25 +20,23 @@ interface ExerciseChoiceRowProps {
 export function ExerciseChoiceRow({ exercise, isFavourite, itemCount, onPress }: ExerciseChoiceRowProps): ReactElement {
   const { t, format } = useTranslation();
   const { getExerciseText, tags } = useCatalogueText();
+  const hasLargeText = useHasLargeText();
+  const addedLabel = itemCount > 0 && t('folder.addedCount', { count: itemCount });
   return (
     <PictureRow
       exerciseId={exercise.id}
       title={getExerciseText(exercise.id).name}
       description={format.facts([
+        hasLargeText && addedLabel,
         isFavourite && t('folder.favourite'),
         tags.difficulty[exercise.difficulty],
-        format.duration(exercise.defaultSeconds),
+        format.clock(exercise.defaultSeconds),
       ])}
       trailing={
-        itemCount > 0 ? (
-          <Badge
-            variant="tonal"
-            icon="checkBold"
-            label={t('folder.addedCount', { count: itemCount })}
-            style={styles.badge}
-          />
+        addedLabel && !hasLargeText ? (
+          <Badge variant="tonal" icon="checkBold" label={addedLabel} style={styles.badge} />
         ) : (
-          <Icon name="add" size={24} color="primary" />
+          <Icon isScalable name={addedLabel ? 'checkBold' : 'add'} size={24} color="primary" />
         )
       }
       onPress={onPress}

@@ -45,7 +45,7 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElem
             <ListRow
               icon="textGuide"
               title={t('settings.licences.title')}
-              trailing={<Icon name="next" color="textSecondary" />}
+              trailing={<Icon isScalable name="next" color="textSecondary" />}
               onPress={() => navigation.navigate('Licences')}
             />
           </ListGroup>

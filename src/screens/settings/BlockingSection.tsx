@@ -26,7 +26,7 @@ export function BlockingSection({ onOpenBlockedList }: { onOpenBlockedList: () =
           icon="block"
           title={t('common.blockedList')}
           description={blockedCount > 0 ? t('common.exerciseCount', { count: blockedCount }) : t('blocked.emptyTitle')}
-          trailing={<Icon name="next" color="textSecondary" />}
+          trailing={<Icon isScalable name="next" color="textSecondary" />}
           onPress={onOpenBlockedList}
         />
         <SwitchRow

@@ -36,7 +36,7 @@ export function LanguageRow(): ReactElement {
         icon="language"
         title={t('settings.language')}
         description={NATIVE_NAMES[activeLanguage]}
-        trailing={<Icon name="next" color="textSecondary" />}
+        trailing={<Icon isScalable name="next" color="textSecondary" />}
         onPress={() => setIsSheetVisible(true)}
       />
       <Sheet isVisible={isSheetVisible} title={t('settings.language')} onClose={() => setIsSheetVisible(false)}>
@@ -49,7 +49,7 @@ export function LanguageRow(): ReactElement {
                 aria-checked={language === activeLanguage}
                 accessibilityLanguage={language}
                 title={NATIVE_NAMES[language]}
-                trailing={language === activeLanguage && <Icon name="check" color="primary" />}
+                trailing={language === activeLanguage && <Icon isScalable name="check" color="primary" />}
                 onPress={() => void selectLanguage(language)}
               />
             ))}

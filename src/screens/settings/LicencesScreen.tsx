@@ -40,7 +40,7 @@ export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>): Rea
             <ListRow
               title={entry.name}
               description={entry.licence}
-              trailing={<Icon name="next" color="textSecondary" />}
+              trailing={<Icon isScalable name="next" color="textSecondary" />}
               onPress={() => setOpenEntry(entry)}
             />
           </View>

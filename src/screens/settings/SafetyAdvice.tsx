@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import type { ColorRole } from '@/components/ui/colorRole';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/iconGlyphs';
+import { LineMarker } from '@/components/ui/LineMarker';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { MessageKey } from '@/i18n/messages';
@@ -46,6 +47,7 @@ const ADVICE: readonly Advice[] = [
 ];
 
 const BULLET = '•';
+const MARKER_WIDTH = 22;
 
 export function SafetyAdvice(): ReactElement {
   const { t } = useTranslation();
@@ -55,16 +57,20 @@ export function SafetyAdvice(): ReactElement {
       {ADVICE.map(({ icon, color, titleKey, signKeys }) => (
         <Card key={titleKey}>
           <View style={styles.line}>
-            <Icon name={icon} color={color} />
+            <LineMarker width={MARKER_WIDTH}>
+              <Icon isScalable name={icon} color={color} />
+            </LineMarker>
             <Text isHeading variant="bodyStrong" color={color} style={styles.text}>
               {t(titleKey)}
             </Text>
           </View>
           {signKeys.map((signKey) => (
             <View key={signKey} style={styles.line}>
-              <Text aria-hidden color={color} align="center" style={styles.bullet}>
-                {BULLET}
-              </Text>
+              <LineMarker width={MARKER_WIDTH}>
+                <Text aria-hidden color={color}>
+                  {BULLET}
+                </Text>
+              </LineMarker>
               <Text style={styles.text}>{t(signKey)}</Text>
             </View>
           ))}
@@ -77,6 +83,5 @@ export function SafetyAdvice(): ReactElement {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: SPACING.md },
-  bullet: { width: 22 },
   text: { flex: 1 },
 });

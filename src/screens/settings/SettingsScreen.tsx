@@ -46,7 +46,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
               icon="info"
               title={t('settings.about.title')}
               description={t('settings.about.description')}
-              trailing={<Icon name="next" color="textSecondary" />}
+              trailing={<Icon isScalable name="next" color="textSecondary" />}
               onPress={() => navigation.navigate('About')}
             />
           </ListGroup>
