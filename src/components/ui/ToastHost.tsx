@@ -21,9 +21,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [toast, hideToast]);
+  }, [toast]);
 
   return (
     <View style={[styles.container, { bottom: bottom + BOTTOM_OFFSET }]}>
@@ -48,14 +46,23 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
 export function ToastHost(): ReactElement | null {
   const hostId = useId();
   const addHost = useToastStore((state) => state.addHost);
-  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+  const hideToast = useToastStore((state) => state.hideToast);
+  const toast = useToastStore((state) => state.toast);
+  const isTopmost = useToastStore((state) => state.hostIds.at(-1) === hostId);
   useEffect(() => addHost(hostId), [addHost, hostId]);
+
+  // A covered host keeps its timeout, so opening or closing a sheet does not prolong the toast.
+  useEffect(() => {
+    if (!toast) return;
+    const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast, hideToast]);
+
+  if (!toast || !isTopmost) return null;
   return (
-    toast && (
-      <ThemeContext value={DARK_THEME}>
-        <ToastBar toast={toast} />
-      </ThemeContext>
-    )
+    <ThemeContext value={DARK_THEME}>
+      <ToastBar toast={toast} />
+    </ThemeContext>
   );
 }
 
