@@ -10,6 +10,9 @@ import { useRequestVideos } from '@/components/video/useRequestVideos';
 import type { Menu } from '@/domain/menu';
 import { useTranslation } from '@/i18n/useTranslation';
 
+/** The footer is pinned, so the reason grows less than other text and leaves room for the action that resolves it. */
+const MAX_REASON_FONT_SCALE = 1.3;
+
 export function PlayMenuFooter({ menu }: { menu: Menu }): ReactElement {
   const { t } = useTranslation();
   const startRun = useStartRun();
@@ -21,7 +24,13 @@ export function PlayMenuFooter({ menu }: { menu: Menu }): ReactElement {
   return (
     <ScreenFooter>
       {!canPlay && (
-        <Text role="alert" variant="bodyStrong" color={isEmpty ? 'textSecondary' : 'warning'} align="center">
+        <Text
+          role="alert"
+          variant="bodyStrong"
+          color={isEmpty ? 'textSecondary' : 'warning'}
+          align="center"
+          maxFontSizeMultiplier={MAX_REASON_FONT_SCALE}
+        >
           {t(isEmpty ? 'folder.needsItem' : 'common.allStepsBlocked')}
         </Text>
       )}
