@@ -13,7 +13,7 @@ export const player: Messages['player'] = {
   },
   firstSide: '片側',
   secondSide: '反対側',
-  nextUp: '次は',
+  nextUp: '次の種目',
   lastStep: '最後の種目',
   almostThere: 'あと少しです',
   paused: '一時停止中',

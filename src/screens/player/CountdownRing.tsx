@@ -36,15 +36,13 @@ export function CountdownRing(): ReactElement {
   const { colors } = useTheme();
   const phaseKind = useRunState((state) => state.phase.kind);
   const colorRole = useRunState(getPhaseColor);
-  const { isCompact, ringPosition } = usePlayerLayout();
-  const { diameter, strokeWidth, clockFontSize, labelFontSize } = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
+  const { isRingCompact, ringPosition } = usePlayerLayout();
+  const { diameter, strokeWidth, clockFontSize, labelFontSize } = isRingCompact ? COMPACT_SIZES : REGULAR_SIZES;
   const color = resolveColor(colorRole, colors);
   const isArcMounted = useIsArcMounted();
 
   return (
-    <View
-      style={[styles.ring, ringPosition === 'aboveVideo' && styles.aboveVideo, { width: diameter, height: diameter }]}
-    >
+    <View style={[styles.ring, positionStyles[ringPosition], { width: diameter, height: diameter }]}>
       <View style={[styles.track, { borderWidth: strokeWidth, borderColor: color }]} />
       {isArcMounted && <RingArc diameter={diameter} strokeWidth={strokeWidth} color={color} />}
       <Text
@@ -62,12 +60,17 @@ export function CountdownRing(): ReactElement {
 
 const styles = StyleSheet.create({
   ring: {
-    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: SPACING.sm,
   },
-  aboveVideo: { marginBottom: SPACING.md },
   track: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.pill, opacity: 0.16 },
   label: { lineHeight: 18, letterSpacing: 0.8 },
+});
+
+const positionStyles = StyleSheet.create({
+  aboveVideo: { alignSelf: 'center', marginBottom: SPACING.md },
+  besideTitles: { alignSelf: 'center' },
+  // Lower in the panel, a toast would cover the clock.
+  besideDetails: { alignSelf: 'flex-start' },
 });

@@ -31,6 +31,7 @@ export function PreparationPanel({ onOpenSheet }: { onOpenSheet: (kind: StepShee
   const hasUndismissedCautions = useHasUndismissedCautions(exercise.id);
   const dispatch = useDispatch();
 
+  const isCardBottom = ringPosition === 'aboveVideo';
   const actions = (
     <WrapRow style={!areActionsFirst && styles.pinnedActions}>
       <Chip
@@ -57,15 +58,13 @@ export function PreparationPanel({ onOpenSheet }: { onOpenSheet: (kind: StepShee
       )}
       <ScrollView
         persistentScrollbar
-        style={isLandscape && styles.rowScrollView}
-        contentContainerStyle={styles.content}
+        style={[isLandscape && styles.rowScrollView, isCardBottom && styles.cardBottom]}
+        contentContainerStyle={[styles.content, isCardBottom && styles.cardContent]}
       >
-        <View style={[styles.details, ringPosition === 'aboveVideo' && styles.cardBottom]}>
-          {ringPosition !== 'besideTitles' && <UpcomingStepTitles maxFontScale={MAX_TITLE_FONT_SCALE.scrolling} />}
-          {areActionsFirst && actions}
-          <RunNotices />
-          {hasUndismissedCautions && !isSingleExercise && <StepCautions isDismissible exerciseId={exercise.id} />}
-        </View>
+        {ringPosition !== 'besideTitles' && <UpcomingStepTitles maxFontScale={MAX_TITLE_FONT_SCALE.scrolling} />}
+        {areActionsFirst && actions}
+        <RunNotices />
+        {hasUndismissedCautions && !isSingleExercise && <StepCautions isDismissible exerciseId={exercise.id} />}
       </ScrollView>
       {!areActionsFirst && actions}
     </FadeIn>
@@ -76,11 +75,10 @@ const useStyles = createStyles(({ colors }) => ({
   panel: { flexShrink: 1 },
   row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.lg },
   rowScrollView: { flex: 1 },
-  content: { paddingBottom: SPACING.xs },
-  details: { gap: SPACING.sm },
+  content: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  cardContent: { paddingHorizontal: 14, paddingTop: SPACING.md, paddingBottom: 14 },
   cardBottom: {
-    padding: 14,
-    paddingTop: SPACING.md,
+    marginBottom: SPACING.xs,
     borderWidth: 1,
     borderTopWidth: 0,
     borderColor: colors.border,

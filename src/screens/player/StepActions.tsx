@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { findExercise } from '@/catalogue/exercises';
 import { Chip } from '@/components/ui/Chip';
 import { useShowToast } from '@/components/ui/toast';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { WrapRow } from '@/components/ui/WrapRow';
 import { useCatalogueText } from '@/components/useCatalogueText';
 import { useExerciseActions } from '@/components/useExerciseActions';
@@ -14,7 +15,7 @@ import { useBlockRules } from '@/stores/hooks';
 import type { StepSheetKind } from './StepSheet';
 import { useCurrentExercise, useDispatch, useIsSingleExercise } from './useRunState';
 
-/** In a narrower window the icons would push the third chip onto a second line. */
+/** In a narrower window, or with large text, the icons would push the third chip onto a second line. */
 const MIN_WIDTH_WITH_ICONS = 380;
 
 export function StepActions({ onOpenSheet }: { onOpenSheet: (kind: StepSheetKind) => void }): ReactElement {
@@ -26,7 +27,8 @@ export function StepActions({ onOpenSheet }: { onOpenSheet: (kind: StepSheetKind
   const { blockExercise } = useExerciseActions();
   const dispatch = useDispatch();
   const showToast = useShowToast();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
+  const hasLargeText = useHasLargeText();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS && !hasLargeText;
 
   function makeEasier(): void {
     // The record of a single exercise names that exercise, so it is never replaced by another.

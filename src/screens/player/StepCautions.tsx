@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { LineMarker } from '@/components/ui/LineMarker';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCatalogueText } from '@/components/useCatalogueText';
@@ -12,6 +13,8 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 import { createStyles } from '@/theme/theme';
 
 const DISMISS_HEIGHT = 28;
+/** Equal to the line height of the cautions. */
+const ICON_SIZE = 18;
 
 export function useHasUndismissedCautions(exerciseId: string): boolean {
   return usePreferenceStore((state) => !state.dismissedCautionIds.has(exerciseId));
@@ -37,7 +40,9 @@ export function StepCautions({ exerciseId, isDismissible = false }: StepCautions
 
   return (
     <View style={styles.notice}>
-      <Icon name="caution" size={18} color="warning" />
+      <LineMarker width={ICON_SIZE} lineHeight={ICON_SIZE}>
+        <Icon isScalable name="caution" size={ICON_SIZE} color="warning" />
+      </LineMarker>
       <View style={styles.content}>
         <Text variant="caption">{joinSentences(cautions)}</Text>
         {isDismissible && (

@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: SPACING.sm },
   text: { fontSize: 14, lineHeight: 19 },
   largeText: { fontSize: 16, lineHeight: 22 },
-  number: { minWidth: 11 },
+  number: { minWidth: 11, fontVariant: ['tabular-nums'] },
   instruction: { flex: 1 },
 });
