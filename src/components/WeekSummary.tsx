@@ -38,7 +38,7 @@ export function WeekSummary({ onPress }: WeekSummaryProps): ReactElement {
             {format.facts([t('history.dayCount', { count: activeDates.size }), format.minutes(completedSeconds)])}
           </Text>
         </View>
-        {onPress && <Icon name="next" size={18} color="textSecondary" />}
+        {onPress && <Icon isScalable name="next" size={18} color="textSecondary" />}
       </View>
       <View aria-hidden style={styles.days}>
         {weekDates.map((localDate) => (

@@ -42,7 +42,7 @@ export const player: Messages['player'] = {
     cancel: 'Continuer',
   },
   minutesMoved: 'minutes en mouvement',
-  doneOf: '%{done} sur %{total}',
+  doneOf: '%{done}/%{total}',
   exercisesDone: 'exercices',
   repeat: 'Encore une fois',
   saveFailed: 'Cette séance n’est pas encore dans votre historique. Vérifiez l’espace libre et réessayez.',

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SaveAsMenuSheet } from '@/components/menus/SaveAsMenuSheet';
 import { Button } from '@/components/ui/Button';
@@ -20,10 +20,14 @@ import { CompletionPicture } from './CompletionPicture';
 import { usePlayerLayout } from './usePlayerLayout';
 import { useRun, useRunTitle } from './useRunState';
 
+/** At the default text size. Tiles that do not fit side by side are stacked. */
+const MIN_TILE_WIDTH = 136;
+
 function StatTile({ value, label }: { value: string; label: string }): ReactElement {
   const { isCompact } = usePlayerLayout();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Card accessible style={styles.tile}>
+    <Card accessible style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
       <Text variant="numeral" align="center" style={isCompact && styles.compactValue}>
         {value}
       </Text>
@@ -41,7 +45,14 @@ function SaveFailureNotice(): ReactElement | null {
   if (!hasSaveFailed) return null;
   return (
     <Notice tone="error" messages={[t('player.saveFailed')]}>
-      <Button variant="danger" size="small" label={t('common.retry')} style={styles.retry} onPress={retrySave} />
+      <Button
+        variant="danger"
+        size="small"
+        icon="restart"
+        label={t('common.retry')}
+        style={styles.retry}
+        onPress={retrySave}
+      />
     </Notice>
   );
 }
@@ -127,7 +138,7 @@ const styles = StyleSheet.create({
   wideHero: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xxl },
   titles: { flexShrink: 1, gap: 2, marginVertical: SPACING.xs },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  tile: { flexGrow: 1, flexBasis: 130, gap: 0, paddingHorizontal: SPACING.sm },
+  tile: { flexGrow: 1, flexShrink: 1, gap: 0, paddingHorizontal: SPACING.sm },
   compactValue: { fontSize: 26, lineHeight: 32 },
-  retry: { alignSelf: 'flex-start', paddingHorizontal: SPACING.xl },
+  retry: { alignSelf: 'flex-start', marginTop: SPACING.xs, paddingHorizontal: SPACING.xl },
 });
