@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Session } from '@/domain/session';
 import { useTranslation } from '@/i18n/useTranslation';
+import { SPACING } from '@/theme/metrics';
 
 import { PictureRow } from './PictureRow';
 import { Card } from './ui/Card';
@@ -12,13 +14,15 @@ interface SessionRowProps {
   session: Session;
   /** When it took place: a day or a time. */
   timeLabel: string;
+  /** Gives the text the row's full width. */
+  areActionsBelow?: boolean;
   onDelete?: () => void;
 }
 
 /** Stands for a source that has no picture: a deleted or empty menu. */
 const DEFAULT_COVER_EXERCISE_ID = 'march-in-place';
 
-export function SessionRow({ session, timeLabel, onDelete }: SessionRowProps): ReactElement {
+export function SessionRow({ session, timeLabel, areActionsBelow, onDelete }: SessionRowProps): ReactElement {
   const { t, format } = useTranslation();
   const source = useRunSource(session);
   const title = source?.title ?? session.title;
@@ -51,9 +55,21 @@ export function SessionRow({ session, timeLabel, onDelete }: SessionRowProps): R
         tint={source?.tint}
         title={title}
         description={description}
-        actions={actions}
+        actions={!areActionsBelow && actions}
         onPress={source?.open}
       />
+      {areActionsBelow && <View style={styles.actionRow}>{actions}</View>}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  actionRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    paddingRight: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+});

@@ -7,6 +7,7 @@ import { PictureRow } from '@/components/PictureRow';
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useBlockLabel } from '@/components/useBlockLabel';
 import { useCatalogueText } from '@/components/useCatalogueText';
 import { findLastPlayedIndex, type PlannedStep } from '@/domain/coursePlan';
@@ -22,9 +23,13 @@ function StepRow({ step, isLastPlayed }: { step: PlannedStep; isLastPlayed: bool
   const { t, format } = translator;
   const { getExerciseText } = useCatalogueText();
   const getBlockLabel = useBlockLabel();
+  const hasLargeText = useHasLargeText();
   const { exercise, playedExercise, blockReason, seconds, restSeconds } = step;
   const shownExercise = playedExercise ?? exercise;
   const isSkipped = playedExercise === null;
+  const clockText = isSkipped ? `−${format.clock(seconds + restSeconds)}` : format.clock(seconds);
+  // The description of a skipped step has its duration already, and the deducted time keeps its warning colour.
+  const isClockInDescription = hasLargeText && !isSkipped;
 
   function describeChange(): string | null {
     if (shownExercise !== exercise) return t('courses.insteadOf', { name: getExerciseText(exercise.id).name });
@@ -42,15 +47,18 @@ function StepRow({ step, isLastPlayed }: { step: PlannedStep; isLastPlayed: bool
       exerciseId={shownExercise.id}
       title={getExerciseText(shownExercise.id).name}
       description={format.facts([
+        isClockInDescription && clockText,
         describeChange(),
         playedExercise?.isUnilateral && t('courses.bothSides'),
         describeTime(),
       ])}
       isSkipped={isSkipped}
       trailing={
-        <Text variant="numeralSmall" color={isSkipped ? 'warning' : 'text'}>
-          {isSkipped ? `−${format.clock(seconds + restSeconds)}` : format.clock(seconds)}
-        </Text>
+        !isClockInDescription && (
+          <Text variant="numeralSmall" color={isSkipped ? 'warning' : 'text'}>
+            {clockText}
+          </Text>
+        )
       }
       onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: shownExercise.id })}
     />

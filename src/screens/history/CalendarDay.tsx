@@ -8,6 +8,9 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/metrics';
 import { createStyles } from '@/theme/theme';
 
+/** The largest scale at which two digits fit a day's disc. */
+export const MAX_DAY_FONT_SCALE = 1.5;
+
 interface CalendarDayProps {
   localDate: string;
   hasSessions: boolean;
@@ -37,7 +40,7 @@ export function CalendarDay({ localDate, hasSessions, isSelected, isFuture, onPr
           <Text
             variant={isDisabled ? 'caption' : 'label'}
             color={hasSessions ? 'onPrimary' : plainColor}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
           >
             {date.getDate()}
           </Text>

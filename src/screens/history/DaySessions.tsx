@@ -4,6 +4,7 @@ import { PictureRow } from '@/components/PictureRow';
 import { SessionRow } from '@/components/SessionRow';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useSaveWithUndo } from '@/components/useSaveWithUndo';
 import { parseLocalDate } from '@/domain/localDate';
 import type { Session } from '@/domain/session';
@@ -22,6 +23,7 @@ export function DaySessions({ localDate, isToday, sessions }: DaySessionsProps):
   const saveSession = useHistoryStore((state) => state.saveSession);
   const deleteSession = useHistoryStore((state) => state.deleteSession);
   const saveWithUndo = useSaveWithUndo();
+  const hasLargeText = useHasLargeText();
 
   const deleteWithUndo = (session: Session): void =>
     saveWithUndo({
@@ -37,6 +39,7 @@ export function DaySessions({ localDate, isToday, sessions }: DaySessionsProps):
           key={session.id}
           session={session}
           timeLabel={format.time(new Date(session.startedAt))}
+          areActionsBelow={hasLargeText}
           onDelete={() => deleteWithUndo(session)}
         />
       ))}

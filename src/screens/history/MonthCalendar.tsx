@@ -11,7 +11,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { useServices } from '@/stores/hooks';
 import { SPACING } from '@/theme/metrics';
 
-import { CalendarDay } from './CalendarDay';
+import { CalendarDay, MAX_DAY_FONT_SCALE } from './CalendarDay';
 
 interface MonthCalendarProps {
   today: string;
@@ -71,7 +71,14 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
       </View>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
         {weeks[0]?.map((localDate) => (
-          <Text key={localDate} variant="caption" color="textSecondary" align="center" style={styles.column}>
+          <Text
+            key={localDate}
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+            style={styles.column}
+          >
             {format.weekdayInitial(parseLocalDate(localDate))}
           </Text>
         ))}
