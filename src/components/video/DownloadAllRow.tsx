@@ -8,6 +8,7 @@ import { SPACING } from '@/theme/metrics';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
+import { useHasLargeText } from '../ui/useHasLargeText';
 import { useSave } from '../useSave';
 import { DownloadProblemNote } from './DownloadProblemNote';
 import { useDownloadSummary } from './useVideoStatus';
@@ -15,6 +16,7 @@ import { useDownloadSummary } from './useVideoStatus';
 export function DownloadAllRow(): ReactElement {
   const { t, format } = useTranslation();
   const save = useSave();
+  const hasLargeText = useHasLargeText();
   const allVideoIds = useDownloadStore((state) => state.allVideoIds);
   const isEnabled = useDownloadStore((state) => state.isDownloadAllEnabled);
   const downloadAll = useDownloadStore((state) => state.downloadAll);
@@ -39,25 +41,28 @@ export function DownloadAllRow(): ReactElement {
       />
     );
   }
+
+  const cancelButton = (
+    <Button
+      variant={hasLargeText ? 'secondary' : 'link'}
+      size="small"
+      label={t('common.cancel')}
+      aria-label={t('downloads.cancelDownloadAll')}
+      onPress={() => void save(cancelDownloadAll)}
+    />
+  );
   return (
     <View>
       <ListRow
         icon="download"
         title={t(state === 'downloading' || state === 'queued' ? 'downloads.downloadingAll' : 'downloads.paused')}
         description={t('downloads.readyCount', { readyCount, videoCount })}
-        trailing={
-          <Button
-            variant="link"
-            size="small"
-            label={t('common.cancel')}
-            aria-label={t('downloads.cancelDownloadAll')}
-            onPress={() => void save(cancelDownloadAll)}
-          />
-        }
+        trailing={!hasLargeText && cancelButton}
       />
       <View style={styles.details}>
         <ProgressBar progress={summary.percent / 100} label={t('downloads.progress')} />
         <DownloadProblemNote videoIds={allVideoIds} />
+        {hasLargeText && cancelButton}
       </View>
     </View>
   );

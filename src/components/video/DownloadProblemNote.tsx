@@ -4,11 +4,23 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { VideoIds } from '@/stores/downloadStore';
 import { useDownloadStore } from '@/stores/hooks';
-import { SPACING } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 
-import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { useDownloadSummary } from './useVideoStatus';
+
+/** Unlike a `Button`'s centred label, this one stays aligned with the message when it wraps. */
+function NoteLink({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+  return (
+    <Touchable style={styles.link} onPress={onPress}>
+      <Text variant="label" color="primary">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 /** Says why `videoIds` are not downloading, with the action that helps. Renders nothing when there is no obstacle. */
 export function DownloadProblemNote({ videoIds }: { videoIds: VideoIds }): ReactElement | null {
@@ -19,24 +31,20 @@ export function DownloadProblemNote({ videoIds }: { videoIds: VideoIds }): React
     state: summary.state,
     remainingBytes: summary.totalBytes - summary.readyBytes,
   }));
-  const buttonProps = { variant: 'link', size: 'small', style: styles.button } as const;
-  const retryButton = (
-    <Button {...buttonProps} icon="restart" label={t('common.retry')} onPress={() => retryVideos(videoIds)} />
-  );
+  const retryLink = <NoteLink label={t('common.retry')} onPress={() => retryVideos(videoIds)} />;
 
   switch (state) {
     case 'offline':
     case 'failed':
       return (
         <Notice tone="info" icon="offline" messages={[t('downloads.notDownloaded')]}>
-          {state === 'failed' && retryButton}
+          {state === 'failed' && retryLink}
         </Notice>
       );
     case 'waitingForWifi':
       return (
         <Notice tone="info" icon="wifi" messages={[t('downloads.waitingForWifi')]}>
-          <Button
-            {...buttonProps}
+          <NoteLink
             label={t('downloads.useMobileData', { size: format.bytes(remainingBytes) })}
             onPress={() => allowMobileData(videoIds)}
           />
@@ -45,7 +53,7 @@ export function DownloadProblemNote({ videoIds }: { videoIds: VideoIds }): React
     case 'lowStorage':
       return (
         <Notice tone="caution" messages={[t('downloads.lowStorage')]}>
-          {retryButton}
+          {retryLink}
         </Notice>
       );
     default:
@@ -54,6 +62,15 @@ export function DownloadProblemNote({ videoIds }: { videoIds: VideoIds }): React
 }
 
 const styles = StyleSheet.create({
-  // The button's padding overlaps the notice's, which aligns its label with the message and keeps the notice short.
-  button: { alignSelf: 'flex-start', marginVertical: -10, marginHorizontal: -SPACING.md },
+  // The link's padding overlaps the notice's, which aligns its label with the message and keeps the notice short.
+  link: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -10,
+    marginHorizontal: -SPACING.md,
+    paddingVertical: 10,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.tile,
+  },
 });

@@ -31,7 +31,7 @@ export function FeelingReason(props: FeelingReasonProps): ReactElement {
   const color = loadsSoreArea ? 'warning' : 'primary';
   return (
     <View style={styles.reason}>
-      <Icon name={loadsSoreArea ? 'caution' : 'check'} size={16} color={color} />
+      <Icon isScalable name={loadsSoreArea ? 'caution' : 'check'} size={16} color={color} />
       <Text variant="caption" color={color} style={styles.text}>
         {describeMatch(props, bodyAreaId ? tags.bodyArea[bodyAreaId] : '', t)}
       </Text>

@@ -96,6 +96,6 @@ export function FeelingSheet({ feeling, playableCourses, timeOfDay, onClose }: F
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+  link: { alignSelf: 'flex-start', marginVertical: -10, marginHorizontal: -SPACING.md },
   matches: { gap: SPACING.sm },
 });
