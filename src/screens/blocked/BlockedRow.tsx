@@ -64,6 +64,6 @@ export function BlockedRow({ exerciseId, onOpen }: BlockedRowProps): ReactElemen
 // The button wraps below the name when the text is large.
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  exercise: { flexGrow: 1 },
+  exercise: { flexGrow: 1, flexShrink: 1 },
   button: { marginVertical: SPACING.sm, marginRight: SPACING.sm },
 });
