@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -42,16 +42,16 @@ function DialogPanel(props: ConfirmDialogProps): ReactElement {
       onDismiss={onCancel}
       contentContainerStyle={[styles.dialog, { width }]}
     >
-      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.content}>
-        <Text isHeading variant="heading">
-          {title}
-        </Text>
-        <Text color="textSecondary" style={styles.message}>
-          {message}
-        </Text>
+      <View style={[styles.content, { maxHeight }]}>
+        <ScrollView style={styles.question} contentContainerStyle={styles.questionContent}>
+          <Text isHeading variant="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+        </ScrollView>
         <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
         <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
-      </ScrollView>
+      </View>
     </Modal>
   );
 }
@@ -68,5 +68,6 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement | null {
 const useStyles = createStyles(({ colors }) => ({
   dialog: { alignSelf: 'center', borderRadius: RADIUS.sheet, backgroundColor: colors.sheet },
   content: { padding: SPACING.xxl, gap: SPACING.sm },
-  message: { marginBottom: SPACING.md },
+  question: { marginBottom: SPACING.md },
+  questionContent: { gap: SPACING.sm },
 }));
