@@ -63,5 +63,5 @@ export function FormSheet({ hasUnsavedInput, onClose, footer, ...props }: FormSh
 
 const styles = StyleSheet.create({
   answers: { marginTop: SPACING.xs },
-  answer: { flexGrow: 1 },
+  answer: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -56,7 +56,7 @@ export const folder: Messages['folder'] = {
     title: 'Abandonner les modifications ?',
     message: 'Votre saisie n’a pas été enregistrée.',
     confirm: 'Abandonner',
-    cancel: 'Continuer la saisie',
+    cancel: 'Reprendre',
   },
   error: {
     emptyName: 'Saisissez un nom pour le programme.',

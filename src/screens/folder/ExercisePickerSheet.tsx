@@ -20,6 +20,8 @@ import { SPACING } from '@/theme/metrics';
 import { ExerciseChoiceRow } from './ExerciseChoiceRow';
 
 const INITIAL_ROW_COUNT = 9;
+/** The facts share one line with the Done button, so they grow less than other text. */
+const MAX_FACTS_FONT_SCALE = 1.3;
 
 function NoMatches({ blockedCount }: { blockedCount: number }): ReactElement {
   const { t } = useTranslation();
@@ -69,7 +71,7 @@ export function ExercisePickerSheet({ menu, onClose }: { menu: Menu; onClose: ()
         <>
           {failureMessage !== undefined && <Notice tone="error" messages={[failureMessage]} />}
           <View style={styles.footer}>
-            <Text variant="bodyStrong" style={styles.facts}>
+            <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FACTS_FONT_SCALE} style={styles.facts}>
               {facts}
             </Text>
             <Button label={t('common.done')} onPress={onClose} style={styles.doneButton} />

@@ -6,6 +6,7 @@ import { EXERCISES } from '@/catalogue/exercises';
 import { TrainerPicture } from '@/components/TrainerPicture';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useServices } from '@/stores/hooks';
 import { COURSE_TINTS } from '@/theme/colors';
@@ -22,6 +23,7 @@ const CATALOGUE_COUNTS = [
 export function AboutHero(): ReactElement {
   const { t } = useTranslation();
   const { appVersion } = useServices().configuration;
+  const hasLargeText = useHasLargeText();
   return (
     <Card isPadded={false}>
       <View style={styles.banner}>
@@ -36,7 +38,11 @@ export function AboutHero(): ReactElement {
             {t('settings.about.version', { version: appVersion })}
           </Text>
         </View>
-        <TrainerPicture exerciseId="arm-sweep-breathing" inset={SPACING.md} style={styles.picture} />
+        <TrainerPicture
+          exerciseId="arm-sweep-breathing"
+          inset={hasLargeText ? SPACING.xs : SPACING.md}
+          style={hasLargeText ? styles.narrowPicture : styles.picture}
+        />
       </View>
       <View style={styles.counts}>
         {CATALOGUE_COUNTS.map(({ key, count }) => (
@@ -56,6 +62,7 @@ const styles = StyleSheet.create({
   banner: { flexDirection: 'row', minHeight: 176, backgroundColor: COURSE_TINTS['loosening-up'] },
   names: { flex: 3, justifyContent: 'center', gap: SPACING.xs, paddingVertical: SPACING.xl, paddingLeft: SPACING.xl },
   picture: { flex: 2 },
+  narrowPicture: { flex: 1 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, padding: SPACING.lg },
   count: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },
 });
