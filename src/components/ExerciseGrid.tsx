@@ -25,8 +25,6 @@ export function ExerciseGrid({ exercises, header, emptyState, ref }: ExerciseGri
       ref={ref}
       items={exercises}
       renderCard={renderCard}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
     />

@@ -5,7 +5,7 @@ import { THUMBNAILS } from '@/catalogue/thumbnails';
 import { PICTURE_COLORS } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 
-import { TrainerPicture } from './TrainerPicture';
+import { DeferredTrainerImage } from './DeferredTrainerImage';
 import { Icon } from './ui/Icon';
 
 interface PictureTileProps {
@@ -16,19 +16,22 @@ interface PictureTileProps {
 }
 
 const INSET_RATIO = 0.06;
-const DIMMED_OPACITY = 0.45;
 
 /** The square thumbnail at the start of a row. */
-export function PictureTile({ exerciseId, size = 52, tint, isDimmed }: PictureTileProps): ReactElement {
-  const tileStyle = {
-    width: size,
-    height: size,
-    borderRadius: RADIUS.tile,
-    backgroundColor: tint ?? PICTURE_COLORS.background,
-    opacity: isDimmed ? DIMMED_OPACITY : 1,
-  };
-  if (THUMBNAILS[exerciseId])
-    return <TrainerPicture exerciseId={exerciseId} inset={size * INSET_RATIO} style={tileStyle} />;
+export function PictureTile({
+  exerciseId,
+  size = 52,
+  tint = PICTURE_COLORS.background,
+  isDimmed,
+}: PictureTileProps): ReactElement {
+  const tileStyle = [styles.tile, { width: size, height: size, backgroundColor: tint }, isDimmed && styles.dimmed];
+  if (THUMBNAILS[exerciseId]) {
+    return (
+      <View style={tileStyle}>
+        <DeferredTrainerImage exerciseId={exerciseId} inset={size * INSET_RATIO} />
+      </View>
+    );
+  }
   // Stored data can name an exercise that the catalogue does not have.
   return (
     <View style={[tileStyle, styles.centred]}>
@@ -38,5 +41,7 @@ export function PictureTile({ exerciseId, size = 52, tint, isDimmed }: PictureTi
 }
 
 const styles = StyleSheet.create({
+  tile: { overflow: 'hidden', borderRadius: RADIUS.tile },
+  dimmed: { opacity: 0.45 },
   centred: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n/useTranslation';
 
@@ -12,7 +12,7 @@ interface SearchFieldProps {
 }
 
 /** The input is uncontrolled, because writing its text back would interrupt an input method's composition. */
-export function SearchField({ hasQuery, onChangeQuery }: SearchFieldProps): ReactElement {
+export const SearchField = memo(function SearchField({ hasQuery, onChangeQuery }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const fieldRef = useRef<TextFieldHandle>(null);
   const fieldTextRef = useRef('');
@@ -52,4 +52,4 @@ export function SearchField({ hasQuery, onChangeQuery }: SearchFieldProps): Reac
       }
     />
   );
-}
+});

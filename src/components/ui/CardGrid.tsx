@@ -1,30 +1,20 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 
+import { ResultList, type ResultListHandle, type ResultListProps } from './ResultList';
 import { useColumnCount } from './useColumnCount';
 
 /** One entry for each column. The last row may end in empty cells. */
 type GridRow<Item> = readonly (Item | undefined)[];
 
-export type CardGridHandle<Item> = FlashListRef<GridRow<Item>>;
+export type CardGridHandle<Item> = ResultListHandle<GridRow<Item>>;
 
-interface CardGridProps<Item> extends Omit<FlashListProps<GridRow<Item>>, 'data' | 'renderItem' | 'onScroll'> {
+interface CardGridProps<Item> extends Omit<ResultListProps<GridRow<Item>>, 'data' | 'renderItem'> {
   items: readonly Item[];
   renderCard: (item: Item) => ReactElement;
-  ref?: Ref<CardGridHandle<Item>>;
 }
-
-/**
- * Every mounted card re-renders when `items` changes, which happens at the top of the list. The rows beyond the screen
- * are therefore mounted only once it scrolls, and released on its return.
- */
-const DRAW_DISTANCE = { atTop: 20, scrolled: 250 };
-const MAX_SPARE_ROW_COUNT = 1;
-/** By default the list follows its first visible row, which would scroll new items away from the top. */
-const POSITION_TRACKING = { disabled: true };
 
 /** FlashList's own `numColumns` overlaps rows when new data changes which card of a row is the tallest. */
 function splitIntoRows<Item>(items: readonly Item[], columnCount: number): GridRow<Item>[] {
@@ -36,10 +26,9 @@ function splitIntoRows<Item>(items: readonly Item[], columnCount: number): GridR
 /** A virtualized grid with the page padding. Its header is inside that padding. */
 export function CardGrid<Item>({ items, renderCard, ...listProps }: CardGridProps<Item>): ReactElement {
   const columnCount = useColumnCount();
-  const [isScrolled, setIsScrolled] = useState(false);
   const rows = useMemo(() => splitIntoRows(items, columnCount), [items, columnCount]);
   return (
-    <FlashList
+    <ResultList
       data={rows}
       renderItem={({ item: row }) => (
         <View style={styles.row}>
@@ -50,10 +39,6 @@ export function CardGrid<Item>({ items, renderCard, ...listProps }: CardGridProp
           ))}
         </View>
       )}
-      drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
-      maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
-      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
-      maintainVisibleContentPosition={POSITION_TRACKING}
       contentContainerStyle={styles.content}
       {...listProps}
     />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
@@ -17,6 +17,20 @@ export interface RadioChipsProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+interface RadioChipProps<Value> {
+  value: Value;
+  label: string;
+  isSelected: boolean;
+  onSelect: (value: Value) => void;
+}
+
+function RadioChip<Value>({ value, label, isSelected, onSelect }: RadioChipProps<Value>): ReactElement {
+  return <Chip role="radio" label={label} isSelected={isSelected} onPress={() => onSelect(value)} />;
+}
+
+/** With a constant `onSelect`, a selection renders two chips. The cast restores the type parameter that `memo` drops. */
+const MemoizedRadioChip = memo(RadioChip) as typeof RadioChip;
+
 /** One scrolling line of chips, with the page padding, that selects one value or none. */
 export function RadioChips<Value extends string | number>(props: RadioChipsProps<Value>): ReactElement {
   const { label, anyLabel, values, getLabel, selectedValue, onSelect, style } = props;
@@ -24,12 +38,12 @@ export function RadioChips<Value extends string | number>(props: RadioChipsProps
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={style}>
       <View role="radiogroup" aria-label={label} style={styles.chips}>
         {[null, ...values].map((value) => (
-          <Chip
+          <MemoizedRadioChip
             key={String(value)}
-            role="radio"
+            value={value}
             label={value === null ? anyLabel : getLabel(value)}
             isSelected={value === selectedValue}
-            onPress={() => onSelect(value)}
+            onSelect={onSelect}
           />
         ))}
       </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -11,44 +11,54 @@ import { THEME_IDS } from '@/domain/taxonomy';
 import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/metrics';
 
-interface CourseFiltersProps {
-  filter: CourseFilter;
-  courseCount: number;
-  onChange: (filter: CourseFilter) => void;
+interface DurationChipsProps {
+  selectedBands: readonly DurationBand[];
+  onChange: (bands: readonly DurationBand[]) => void;
 }
 
-export function CourseFilters({ filter, courseCount, onChange }: CourseFiltersProps): ReactElement {
+const DurationChips = memo(function DurationChips({ selectedBands, onChange }: DurationChipsProps): ReactElement {
   const { t } = useTranslation();
-  const { tags } = useCatalogueText();
 
   function toggleBand(band: DurationBand): void {
-    const durationBands = filter.durationBands.includes(band)
-      ? filter.durationBands.filter((other) => other !== band)
-      : [...filter.durationBands, band];
-    onChange({ ...filter, durationBands });
+    onChange(selectedBands.includes(band) ? selectedBands.filter((other) => other !== band) : [...selectedBands, band]);
   }
 
+  return (
+    <WrapRow role="group" aria-label={t('courses.durationFilter')} style={styles.row}>
+      {DURATION_BANDS.map((band) => (
+        <Chip
+          key={band.maxMinutes}
+          role="checkbox"
+          label={t('courses.durationBand', { min: band.minMinutes, max: band.maxMinutes })}
+          isSelected={selectedBands.includes(band)}
+          onPress={() => toggleBand(band)}
+        />
+      ))}
+    </WrapRow>
+  );
+});
+
+interface CourseFiltersProps extends CourseFilter {
+  courseCount: number;
+  onChangeTheme: (theme: CourseFilter['theme']) => void;
+  onChangeDurationBands: (bands: readonly DurationBand[]) => void;
+}
+
+export function CourseFilters(props: CourseFiltersProps): ReactElement {
+  const { theme, durationBands, courseCount, onChangeTheme, onChangeDurationBands } = props;
+  const { t } = useTranslation();
+  const { tags } = useCatalogueText();
   return (
     <View>
       <RadioChips
         label={t('courses.themeFilter')}
         anyLabel={t('courses.allThemes')}
         values={THEME_IDS}
-        getLabel={(theme) => tags.theme[theme]}
-        selectedValue={filter.theme}
-        onSelect={(theme) => onChange({ ...filter, theme })}
+        getLabel={(themeId) => tags.theme[themeId]}
+        selectedValue={theme}
+        onSelect={onChangeTheme}
       />
-      <WrapRow role="group" aria-label={t('courses.durationFilter')} style={styles.row}>
-        {DURATION_BANDS.map((band) => (
-          <Chip
-            key={band.maxMinutes}
-            role="checkbox"
-            label={t('courses.durationBand', { min: band.minMinutes, max: band.maxMinutes })}
-            isSelected={filter.durationBands.includes(band)}
-            onPress={() => toggleBand(band)}
-          />
-        ))}
-      </WrapRow>
+      <DurationChips selectedBands={durationBands} onChange={onChangeDurationBands} />
       <Text variant="bodyStrong" accessibilityLiveRegion="polite" style={[styles.row, styles.count]}>
         {t('courses.count', { count: courseCount })}
       </Text>

@@ -18,10 +18,19 @@ import { CourseFilters } from './CourseFilters';
 
 export function CoursesScreen(): ReactElement {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState(EMPTY_COURSE_FILTER);
-  const courses = useMemo(() => alternateThemes(filterCourses(COURSES, filter)), [filter]);
+  const [theme, setTheme] = useState(EMPTY_COURSE_FILTER.theme);
+  const [durationBands, setDurationBands] = useState(EMPTY_COURSE_FILTER.durationBands);
+  const courses = useMemo(
+    () => alternateThemes(filterCourses(COURSES, { theme, durationBands })),
+    [theme, durationBands],
+  );
   const listRef = useRef<CardGridHandle<Course>>(null);
   useScrollToTop(listRef);
+
+  function clearFilters(): void {
+    setTheme(EMPTY_COURSE_FILTER.theme);
+    setDurationBands(EMPTY_COURSE_FILTER.durationBands);
+  }
 
   return (
     <Screen>
@@ -30,11 +39,19 @@ export function CoursesScreen(): ReactElement {
         ref={listRef}
         items={courses}
         renderCard={(course) => <CourseCard course={course} />}
-        ListHeaderComponent={<CourseFilters filter={filter} courseCount={courses.length} onChange={setFilter} />}
+        ListHeaderComponent={
+          <CourseFilters
+            theme={theme}
+            durationBands={durationBands}
+            courseCount={courses.length}
+            onChangeTheme={setTheme}
+            onChangeDurationBands={setDurationBands}
+          />
+        }
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           <EmptyState exerciseId="overhead-reach" title={t('courses.emptyTitle')} message={t('courses.emptyMessage')}>
-            <Button label={t('courses.clearFilters')} onPress={() => setFilter(EMPTY_COURSE_FILTER)} />
+            <Button label={t('courses.clearFilters')} onPress={clearFilters} />
           </EmptyState>
         }
       />

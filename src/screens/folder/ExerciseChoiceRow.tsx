@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PictureRow } from '@/components/PictureRow';
@@ -14,10 +14,11 @@ interface ExerciseChoiceRowProps {
   isFavourite: boolean;
   /** How many items of the menu have this exercise. */
   itemCount: number;
-  onPress: () => void;
+  onSelect: (exercise: Exercise) => void;
 }
 
-export function ExerciseChoiceRow({ exercise, isFavourite, itemCount, onPress }: ExerciseChoiceRowProps): ReactElement {
+export const ExerciseChoiceRow = memo(function ExerciseChoiceRow(props: ExerciseChoiceRowProps): ReactElement {
+  const { exercise, isFavourite, itemCount, onSelect } = props;
   const { t, format } = useTranslation();
   const { getExerciseText, tags } = useCatalogueText();
   const hasLargeText = useHasLargeText();
@@ -39,10 +40,10 @@ export function ExerciseChoiceRow({ exercise, isFavourite, itemCount, onPress }:
           <Icon isScalable name={addedLabel ? 'checkBold' : 'add'} size={24} color="primary" />
         )
       }
-      onPress={onPress}
+      onPress={() => onSelect(exercise)}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { alignSelf: 'center', maxWidth: '40%' },

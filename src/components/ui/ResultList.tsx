@@ -1,0 +1,33 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactElement, type Ref } from 'react';
+
+export type ResultListHandle<Item> = FlashListRef<Item>;
+
+export interface ResultListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll'> {
+  ref?: Ref<ResultListHandle<Item>>;
+}
+
+/**
+ * Every mounted row re-renders when `data` changes, which happens at the top of the list. The rows beyond the screen
+ * are therefore mounted only once it scrolls, and released on its return.
+ */
+const DRAW_DISTANCE = { atTop: 20, scrolled: 250 };
+const MAX_SPARE_ROW_COUNT = 1;
+/** By default the list follows its first visible row, which would scroll new items away from the top. */
+const POSITION_TRACKING = { disabled: true };
+
+/** A recycling list for data that a keystroke or a filter replaces. */
+export function ResultList<Item>(props: ResultListProps<Item>): ReactElement {
+  const [isScrolled, setIsScrolled] = useState(false);
+  return (
+    <FlashList
+      drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
+      maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
+      maintainVisibleContentPosition={POSITION_TRACKING}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      {...props}
+    />
+  );
+}
