@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getBlockReason } from '@/domain/blocking';
@@ -12,6 +12,7 @@ import { CardPicture } from './CardPicture';
 import { FavouriteButton } from './FavouriteButton';
 import { Badge } from './ui/Badge';
 import { Card } from './ui/Card';
+import { DeferredContent } from './ui/DeferredContent';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
 import { WrapRow } from './ui/WrapRow';
@@ -35,13 +36,6 @@ const BadgeRow = memo(function BadgeRow({ blockLabel, difficultyLabel, lowImpact
     </WrapRow>
   );
 });
-
-/** Like the thumbnail that it lies on, the heart follows the card's text in an interruptible render. */
-function CardFavouriteButton({ exerciseId }: { exerciseId: string }): ReactElement | null {
-  const deferredExerciseId = useDeferredValue<string | null>(exerciseId, null);
-  if (deferredExerciseId === null) return null;
-  return <FavouriteButton exerciseId={deferredExerciseId} variant="plain" style={styles.favourite} />;
-}
 
 /** A grid card that opens Exercise Detail. */
 export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise: Exercise }): ReactElement {
@@ -71,7 +65,11 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise:
         </Text>
         <BadgeRow blockLabel={blockLabel} difficultyLabel={difficultyLabel} lowImpactLabel={lowImpactLabel} />
       </Touchable>
-      <CardFavouriteButton exerciseId={exercise.id} />
+      <DeferredContent
+        itemId={exercise.id}
+        renderContent={(id) => <FavouriteButton exerciseId={id} variant="plain" />}
+        style={styles.favourite}
+      />
     </Card>
   );
 });

@@ -5,7 +5,8 @@ import { THUMBNAILS } from '@/catalogue/thumbnails';
 import { PICTURE_COLORS } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 
-import { DeferredTrainerImage } from './DeferredTrainerImage';
+import { TrainerImage } from './TrainerImage';
+import { DeferredContent } from './ui/DeferredContent';
 import { Icon } from './ui/Icon';
 
 interface PictureTileProps {
@@ -27,8 +28,12 @@ export function PictureTile({
   const tileStyle = [styles.tile, { width: size, height: size, backgroundColor: tint }, isDimmed && styles.dimmed];
   if (THUMBNAILS[exerciseId]) {
     return (
-      <View style={tileStyle}>
-        <DeferredTrainerImage exerciseId={exerciseId} inset={size * INSET_RATIO} />
+      <View aria-hidden style={tileStyle}>
+        <DeferredContent
+          itemId={exerciseId}
+          renderContent={(id) => <TrainerImage exerciseId={id} inset={size * INSET_RATIO} />}
+          style={styles.figure}
+        />
       </View>
     );
   }
@@ -42,6 +47,7 @@ export function PictureTile({
 
 const styles = StyleSheet.create({
   tile: { overflow: 'hidden', borderRadius: RADIUS.tile },
+  figure: { flex: 1 },
   dimmed: { opacity: 0.45 },
   centred: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 
 import { THUMBNAILS } from '@/catalogue/thumbnails';
 
-export interface TrainerImageProps {
+interface TrainerImageProps {
   exerciseId: string;
   /** Space between the figure and the parent's edges. */
   inset: number;
