@@ -1,10 +1,18 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
 import { Text } from 'react-native';
 
+import { getTranslator } from '@/i18n/translator';
 import { ErrorBoundary } from '@/screens/failure/ErrorBoundary';
 
 import { createTestServices } from '../test/createTestServices';
 import { createApp } from './App';
+
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getLocales: jest.fn(() => [{ languageCode: 'en' }]),
+  getCalendars: () => [{ firstWeekday: null }],
+}));
 
 async function launchWithFailingFirstAttempt() {
   const services = await createTestServices();
@@ -18,6 +26,13 @@ test('a database that cannot be opened shows its cause on request', async () => 
   await launchWithFailingFirstAttempt();
   await userEvent.press(screen.getByRole('button', { name: 'Show details' }));
   expect(screen.getByText(/disk I\/O error/)).toBeOnTheScreen();
+});
+
+test('a database that cannot be opened is reported in the language of the device', async () => {
+  (getLocales as jest.Mock).mockReturnValueOnce([{ languageCode: 'fr' }]);
+  const App = createApp(() => Promise.reject(new Error('disk I/O error')));
+  render(<App />);
+  expect(await screen.findByText(getTranslator('fr').t('common.failure.showDetails'))).toBeOnTheScreen();
 });
 
 test('Retry after a failed launch opens Home', async () => {

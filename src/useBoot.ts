@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { FALLBACK_LANGUAGE, selectDefaultLanguage, type Language } from '@/domain/language';
+import { selectDefaultLanguage, type Language } from '@/domain/language';
 import type { AppServices } from '@/services/appServices';
+import { readDeviceLocale } from '@/services/device/deviceLocale';
 import { createAppStores, type AppStores } from '@/stores/createAppStores';
 import { loadFonts } from '@/theme/fonts';
 
@@ -11,13 +12,11 @@ type BootState =
   | { status: 'failed'; error: unknown; language: Language };
 
 async function openStores(createServices: () => Promise<AppServices>): Promise<BootState> {
-  let language = FALLBACK_LANGUAGE;
   try {
-    const services = await createServices();
-    language = selectDefaultLanguage(services.deviceLocale.languageCodes);
-    return { status: 'ready', stores: await createAppStores(services) };
+    return { status: 'ready', stores: await createAppStores(await createServices()) };
   } catch (error) {
-    return { status: 'failed', error, language };
+    // The services may not exist, because creating them opens the database.
+    return { status: 'failed', error, language: selectDefaultLanguage(readDeviceLocale().languageCodes) };
   }
 }
 

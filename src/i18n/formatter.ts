@@ -33,6 +33,8 @@ const LOCALE_TAGS: Record<Language, string> = {
   es: 'es',
   fr: 'fr',
 };
+/** The no-break space keeps the dot from starting a line. */
+const FACT_SEPARATOR = '\u00a0· ';
 const SECONDS_PER_MINUTE = 60;
 const BYTES_PER_MEGABYTE = 1_000_000;
 const SMALLEST_SHOWN_MEGABYTES = 0.1;
@@ -73,6 +75,6 @@ export function createFormatter(language: Language, t: Translate): Formatter {
     month: createDateFormat(localeTag, { month: 'long', year: 'numeric' }),
     weekdayInitial: createDateFormat(localeTag, { weekday: 'narrow' }),
     time: createDateFormat(localeTag, { hour: 'numeric', minute: '2-digit' }),
-    facts: (parts) => parts.filter(Boolean).join(' · '),
+    facts: (parts) => parts.filter(Boolean).join(FACT_SEPARATOR),
   };
 }

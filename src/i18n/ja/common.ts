@@ -20,7 +20,7 @@ export const common: Messages['common'] = {
   seconds: '%{seconds}秒',
   minutes: '%{minutes}分',
   minutesAndSeconds: '%{minutes}分%{seconds}秒',
-  megabytes: '%{size} MB',
+  megabytes: '%{size}\u00a0MB',
   exerciseCount: {
     one: '%{count}種目',
     other: '%{count}種目',

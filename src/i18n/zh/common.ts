@@ -20,7 +20,7 @@ export const common: Messages['common'] = {
   seconds: '%{seconds}秒',
   minutes: '%{minutes}分钟',
   minutesAndSeconds: '%{minutes}分%{seconds}秒',
-  megabytes: '%{size} MB',
+  megabytes: '%{size}\u00a0MB',
   exerciseCount: {
     one: '%{count}个动作',
     other: '%{count}个动作',

@@ -27,7 +27,7 @@ export function NextUp(): ReactElement {
         <PictureTile exerciseId={nextStep.exercise.id} size={TILE_SIZE} />
       ) : (
         <View style={styles.finishTile}>
-          <Icon name="check" color="primary" />
+          <Icon isScalable name="check" color="primary" />
         </View>
       )}
       <View style={styles.titles}>
