@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PICTURE_COLORS } from '@/theme/colors';
@@ -13,22 +13,33 @@ interface CardPictureProps {
   isDimmed?: boolean;
 }
 
-/** The picture area of a grid card. */
-export function CardPicture({ exerciseId, tint, isDimmed }: CardPictureProps): ReactElement {
+const Background = memo(function Background({ color }: { color: string }): ReactElement {
+  return <View style={{ height: HEIGHT, backgroundColor: color }} />;
+});
+
+/** The picture at the top of a grid card. */
+export function CardPicture({
+  exerciseId,
+  tint = PICTURE_COLORS.background,
+  isDimmed,
+}: CardPictureProps): ReactElement {
   return (
-    <View aria-hidden style={[styles.area, tint !== undefined && { backgroundColor: tint }]}>
+    <>
+      <Background color={tint} />
       <DeferredContent
         itemId={exerciseId}
         renderContent={(id) => <TrainerImage exerciseId={id} inset={SPACING.sm} />}
         style={[styles.figure, isDimmed && styles.dimmed]}
       />
-    </View>
+    </>
   );
 }
 
+const HEIGHT = 152;
+/** Keeps the trainer's head clear of the badges and the heart. */
+const TOP_MARGIN = SPACING.xxl;
+
 const styles = StyleSheet.create({
-  // The top padding keeps the trainer's head clear of the badges and the heart.
-  area: { height: 152, paddingTop: SPACING.xxl, backgroundColor: PICTURE_COLORS.background },
-  figure: { flex: 1 },
+  figure: { position: 'absolute', top: TOP_MARGIN, left: 0, right: 0, height: HEIGHT - TOP_MARGIN },
   dimmed: { opacity: 0.4 },
 });

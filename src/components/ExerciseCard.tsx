@@ -14,7 +14,7 @@ import { Badge } from './ui/Badge';
 import { Card } from './ui/Card';
 import { DeferredContent } from './ui/DeferredContent';
 import { Text } from './ui/Text';
-import { Touchable } from './ui/Touchable';
+import { TouchableCell } from './ui/TouchableCell';
 import { WrapRow } from './ui/WrapRow';
 import { useBlockLabel } from './useBlockLabel';
 import { useCatalogueText } from './useCatalogueText';
@@ -52,8 +52,8 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise:
   const videoLabel = exercise.videoId !== null && t('common.video');
 
   return (
-    <Card isPadded={false} style={styles.fill}>
-      <Touchable
+    <Card isPadded={false} style={styles.card}>
+      <TouchableCell
         aria-label={format.facts([name, blockLabel, difficultyLabel, lowImpactLabel, videoLabel])}
         onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: exercise.id })}
         style={styles.fill}
@@ -64,7 +64,7 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise:
           {name}
         </Text>
         <BadgeRow blockLabel={blockLabel} difficultyLabel={difficultyLabel} lowImpactLabel={lowImpactLabel} />
-      </Touchable>
+      </TouchableCell>
       <DeferredContent
         itemId={exercise.id}
         renderContent={(id) => <FavouriteButton exerciseId={id} variant="plain" />}
@@ -77,6 +77,7 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise:
 const CAPTION_MARGIN = 10;
 
 const styles = StyleSheet.create({
+  card: { flex: 1 },
   fill: { flexGrow: 1 },
   videoBadge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
   name: { flexGrow: 1, margin: CAPTION_MARGIN, marginBottom: 6 },

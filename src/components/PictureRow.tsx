@@ -5,7 +5,7 @@ import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { PictureTile } from './PictureTile';
 import { Text } from './ui/Text';
-import { Touchable } from './ui/Touchable';
+import { TouchableCell } from './ui/TouchableCell';
 
 interface PictureRowProps {
   exerciseId: string;
@@ -45,9 +45,9 @@ export function PictureRow(props: PictureRowProps): ReactElement {
   return (
     <View style={[styles.row, style]}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.main}>
+        <TouchableCell onPress={onPress} style={styles.main}>
           {content}
-        </Touchable>
+        </TouchableCell>
       ) : (
         <View style={styles.main}>{content}</View>
       )}

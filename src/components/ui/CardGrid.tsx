@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { Fragment, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
@@ -11,10 +11,13 @@ type GridRow<Item> = readonly (Item | undefined)[];
 
 export type CardGridHandle<Item> = ResultListHandle<GridRow<Item>>;
 
-interface CardGridProps<Item> extends Omit<ResultListProps<GridRow<Item>>, 'data' | 'renderItem'> {
+interface CardGridProps<Item> extends Omit<ResultListProps<GridRow<Item>>, 'data' | 'renderItem' | 'initialRowCount'> {
   items: readonly Item[];
+  /** The card must have `flex: 1`. */
   renderCard: (item: Item) => ReactElement;
 }
+
+const INITIAL_ROW_COUNT = 3;
 
 /** FlashList's own `numColumns` overlaps rows when new data changes which card of a row is the tallest. */
 function splitIntoRows<Item>(items: readonly Item[], columnCount: number): GridRow<Item>[] {
@@ -30,12 +33,13 @@ export function CardGrid<Item>({ items, renderCard, ...listProps }: CardGridProp
   return (
     <ResultList
       data={rows}
+      initialRowCount={INITIAL_ROW_COUNT}
       renderItem={({ item: row }) => (
         <View style={styles.row}>
           {row.map((item, columnIndex) => (
-            <View key={columnIndex} style={styles.cell}>
-              {item !== undefined && renderCard(item)}
-            </View>
+            <Fragment key={columnIndex}>
+              {item === undefined ? <View style={styles.emptyCell} /> : renderCard(item)}
+            </Fragment>
           ))}
         </View>
       )}
@@ -48,5 +52,5 @@ export function CardGrid<Item>({ items, renderCard, ...listProps }: CardGridProp
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md / 2 },
-  cell: { flex: 1 },
+  emptyCell: { flex: 1 },
 });

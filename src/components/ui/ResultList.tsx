@@ -5,6 +5,8 @@ import { Keyboard } from 'react-native';
 export type ResultListHandle<Item> = FlashListRef<Item>;
 
 export interface ResultListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll'> {
+  /** The rows that fill the first screen. They are mounted together instead of two at a time. */
+  initialRowCount: number;
   ref?: Ref<ResultListHandle<Item>>;
 }
 
@@ -18,11 +20,12 @@ const MAX_SPARE_ROW_COUNT = 1;
 const POSITION_TRACKING = { disabled: true };
 
 /** A recycling list for data that a keystroke or a filter replaces. */
-export function ResultList<Item>(props: ResultListProps<Item>): ReactElement {
+export function ResultList<Item>({ initialRowCount, ...props }: ResultListProps<Item>): ReactElement {
   const [isScrolled, setIsScrolled] = useState(false);
   return (
     <FlashList
       drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
+      overrideProps={{ initialDrawBatchSize: initialRowCount }}
       maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
       maintainVisibleContentPosition={POSITION_TRACKING}
       onScrollBeginDrag={() => Keyboard.dismiss()}

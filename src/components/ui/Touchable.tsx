@@ -15,7 +15,7 @@ export interface TouchableProps extends Omit<PressableProps, 'children' | 'style
 }
 
 /**
- * The base of every control: Paper's ripple, clipped to the corner radius in `style`. Paper's own Button and Chip cut
+ * The base of every button and chip: Paper's ripple, clipped to the corner radius in `style`. Paper's own Button and Chip cut
  * their label to one line, so ours are built on this instead.
  */
 export function Touchable({ children, role = 'button', ...props }: TouchableProps): ReactElement {

@@ -8,7 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { TouchableCell } from '@/components/ui/TouchableCell';
 import { useCatalogueText } from '@/components/useCatalogueText';
 import { useDownloadSummary } from '@/components/video/useVideoStatus';
 import type { Course } from '@/domain/course';
@@ -16,6 +16,14 @@ import { getCoursePosition } from '@/domain/coursePosition';
 import { useTranslation } from '@/i18n/useTranslation';
 import { COURSE_TINTS, PICTURE_COLORS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
+
+const DownloadMark = memo(function DownloadMark(): ReactElement {
+  return (
+    <View style={styles.downloadMark}>
+      <Icon name="downloaded" size={16} color="onPicture" />
+    </View>
+  );
+});
 
 export const CourseCard = memo(function CourseCard({ course }: { course: Course }): ReactElement {
   const navigation = useNavigation();
@@ -32,47 +40,41 @@ export const CourseCard = memo(function CourseCard({ course }: { course: Course 
   ]);
 
   return (
-    <Card isPadded={false} style={styles.fill}>
-      <Touchable
+    <Card isPadded={false} style={styles.card}>
+      <TouchableCell
         aria-label={format.facts([title, minutes, facts, isDownloaded && t('downloads.downloaded')])}
         onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
         style={styles.fill}
       >
         <CardPicture exerciseId={course.coverExerciseId} tint={COURSE_TINTS[course.theme]} />
-        <View style={styles.marks}>
-          <Badge variant="onPicture" label={minutes} />
-          {isDownloaded && (
-            <View style={styles.downloadMark}>
-              <Icon name="downloaded" size={16} color="onPicture" />
-            </View>
-          )}
-        </View>
-        <View style={styles.text}>
-          <Text variant="subheading" style={styles.title}>
-            {title}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {facts}
-          </Text>
-        </View>
-      </Touchable>
+        <Badge variant="onPicture" label={minutes} style={styles.minutes} />
+        {isDownloaded && <DownloadMark />}
+        <Text variant="subheading" style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary" style={styles.facts}>
+          {facts}
+        </Text>
+      </TouchableCell>
     </Card>
   );
 });
 
+const CAPTION_MARGIN = 10;
+
 const styles = StyleSheet.create({
+  card: { flex: 1 },
   fill: { flexGrow: 1 },
-  marks: {
+  minutes: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
+  downloadMark: {
     position: 'absolute',
     top: SPACING.sm,
-    left: SPACING.sm,
     right: SPACING.sm,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
+    padding: 3,
+    borderRadius: RADIUS.pill,
+    backgroundColor: PICTURE_COLORS.surface,
   },
-  downloadMark: { padding: 3, borderRadius: RADIUS.pill, backgroundColor: PICTURE_COLORS.surface },
-  text: { gap: 2, padding: 10 },
   // Long French and Spanish words must fit one line of a card on a 320 dp screen.
-  title: { fontSize: 15, lineHeight: 21 },
+  title: { margin: CAPTION_MARGIN, marginBottom: 2, fontSize: 15, lineHeight: 21 },
+  facts: { margin: CAPTION_MARGIN, marginTop: 0 },
 });

@@ -16,7 +16,7 @@ import { SPACING } from '@/theme/metrics';
 import { CourseCard } from './CourseCard';
 import { CourseFilters } from './CourseFilters';
 
-export function CoursesScreen(): ReactElement {
+function CourseGrid(): ReactElement {
   const { t } = useTranslation();
   const [theme, setTheme] = useState(EMPTY_COURSE_FILTER.theme);
   const [durationBands, setDurationBands] = useState(EMPTY_COURSE_FILTER.durationBands);
@@ -33,28 +33,35 @@ export function CoursesScreen(): ReactElement {
   }
 
   return (
+    <CardGrid
+      ref={listRef}
+      items={courses}
+      renderCard={(course) => <CourseCard course={course} />}
+      ListHeaderComponent={
+        <CourseFilters
+          theme={theme}
+          durationBands={durationBands}
+          courseCount={courses.length}
+          onChangeTheme={setTheme}
+          onChangeDurationBands={setDurationBands}
+        />
+      }
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={
+        <EmptyState exerciseId="overhead-reach" title={t('courses.emptyTitle')} message={t('courses.emptyMessage')}>
+          <Button label={t('courses.clearFilters')} onPress={clearFilters} />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+export function CoursesScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
     <Screen>
       <ScreenHeader title={t('common.tabs.courses')} />
-      <CardGrid
-        ref={listRef}
-        items={courses}
-        renderCard={(course) => <CourseCard course={course} />}
-        ListHeaderComponent={
-          <CourseFilters
-            theme={theme}
-            durationBands={durationBands}
-            courseCount={courses.length}
-            onChangeTheme={setTheme}
-            onChangeDurationBands={setDurationBands}
-          />
-        }
-        ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={
-          <EmptyState exerciseId="overhead-reach" title={t('courses.emptyTitle')} message={t('courses.emptyMessage')}>
-            <Button label={t('courses.clearFilters')} onPress={clearFilters} />
-          </EmptyState>
-        }
-      />
+      <CourseGrid />
     </Screen>
   );
 }

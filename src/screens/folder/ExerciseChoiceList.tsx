@@ -13,6 +13,8 @@ import { SPACING } from '@/theme/metrics';
 
 import { ExerciseChoiceRow } from './ExerciseChoiceRow';
 
+const INITIAL_ROW_COUNT = 9;
+
 function NoMatches({ blockedCount }: { blockedCount: number }): ReactElement {
   const { t } = useTranslation();
   const [title, message] =
@@ -49,6 +51,7 @@ export function ExerciseChoiceList({ menu, query, onSelect }: ExerciseChoiceList
     <ResultList
       ref={listRef}
       data={exercises}
+      initialRowCount={INITIAL_ROW_COUNT}
       contentContainerStyle={styles.rows}
       ListEmptyComponent={<NoMatches blockedCount={matches.length} />}
       renderItem={({ item: exercise }) => (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { useMenuSummary } from '@/components/menus/useMenuSummary';
 import type { Menu, MenuItem } from '@/domain/menu';
@@ -12,7 +12,12 @@ import { useMenuActions } from './useMenuActions';
 
 const INITIAL_ROW_COUNT = 6;
 
-export function ItemList({ menu, onAddExercises }: { menu: Menu; onAddExercises: () => void }): ReactElement {
+interface ItemListProps {
+  menu: Menu;
+  onAddExercises: () => void;
+}
+
+export const ItemList = memo(function ItemList({ menu, onAddExercises }: ItemListProps): ReactElement {
   const summary = useMenuSummary(menu);
   const { moveItem } = useMenuActions();
   const [editedItemId, setEditedItemId] = useState<string | null>(null);
@@ -49,4 +54,4 @@ export function ItemList({ menu, onAddExercises }: { menu: Menu; onAddExercises:
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -37,6 +37,7 @@ export function MenuEditorScreen({ route, navigation }: RootScreenProps<'MenuEdi
   const { deleteMenu } = useMenuActions();
   const [openSheet, setOpenSheet] = useState<'rename' | 'picker' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const openPicker = useCallback(() => setOpenSheet('picker'), []);
   const goBack = (): void => navigation.goBack();
 
   // A deleted menu's editor stays on screen during the transition back.
@@ -66,7 +67,7 @@ export function MenuEditorScreen({ route, navigation }: RootScreenProps<'MenuEdi
           </>
         }
       />
-      <Body menu={menu} onAddExercises={() => setOpenSheet('picker')} />
+      <Body menu={menu} onAddExercises={openPicker} />
       <PlayMenuFooter menu={menu} />
       {openSheet === 'rename' && <RenameMenuSheet menu={menu} title={t('folder.rename')} onClose={closeSheet} />}
       {openSheet === 'picker' && <ExercisePickerSheet menu={menu} onClose={closeSheet} />}
