@@ -4,7 +4,13 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { WrapRow } from '@/components/ui/WrapRow';
 import { useCatalogueText } from '@/components/useCatalogueText';
-import { countActiveFilters, FILTER_GROUPS, type FilterGroup, type FilterValue } from '@/domain/search/filters';
+import {
+  countActiveFilters,
+  FILTER_GROUPS,
+  type FilterGroup,
+  type FilterValue,
+  type SearchFilters,
+} from '@/domain/search/filters';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useSearchStore } from '@/stores/hooks';
 import { SPACING } from '@/theme/metrics';
@@ -48,14 +54,14 @@ const GroupChip = memo(function GroupChip({ group, onOpen }: GroupChipProps): Re
 });
 
 interface FilterChipsProps {
+  filters: SearchFilters;
   onOpenGroup: (group: FilterGroup) => void;
 }
 
 /** The selected values, each removable, then a chip for each group that has no selection. */
-export const FilterChips = memo(function FilterChips({ onOpenGroup }: FilterChipsProps): ReactElement {
+export const FilterChips = memo(function FilterChips({ filters, onOpenGroup }: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
-  const filters = useSearchStore((state) => state.filters);
   const toggleLowImpactOnly = useSearchStore((state) => state.toggleLowImpactOnly);
   const filterCount = countActiveFilters(filters);
 

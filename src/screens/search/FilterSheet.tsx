@@ -37,7 +37,7 @@ function ClearFiltersButton(): ReactElement {
 
 function ShowResultsButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const resultCount = useSearchResults().exercises.length;
+  const resultCount = useSearchResults(useSearchStore((state) => state.filters)).exercises.length;
   return (
     <Button
       aria-live="polite"

@@ -1,8 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 
 import { ExerciseGrid, type ExerciseGridHandle } from '@/components/ExerciseGrid';
-import type { FilterGroup } from '@/domain/search/filters';
+import type { FilterGroup, SearchFilters } from '@/domain/search/filters';
 import { useSearchStore } from '@/stores/hooks';
 
 import { FilterChips } from './FilterChips';
@@ -10,15 +10,15 @@ import { NoResults } from './NoResults';
 import { ResultSummary } from './ResultSummary';
 import { useSearchResults } from './useSearchResults';
 
-interface SearchResultGridProps {
+interface FilteredGridProps {
+  filters: SearchFilters;
   onOpenGroup: (group: FilterGroup) => void;
 }
 
 /** The chips and the count scroll away with the cards, which leaves the screen to the results. */
-export const SearchResultGrid = memo(function SearchResultGrid({ onOpenGroup }: SearchResultGridProps): ReactElement {
+const FilteredGrid = memo(function FilteredGrid({ filters, onOpenGroup }: FilteredGridProps): ReactElement {
   const query = useSearchStore((state) => state.query);
-  const filters = useSearchStore((state) => state.filters);
-  const { exercises, hiddenCount } = useSearchResults();
+  const { exercises, hiddenCount } = useSearchResults(filters);
 
   const gridRef = useRef<ExerciseGridHandle>(null);
   useScrollToTop(gridRef);
@@ -32,7 +32,7 @@ export const SearchResultGrid = memo(function SearchResultGrid({ onOpenGroup }: 
       exercises={exercises}
       header={
         <>
-          <FilterChips onOpenGroup={onOpenGroup} />
+          <FilterChips filters={filters} onOpenGroup={onOpenGroup} />
           <ResultSummary resultCount={exercises.length} />
         </>
       }
@@ -40,3 +40,15 @@ export const SearchResultGrid = memo(function SearchResultGrid({ onOpenGroup }: 
     />
   );
 });
+
+interface SearchResultGridProps {
+  /** While the filter sheet covers the grid, a tap updates the sheet first and the grid in an interruptible render. */
+  isCovered: boolean;
+  onOpenGroup: (group: FilterGroup) => void;
+}
+
+export function SearchResultGrid({ isCovered, onOpenGroup }: SearchResultGridProps): ReactElement {
+  const filters = useSearchStore((state) => state.filters);
+  const deferredFilters = useDeferredValue(filters);
+  return <FilteredGrid filters={isCovered ? deferredFilters : filters} onOpenGroup={onOpenGroup} />;
+}

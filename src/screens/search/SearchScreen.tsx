@@ -23,7 +23,7 @@ export function SearchScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('common.tabs.search')} />
       <SearchBar onOpenFilters={() => openFilterSheet('goalIds')} />
-      <SearchResultGrid onOpenGroup={openFilterSheet} />
+      <SearchResultGrid isCovered={openGroup !== null} onOpenGroup={openFilterSheet} />
       {openGroup && <FilterSheet initialGroup={openGroup} onClose={() => setOpenGroup(null)} />}
     </Screen>
   );

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 
 import { useTextSearch } from '@/components/useTextSearch';
+import type { SearchFilters } from '@/domain/search/filters';
 import { selectResults, type SearchResults } from '@/domain/search/results';
 import { useBlockRules, useSearchStore } from '@/stores/hooks';
 
-export function useSearchResults(): SearchResults {
+export function useSearchResults(filters: SearchFilters): SearchResults {
   const textMatches = useTextSearch(useSearchStore((state) => state.query));
-  const filters = useSearchStore((state) => state.filters);
   const isShowingBlocked = useSearchStore((state) => state.isShowingBlocked);
   const rules = useBlockRules();
   return useMemo(
