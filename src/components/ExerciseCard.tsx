@@ -25,8 +25,7 @@ interface BadgeRowProps {
   lowImpactLabel: string | false;
 }
 
-// The list recycles a card for another exercise on each keystroke, and its badges then often stay the same.
-const VideoBadge = memo(Badge);
+/** The list recycles a card for another exercise on each keystroke, and its badges then often stay the same. */
 const BadgeRow = memo(function BadgeRow({ blockLabel, difficultyLabel, lowImpactLabel }: BadgeRowProps): ReactElement {
   return (
     <WrapRow gap="tight" style={styles.badgeRow}>
@@ -59,7 +58,7 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise:
         style={styles.fill}
       >
         <CardPicture exerciseId={exercise.id} isDimmed={blockReason !== null} />
-        {videoLabel && <VideoBadge variant="onPicture" icon="play" label={videoLabel} style={styles.videoBadge} />}
+        {videoLabel && <Badge variant="onPicture" icon="play" label={videoLabel} style={styles.videoBadge} />}
         <Text variant="subheading" style={styles.name}>
           {name}
         </Text>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -23,7 +23,7 @@ interface BadgeProps {
 /** A larger badge would cover the trainer. */
 const MAX_ON_PICTURE_FONT_SCALE = 1.3;
 
-export function Badge({ label, icon, variant = 'secondary', style }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ label, icon, variant = 'secondary', style }: BadgeProps): ReactElement {
   const { fillStyle, contentColor } = useControlColors(variant);
   const color = variant === 'secondary' ? 'textSecondary' : contentColor;
   const isOnPicture = variant === 'onPicture' || variant === 'onPictureStrong';
@@ -42,7 +42,7 @@ export function Badge({ label, icon, variant = 'secondary', style }: BadgeProps)
       <Text {...textProps} style={styles.label} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -10,10 +10,15 @@ import { Text } from './Text';
 import { useToastStore, type Toast } from './toast';
 
 const TOAST_DURATION_MS = 6000;
-/** Clears the tab bar, a pinned footer and the player's controls. */
+/** Clears the tab bar and a pinned footer. */
 const BOTTOM_OFFSET = 112;
 
-function ToastBar({ toast }: { toast: Toast }): ReactElement {
+interface ToastHostProps {
+  /** Shows the toast at the top of the host's parent, which must be inside the safe area. */
+  isAtTop?: boolean;
+}
+
+function ToastBar({ toast, isAtTop }: ToastHostProps & { toast: Toast }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const hideToast = useToastStore((state) => state.hideToast);
@@ -24,7 +29,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
   }, [toast]);
 
   return (
-    <View style={[styles.container, { bottom: bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.container, isAtTop ? styles.atTop : { bottom: bottom + BOTTOM_OFFSET }]}>
       <View style={styles.bar}>
         <Text style={styles.message}>{message}</Text>
         {action && (
@@ -43,7 +48,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
-export function ToastHost(): ReactElement | null {
+export function ToastHost({ isAtTop }: ToastHostProps): ReactElement | null {
   const hostId = useId();
   const addHost = useToastStore((state) => state.addHost);
   const hideToast = useToastStore((state) => state.hideToast);
@@ -61,7 +66,7 @@ export function ToastHost(): ReactElement | null {
   if (!toast || !isTopmost) return null;
   return (
     <ThemeContext value={DARK_THEME}>
-      <ToastBar toast={toast} />
+      <ToastBar toast={toast} isAtTop={isAtTop} />
     </ThemeContext>
   );
 }
@@ -73,6 +78,7 @@ const useStyles = createStyles(({ colors }) => ({
     right: SPACING.lg,
     pointerEvents: 'box-none',
   },
+  atTop: { top: SPACING.xs },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

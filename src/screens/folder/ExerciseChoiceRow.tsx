@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PictureRow } from '@/components/PictureRow';
@@ -22,7 +22,7 @@ export const ExerciseChoiceRow = memo(function ExerciseChoiceRow(props: Exercise
   const { t, format } = useTranslation();
   const { getExerciseText, tags } = useCatalogueText();
   const hasLargeText = useHasLargeText();
-  const addedLabel = itemCount > 0 && t('folder.addedCount', { count: itemCount });
+  const addedLabel = useMemo(() => itemCount > 0 && t('folder.addedCount', { count: itemCount }), [t, itemCount]);
   return (
     <PictureRow
       exerciseId={exercise.id}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ToastHost } from '@/components/ui/ToastHost';
 import { isBeforeStep } from '@/domain/player/playerState';
 import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
 
@@ -64,6 +65,8 @@ export function ActiveRun({ isCovered }: { isCovered: boolean }): ReactElement {
         <PhaseContent />
         <PlayerControls />
       </View>
+      {/* At the bottom, a toast would hide the next step's cautions for its whole countdown. */}
+      <ToastHost isAtTop />
     </View>
   );
 }
