@@ -15,3 +15,10 @@ jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync
 
 // The presets lack React Native's idle callbacks. The app uses them only to do work early, so here they never fire.
 Object.assign(globalThis, { requestIdleCallback: () => 0, cancelIdleCallback: () => {} });
+
+// The preset's mock lacks the commands through which a Pressable starts Android's ripple.
+jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
+  __esModule: true,
+  default: jest.requireActual('@react-native/jest-preset/jest/mocks/ViewNativeComponent').default,
+  Commands: { hotspotUpdate: jest.fn(), setPressed: jest.fn() },
+}));

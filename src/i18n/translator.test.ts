@@ -50,14 +50,14 @@ test.each([
 
 test.each([
   ['clock', 425, '7:05'],
-  ['duration', 45, '45 s'],
-  ['duration', 300, '5 min'],
-  ['duration', 90, '1 min 30 s'],
-  ['minutes', 0, '0 min'],
-  ['minutes', 12, '1 min'],
-  ['bytes', 0, '0 MB'],
-  ['bytes', 900, '0.1 MB'],
-  ['bytes', 24_460_000, '24.5 MB'],
+  ['duration', 45, '45\u00a0s'],
+  ['duration', 300, '5\u00a0min'],
+  ['duration', 90, '1\u00a0min 30\u00a0s'],
+  ['minutes', 0, '0\u00a0min'],
+  ['minutes', 12, '1\u00a0min'],
+  ['bytes', 0, '0\u00a0MB'],
+  ['bytes', 900, '0.1\u00a0MB'],
+  ['bytes', 24_460_000, '24.5\u00a0MB'],
 ])('format.%s(%i) is "%s"', (name, value, expected) => {
   expect(getTranslator('en').format[name](value)).toBe(expected);
 });
