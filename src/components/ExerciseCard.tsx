@@ -65,6 +65,7 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise }: { exercise:
         <BadgeRow blockLabel={blockLabel} difficultyLabel={difficultyLabel} lowImpactLabel={lowImpactLabel} />
       </TouchableCell>
       <DeferredContent
+        hasControl
         itemId={exercise.id}
         renderContent={(id) => <FavouriteButton exerciseId={id} variant="plain" />}
         style={styles.favourite}

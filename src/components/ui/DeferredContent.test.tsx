@@ -6,7 +6,7 @@ import { DeferredContent } from './DeferredContent';
 
 function Cell({ itemId, onCommit = () => {} }: { itemId: string; onCommit?: () => void }) {
   useLayoutEffect(() => onCommit(), [onCommit]);
-  return <DeferredContent itemId={itemId} renderContent={(id) => <Text>{id}</Text>} style={null} />;
+  return <DeferredContent hasControl itemId={itemId} renderContent={(id) => <Text>{id}</Text>} style={null} />;
 }
 
 test('a recycled cell shows the content of its new item', () => {
@@ -19,6 +19,15 @@ test('a recycled cell hides the content of its previous item in the first commit
   render(<Cell itemId="first" />);
   const onCommit = jest.fn(() => {
     expect(screen.getByText('first', { includeHiddenElements: true })).not.toBeVisible();
+  });
+  screen.rerender(<Cell itemId="second" onCommit={onCommit} />);
+  expect(onCommit).toHaveBeenCalledTimes(1);
+});
+
+test('a recycled cell closes the control of its previous item to touches in the first commit', () => {
+  render(<Cell itemId="first" />);
+  const onCommit = jest.fn(() => {
+    expect(screen.root).toHaveStyle({ pointerEvents: 'none' });
   });
   screen.rerender(<Cell itemId="second" onCommit={onCommit} />);
   expect(onCommit).toHaveBeenCalledTimes(1);

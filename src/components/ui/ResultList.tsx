@@ -14,7 +14,7 @@ export interface ResultListProps<Item> extends Omit<FlashListProps<Item>, 'onScr
  * Every mounted row re-renders when `data` changes, which happens at the top of the list. The rows beyond the screen
  * are therefore mounted only once it scrolls, and released on its return.
  */
-const DRAW_DISTANCE = { atTop: 20, scrolled: 250 };
+const DRAW_DISTANCE = { atTop: 0, scrolled: 250 };
 const MAX_SPARE_ROW_COUNT = 1;
 /** By default the list follows its first visible row, which would scroll new items away from the top. */
 const POSITION_TRACKING = { disabled: true };
