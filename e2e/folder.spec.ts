@@ -110,6 +110,16 @@ test('a tap on a handle leaves the rows usable', async ({ app, page }) => {
   await expect(page.getByText('Position 2 of 3')).toBeVisible();
 });
 
+test('a tap on a handle within one frame leaves the rows usable', async ({ app, page }) => {
+  await openFolder(app, LUNCH);
+  await openMenu(app, 'Lunch');
+  await getHandle(page, 'Squat').evaluate((handle) => {
+    for (const type of ['mousedown', 'mouseup']) handle.dispatchEvent(new MouseEvent(type, { bubbles: true }));
+  });
+  await getButton(page, /^Bird Dog/).click();
+  await expect(page.getByText('Position 2 of 3')).toBeVisible();
+});
+
 test('"Move up" twice gives the same order as the drag', async ({ app, page }) => {
   await openFolder(app, LUNCH);
   await openMenu(app, 'Lunch');

@@ -13,12 +13,20 @@ interface DragHandleProps {
   position: ListPosition;
   color: ColorRole;
   onDragStart: () => void;
+  onTouchEnd: () => void;
   /** A screen reader's double tap. It opens the sheet that has the move buttons. */
   onActivate: () => void;
 }
 
 /** Starts the drag on touch down, which a `Pressable` would delay. Screen readers get the moves as actions. */
-export function DragHandle({ name, position, color, onDragStart, onActivate }: DragHandleProps): ReactElement {
+export function DragHandle({
+  name,
+  position,
+  color,
+  onDragStart,
+  onTouchEnd,
+  onActivate,
+}: DragHandleProps): ReactElement {
   const { t } = useTranslation();
   const moveActions = listMoveActions(position).filter((action) => action.isEnabled);
 
@@ -40,6 +48,7 @@ export function DragHandle({ name, position, color, onDragStart, onActivate }: D
       onAccessibilityAction={runAction}
       onStartShouldSetResponder={() => true}
       onResponderGrant={() => onDragStart()}
+      onResponderRelease={() => onTouchEnd()}
       style={styles.handle}
     >
       <Icon name="drag" size={24} color={color} />

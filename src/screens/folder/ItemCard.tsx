@@ -64,6 +64,7 @@ export function ItemCard({ row, position, isLastPlayed, onEdit }: ItemCardProps)
           position={position}
           color="textSecondary"
           onDragStart={row.startDrag}
+          onTouchEnd={row.endTouch}
           onActivate={onEdit}
         />
       </View>

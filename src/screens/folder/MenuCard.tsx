@@ -56,6 +56,7 @@ export function MenuCard({ row, position, onEdit }: MenuCardProps): ReactElement
           position={position}
           color="onPictureSecondary"
           onDragStart={row.startDrag}
+          onTouchEnd={row.endTouch}
           onActivate={onEdit}
         />
       </View>

@@ -9,6 +9,8 @@ export interface SortableRow<Item> {
   item: Item;
   isDragged: boolean;
   startDrag: () => void;
+  /** Called when the finger leaves the handle. */
+  endTouch: () => void;
 }
 
 interface SortableListProps<Item> {
@@ -25,34 +27,50 @@ interface SortableListProps<Item> {
 const ACTIVATION_DISTANCE = 5;
 /** Limits the pan gesture to the column of handles, so that it does not compete with scrolling elsewhere. */
 const HANDLE_COLUMN = { right: 0, width: 80 };
+const RELEASE_TIMEOUT_MS = 500;
 
 export function SortableList<Item extends { id: string }>(props: SortableListProps<Item>): ReactElement {
   const { items, header, initialRowCount, renderRow, onMove } = props;
   // The library aborts its drop animation when `data` changes, so it keeps the old order until the drag ends.
   const [itemsAtDragStart, setItemsAtDragStart] = useState<readonly Item[] | null>(null);
   // The library leaves dropped rows displaced until their layout changes, so a failed move remounts it.
-  const [failedMoveCount, setFailedMoveCount] = useState(0);
+  const [remountCount, setRemountCount] = useState(0);
   const dropIndexRef = useRef(0);
+  /** The drag that the library has begun and not yet released. */
+  const unreleasedDragRef = useRef<symbol | null>(null);
+
+  const cancelDrag = useCallback(() => {
+    setItemsAtDragStart(null);
+    setRemountCount((count) => count + 1);
+  }, []);
+
+  // The library misses a tap whose start and end fall in one frame, and would then block every row indefinitely.
+  const endTouch = useCallback(() => {
+    const drag = unreleasedDragRef.current;
+    if (drag === null) return;
+    setTimeout(() => {
+      if (unreleasedDragRef.current === drag) cancelDrag();
+    }, RELEASE_TIMEOUT_MS);
+  }, [cancelDrag]);
 
   // With a stable callback, the start of a drag renders only the dragged row.
   const renderCell = useCallback(
     ({ item, drag, isActive }: RenderItemParams<Item>) => (
-      <View style={styles.cell}>{renderRow({ item, isDragged: isActive, startDrag: drag })}</View>
+      <View style={styles.cell}>{renderRow({ item, isDragged: isActive, startDrag: drag, endTouch })}</View>
     ),
-    [renderRow],
+    [renderRow, endTouch],
   );
 
   function storeMove(fromIndex: number, toIndex: number): void {
     const item = itemsAtDragStart?.[fromIndex];
     if (!item || items[toIndex]?.id === item.id || onMove(item, toIndex)) return;
-    setItemsAtDragStart(null);
-    setFailedMoveCount((count) => count + 1);
+    cancelDrag();
   }
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <DraggableFlatList
-        key={failedMoveCount}
+        key={remountCount}
         data={[...(itemsAtDragStart ?? items)]}
         keyExtractor={(item) => item.id}
         activationDistance={ACTIVATION_DISTANCE}
@@ -65,13 +83,17 @@ export function SortableList<Item extends { id: string }>(props: SortableListPro
         renderItem={renderCell}
         onDragBegin={(index) => {
           dropIndexRef.current = index;
+          unreleasedDragRef.current = Symbol('drag');
           setItemsAtDragStart(items);
         }}
         onPlaceholderIndexChange={(index) => {
           dropIndexRef.current = index;
         }}
         // `onDragEnd` follows the drop animation, which is too late for a Play pressed right after the drop.
-        onRelease={(index) => storeMove(index, dropIndexRef.current)}
+        onRelease={(index) => {
+          unreleasedDragRef.current = null;
+          storeMove(index, dropIndexRef.current);
+        }}
         onDragEnd={({ from, to }) => {
           storeMove(from, to);
           setItemsAtDragStart(null);
