@@ -1,9 +1,10 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { getButton, openFolder, openMenu, openMyMenus } from './support/folder';
 
 const LUNCH = { menus: { Lunch: ['squat', 'bird-dog', 'heel-raise'] } };
 const SLOW_START_DISTANCE = 12;
+const RESPONDER_TERMINATION_EVENT = 'dragstart';
 
 function getHandle(page: Page, name: string) {
   return getButton(page, `Reorder ${name}`);
@@ -15,8 +16,8 @@ async function expectRows(page: Page, names: string[]) {
   await expect.poll(listLabels).toEqual(names.map((name) => `Reorder ${name}`));
 }
 
-/** Starts slowly and releases once the other rows have made room, as a hand does. */
-async function dragRowAbove(page: Page, name: string, targetName: string) {
+/** Starts slowly, as a hand does, and resolves with the pointer down once the other rows have moved. */
+async function startDragAbove(page: Page, name: string, targetName: string) {
   const getBox = async (rowName: string) => (await getHandle(page, rowName).boundingBox())!;
   await getHandle(page, name).hover();
   const [from, to] = [await getBox(name), await getBox(targetName)];
@@ -25,7 +26,18 @@ async function dragRowAbove(page: Page, name: string, targetName: string) {
   await page.mouse.move(centreX, from.y + from.height / 2 - SLOW_START_DISTANCE, { steps: 4 });
   await page.mouse.move(centreX, to.y + to.height / 2 + SLOW_START_DISTANCE, { steps: 6 });
   await expect.poll(async () => (await getBox(targetName)).y).toBeGreaterThan(to.y);
+}
+
+async function dragRowAbove(page: Page, name: string, targetName: string) {
+  await startDragAbove(page, name, targetName);
   await page.mouse.up();
+}
+
+/** Dispatches the events in one task, which real mouse input cannot do. */
+function dispatchMouseEvents(target: Locator, eventTypes: string[]) {
+  return target.evaluate((element, types) => {
+    for (const type of types) element.dispatchEvent(new MouseEvent(type, { bubbles: true }));
+  }, eventTypes);
 }
 
 async function createMenu(page: Page, name: string) {
@@ -96,10 +108,33 @@ test('a drag reorders the menus', async ({ app, page }) => {
 test('a drag that cannot be stored says so and puts the row back', async ({ app, page }) => {
   await openFolder(app, LUNCH);
   await openMenu(app, 'Lunch');
+  const expectedBox = await getHandle(page, 'Heel Raises').boundingBox();
   await page.evaluate(() => window.previewControls.setWritesFailing(true));
   await dragRowAbove(page, 'Heel Raises', 'Squat');
   await expect(page.getByText(app.t('common.saveFailed'))).toBeVisible();
   await expectRows(page, ['Squat', 'Bird Dog', 'Heel Raises']);
+  await expect.poll(() => getHandle(page, 'Heel Raises').boundingBox()).toEqual(expectedBox);
+});
+
+test('a drag works after one that could not be stored', async ({ app, page }) => {
+  await openFolder(app, LUNCH);
+  await openMenu(app, 'Lunch');
+  await page.evaluate(() => window.previewControls.setWritesFailing(true));
+  await dragRowAbove(page, 'Heel Raises', 'Squat');
+  await page.getByText(app.t('common.saveFailed')).waitFor();
+  await page.evaluate(() => window.previewControls.setWritesFailing(false));
+  await dragRowAbove(page, 'Bird Dog', 'Squat');
+  await expectRows(page, ['Bird Dog', 'Squat', 'Heel Raises']);
+});
+
+test('a long drag continues after its responder is terminated, as on a phone', async ({ app, page }) => {
+  await openFolder(app, LUNCH);
+  await openMenu(app, 'Lunch');
+  await startDragAbove(page, 'Heel Raises', 'Squat');
+  await dispatchMouseEvents(getHandle(page, 'Heel Raises'), [RESPONDER_TERMINATION_EVENT]);
+  await page.clock.fastForward(2000);
+  await page.mouse.up();
+  await expectRows(page, ['Heel Raises', 'Squat', 'Bird Dog']);
 });
 
 test('a tap on a handle leaves the rows usable', async ({ app, page }) => {
@@ -113,11 +148,32 @@ test('a tap on a handle leaves the rows usable', async ({ app, page }) => {
 test('a tap on a handle within one frame leaves the rows usable', async ({ app, page }) => {
   await openFolder(app, LUNCH);
   await openMenu(app, 'Lunch');
-  await getHandle(page, 'Squat').evaluate((handle) => {
-    for (const type of ['mousedown', 'mouseup']) handle.dispatchEvent(new MouseEvent(type, { bubbles: true }));
-  });
+  await dispatchMouseEvents(getHandle(page, 'Squat'), ['mousedown', 'mouseup']);
   await getButton(page, /^Bird Dog/).click();
   await expect(page.getByText('Position 2 of 3')).toBeVisible();
+});
+
+test('a touch on a handle that the system cancels leaves the rows usable', async ({ app, page }) => {
+  await openFolder(app, LUNCH);
+  await openMenu(app, 'Lunch');
+  await dispatchMouseEvents(getHandle(page, 'Squat'), ['mousedown', RESPONDER_TERMINATION_EVENT]);
+  await getButton(page, /^Bird Dog/).click();
+  await expect(page.getByText('Position 2 of 3')).toBeVisible();
+});
+
+test('a tap on a handle within one frame keeps the scroll offset', async ({ app, page }) => {
+  const menuNames = Array.from({ length: 8 }, (_, index) => `Menu ${index}`);
+  await openFolder(app, { menus: Object.fromEntries(menuNames.map((name) => [name, ['squat']])) });
+  await openMyMenus(app);
+  const handle = getHandle(page, 'Menu 6');
+  await handle.scrollIntoViewIfNeeded();
+  const expectedBox = await handle.boundingBox();
+  const tappedElement = (await handle.elementHandle())!;
+
+  await dispatchMouseEvents(handle, ['mousedown', 'mouseup']);
+  await tappedElement.waitForElementState('hidden');
+
+  await expect.poll(() => handle.boundingBox()).toEqual(expectedBox);
 });
 
 test('"Move up" twice gives the same order as the drag', async ({ app, page }) => {

@@ -49,6 +49,7 @@ export function DragHandle({
       onStartShouldSetResponder={() => true}
       onResponderGrant={() => onDragStart()}
       onResponderRelease={() => onTouchEnd()}
+      onResponderTerminate={() => onTouchEnd()}
       style={styles.handle}
     >
       <Icon name="drag" size={24} color={color} />

@@ -1,15 +1,17 @@
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
 
+import { useDragTimeout } from './useDragTimeout';
+
 export interface SortableRow<Item> {
   item: Item;
   isDragged: boolean;
   startDrag: () => void;
-  /** Called when the finger leaves the handle. */
+  /** Called when the handle's responder is released or terminated. */
   endTouch: () => void;
 }
 
@@ -27,35 +29,29 @@ interface SortableListProps<Item> {
 const ACTIVATION_DISTANCE = 5;
 /** Limits the pan gesture to the column of handles, so that it does not compete with scrolling elsewhere. */
 const HANDLE_COLUMN = { right: 0, width: 80 };
-const RELEASE_TIMEOUT_MS = 500;
 
 export function SortableList<Item extends { id: string }>(props: SortableListProps<Item>): ReactElement {
   const { items, header, initialRowCount, renderRow, onMove } = props;
   // The library aborts its drop animation when `data` changes, so it keeps the old order until the drag ends.
   const [itemsAtDragStart, setItemsAtDragStart] = useState<readonly Item[] | null>(null);
-  // The library leaves dropped rows displaced until their layout changes, so a failed move remounts it.
-  const [remountCount, setRemountCount] = useState(0);
+  // New keys reset the library's drag state and its displaced rows. Remounting the list would lose the scroll offset.
+  const [resetCount, setResetCount] = useState(0);
+  const shownItems = itemsAtDragStart ?? items;
+  const rows = useMemo(
+    () => shownItems.map((item) => ({ item, key: `${item.id}:${resetCount}` })),
+    [shownItems, resetCount],
+  );
   const dropIndexRef = useRef(0);
-  /** The drag that the library has begun and not yet released. */
-  const unreleasedDragRef = useRef<symbol | null>(null);
 
   const cancelDrag = useCallback(() => {
     setItemsAtDragStart(null);
-    setRemountCount((count) => count + 1);
+    setResetCount((count) => count + 1);
   }, []);
-
-  // The library misses a tap whose start and end fall in one frame, and would then block every row indefinitely.
-  const endTouch = useCallback(() => {
-    const drag = unreleasedDragRef.current;
-    if (drag === null) return;
-    setTimeout(() => {
-      if (unreleasedDragRef.current === drag) cancelDrag();
-    }, RELEASE_TIMEOUT_MS);
-  }, [cancelDrag]);
+  const { trackPanGesture, beginDrag, releaseDrag, endTouch } = useDragTimeout(cancelDrag);
 
   // With a stable callback, the start of a drag renders only the dragged row.
   const renderCell = useCallback(
-    ({ item, drag, isActive }: RenderItemParams<Item>) => (
+    ({ item: { item }, drag, isActive }: RenderItemParams<{ item: Item }>) => (
       <View style={styles.cell}>{renderRow({ item, isDragged: isActive, startDrag: drag, endTouch })}</View>
     ),
     [renderRow, endTouch],
@@ -70,20 +66,21 @@ export function SortableList<Item extends { id: string }>(props: SortableListPro
   return (
     <GestureHandlerRootView style={styles.root}>
       <DraggableFlatList
-        key={remountCount}
-        data={[...(itemsAtDragStart ?? items)]}
-        keyExtractor={(item) => item.id}
+        data={rows}
+        keyExtractor={(row) => row.key}
         activationDistance={ACTIVATION_DISTANCE}
         dragHitSlop={HANDLE_COLUMN}
         initialNumToRender={initialRowCount}
+        maxToRenderPerBatch={initialRowCount}
         windowSize={5}
         containerStyle={styles.list}
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
         renderItem={renderCell}
+        onAnimValInit={trackPanGesture}
         onDragBegin={(index) => {
           dropIndexRef.current = index;
-          unreleasedDragRef.current = Symbol('drag');
+          beginDrag();
           setItemsAtDragStart(items);
         }}
         onPlaceholderIndexChange={(index) => {
@@ -91,7 +88,7 @@ export function SortableList<Item extends { id: string }>(props: SortableListPro
         }}
         // `onDragEnd` follows the drop animation, which is too late for a Play pressed right after the drop.
         onRelease={(index) => {
-          unreleasedDragRef.current = null;
+          releaseDrag();
           storeMove(index, dropIndexRef.current);
         }}
         onDragEnd={({ from, to }) => {
