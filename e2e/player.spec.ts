@@ -143,6 +143,18 @@ test('after a reload, Continue returns to the step that was playing', async ({ a
   await expect(page.getByRole('progressbar', { name: 'Progress' })).toHaveAttribute('aria-valuetext', 'Step 4 of 5');
 });
 
+test('the toast of a blocked step does not cover the leave button', async ({ app, page }) => {
+  await playCourse(app, SHORT_COURSE_ID);
+  await finishPhase(page);
+  await freezeClock(page);
+  await clickButton(app, 'Block');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+
+  await clickButton(app, app.t('player.leave.open'));
+
+  await expect(page.getByRole('heading', { name: app.t('player.leave.title') })).toBeVisible();
+});
+
 test('rotating keeps the time and the video element, and moves the video to the left', async ({ app, page }) => {
   await playCourse(app, SHORT_COURSE_ID);
   await finishPhase(page);

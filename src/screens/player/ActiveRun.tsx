@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/ui/ToastHost';
 import { isBeforeStep } from '@/domain/player/playerState';
-import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 
 import { CountdownRing } from './CountdownRing';
 import { MovementPanel } from './MovementPanel';
@@ -45,6 +45,17 @@ function PhaseContent(): ReactElement {
   );
 }
 
+/** Covers no control. At the bottom, a toast would hide the next step's cautions for its whole countdown. */
+function RunToastHost(): ReactElement {
+  const { isLandscape } = usePlayerLayout();
+  const leftPaneWidth = useLeftPaneWidth();
+  return (
+    <View style={[styles.toastArea, isLandscape ? { width: leftPaneWidth + 2 * SPACING.lg } : styles.belowHeader]}>
+      <ToastHost isAtTop />
+    </View>
+  );
+}
+
 export function ActiveRun({ isCovered }: { isCovered: boolean }): ReactElement {
   // Android rejects the release when its activity is already gone.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -65,8 +76,7 @@ export function ActiveRun({ isCovered }: { isCovered: boolean }): ReactElement {
         <PhaseContent />
         <PlayerControls />
       </View>
-      {/* At the bottom, a toast would hide the next step's cautions for its whole countdown. */}
-      <ToastHost isAtTop />
+      {!isCovered && <RunToastHost />}
     </View>
   );
 }
@@ -81,4 +91,6 @@ const styles = StyleSheet.create({
   wideScreen: { maxWidth: '100%' },
   column: { flex: 1 },
   leftPane: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  toastArea: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  belowHeader: { top: MIN_TOUCH_SIZE + 2 * SPACING.sm },
 });

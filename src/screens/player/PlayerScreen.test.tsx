@@ -143,6 +143,14 @@ describe('a single exercise', () => {
     expect(getTimer()).toHaveTextContent('5');
   });
 
+  test('a "Don\'t show again" that cannot be stored is reported above the cautions', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const { services, t, pressButton } = await openPlayer(EXERCISE);
+    services.setWritesFailing(true);
+    await pressButton("Don't show again");
+    expect(screen.getByText(t('common.saveFailed'))).toBeOnTheScreen();
+  });
+
   test('closing the cautions returns to Home without a confirmation', async () => {
     const { pressButton } = await openPlayer(EXERCISE);
     await pressButton('Close');
