@@ -11,11 +11,11 @@ export interface ResultListProps<Item> extends Omit<FlashListProps<Item>, 'onScr
 }
 
 /**
- * Every mounted row re-renders when `data` changes, which happens at the top of the list. The rows beyond the screen
- * are therefore mounted only once it scrolls, and released on its return.
+ * Every mounted row re-renders when `data` changes, which happens at the top of the list. The list therefore draws
+ * ahead only once it scrolls, and releases those rows on its return.
  */
 const DRAW_DISTANCE = { atTop: 0, scrolled: 250 };
-const MAX_SPARE_ROW_COUNT = 1;
+const MAX_RECYCLE_POOL_SIZE = 1;
 /** By default the list follows its first visible row, which would scroll new items away from the top. */
 const POSITION_TRACKING = { disabled: true };
 
@@ -26,7 +26,7 @@ export function ResultList<Item>({ initialRowCount, ...props }: ResultListProps<
     <FlashList
       drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
       overrideProps={{ initialDrawBatchSize: initialRowCount }}
-      maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
+      maxItemsInRecyclePool={MAX_RECYCLE_POOL_SIZE}
       maintainVisibleContentPosition={POSITION_TRACKING}
       onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { memo, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { ExerciseGrid, type ExerciseGridHandle } from '@/components/ExerciseGrid';
 import type { FilterGroup, SearchFilters } from '@/domain/search/filters';
@@ -41,14 +41,24 @@ const FilteredGrid = memo(function FilteredGrid({ filters, onOpenGroup }: Filter
   );
 });
 
+/** Not `useDeferredValue`: FlashList changes its layouts while rendering, so an interrupted render corrupts it. */
+function useIdleFilters(filters: SearchFilters): SearchFilters {
+  const [idleFilters, setIdleFilters] = useState(filters);
+  useEffect(() => {
+    const requestId = requestIdleCallback(() => setIdleFilters(filters));
+    return () => cancelIdleCallback(requestId);
+  }, [filters]);
+  return idleFilters;
+}
+
 interface SearchResultGridProps {
-  /** While the filter sheet covers the grid, a tap updates the sheet first and the grid in an interruptible render. */
+  /** While the filter sheet covers the grid, a tap updates the sheet first and the grid when idle. */
   isCovered: boolean;
   onOpenGroup: (group: FilterGroup) => void;
 }
 
 export function SearchResultGrid({ isCovered, onOpenGroup }: SearchResultGridProps): ReactElement {
   const filters = useSearchStore((state) => state.filters);
-  const deferredFilters = useDeferredValue(filters);
-  return <FilteredGrid filters={isCovered ? deferredFilters : filters} onOpenGroup={onOpenGroup} />;
+  const idleFilters = useIdleFilters(filters);
+  return <FilteredGrid filters={isCovered ? idleFilters : filters} onOpenGroup={onOpenGroup} />;
 }
