@@ -5,6 +5,7 @@ const MODULE_LOADERS: readonly (() => unknown)[] = [
   (): unknown => require('expo-video'),
   (): unknown => require('react-native-reanimated'),
   (): unknown => require('react-native-svg'),
+  (): unknown => require('uuid'),
   LAZY_SCREENS.Player,
   (): unknown => require('@shopify/flash-list'),
   LAZY_SCREENS.CourseDetail,

@@ -31,7 +31,7 @@ export const ExerciseChoiceRow = memo(function ExerciseChoiceRow(props: Exercise
         hasLargeText && addedLabel,
         isFavourite && t('folder.favourite'),
         tags.difficulty[exercise.difficulty],
-        format.clock(exercise.defaultSeconds),
+        format.duration(exercise.defaultSeconds),
       ])}
       trailing={
         addedLabel && !hasLargeText ? (

@@ -4,7 +4,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { THUMBNAILS } from '@/catalogue/thumbnails';
 import { BackdropCircle } from '@/components/BackdropCircle';
 import type { MenuSummary } from '@/components/menus/useMenuSummary';
-import { TrainerPicture } from '@/components/TrainerPicture';
+import { TrainerImage } from '@/components/TrainerImage';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { SPACING } from '@/theme/metrics';
 
 interface MenuCoverProps {
@@ -30,13 +31,13 @@ function selectPictureIds(exerciseIds: readonly string[]): string[] {
 /** The first exercises of a menu, side by side on its tint. */
 export function MenuCover({ summary, style }: MenuCoverProps): ReactElement {
   return (
-    <View style={[styles.cover, { backgroundColor: summary.tint }, style]}>
+    <View aria-hidden style={[styles.cover, { backgroundColor: summary.tint }, style]}>
       <BackdropCircle diameter={CIRCLE_DIAMETER} style={styles.circle} />
       {selectPictureIds(summary.coverExerciseIds).map((exerciseId) => (
-        <TrainerPicture
+        <DeferredContent
           key={exerciseId}
-          exerciseId={exerciseId}
-          inset={SPACING.sm}
+          itemId={exerciseId}
+          renderContent={(id) => <TrainerImage exerciseId={id} inset={SPACING.sm} />}
           style={isWidePicture(exerciseId) ? styles.widePicture : styles.picture}
         />
       ))}
