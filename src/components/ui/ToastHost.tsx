@@ -8,10 +8,13 @@ import { createStyles, DARK_THEME, ThemeContext } from '@/theme/theme';
 import { Button } from './Button';
 import { Text } from './Text';
 import { useToastStore, type Toast } from './toast';
+import { useHasLargeText } from './useHasLargeText';
 
 const TOAST_DURATION_MS = 6000;
 /** Clears the tab bar and a pinned footer. */
 const BOTTOM_OFFSET = 112;
+/** A larger toast would cover half of a small screen. */
+const MAX_FONT_SCALE = 1.5;
 
 interface ToastHostProps {
   /** Shows the toast at the top of the host's parent, which must be inside the safe area. */
@@ -23,6 +26,7 @@ function ToastBar({ toast, isAtTop }: ToastHostProps & { toast: Toast }): ReactE
   const { bottom } = useSafeAreaInsets();
   const hideToast = useToastStore((state) => state.hideToast);
   const { message, action } = toast;
+  const isStacked = useHasLargeText() && action !== undefined;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -30,8 +34,10 @@ function ToastBar({ toast, isAtTop }: ToastHostProps & { toast: Toast }): ReactE
 
   return (
     <View style={[styles.container, isAtTop ? styles.atTop : { bottom: bottom + BOTTOM_OFFSET }]}>
-      <View style={styles.bar}>
-        <Text style={styles.message}>{message}</Text>
+      <View style={[styles.bar, isStacked && styles.stackedBar]}>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={isStacked ? styles.stackedMessage : styles.message}>
+          {message}
+        </Text>
         {action && (
           <Button
             variant="link"
@@ -91,5 +97,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.raised,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.3)',
   },
+  stackedBar: { flexDirection: 'column', alignItems: 'flex-end' },
   message: { flex: 1, paddingVertical: 14 },
+  stackedMessage: { alignSelf: 'stretch', paddingTop: SPACING.md },
 }));

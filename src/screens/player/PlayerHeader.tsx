@@ -71,7 +71,7 @@ export function PlayerHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  titles: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
+  titles: { flex: 1, alignSelf: 'center' },
   position: { fontVariant: ['tabular-nums'] },
 });
