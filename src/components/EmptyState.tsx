@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { COURSE_TINTS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -17,15 +17,21 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-const PICTURE_SIZE = 148;
+/** In a shorter window, the regular picture would push the action out of view. */
+const MIN_REGULAR_HEIGHT = 640;
 
 export function EmptyState({ exerciseId, title, message, tint, children }: EmptyStateProps): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       <TrainerPicture
         exerciseId={exerciseId}
-        inset={SPACING.lg}
-        style={[styles.picture, { backgroundColor: tint ?? COURSE_TINTS['loosening-up'] }]}
+        inset={isCompact ? SPACING.sm : SPACING.lg}
+        style={[
+          styles.picture,
+          isCompact && styles.compactPicture,
+          { backgroundColor: tint ?? COURSE_TINTS['loosening-up'] },
+        ]}
       />
       <Text isHeading variant="heading" align="center">
         {title}
@@ -42,6 +48,8 @@ export function EmptyState({ exerciseId, title, message, tint, children }: Empty
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', alignSelf: 'center', maxWidth: 360, padding: SPACING.xxl, gap: SPACING.sm },
-  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, marginBottom: SPACING.sm, borderRadius: RADIUS.pill },
+  compactContainer: { paddingVertical: SPACING.sm },
+  picture: { width: 148, height: 148, marginBottom: SPACING.sm, borderRadius: RADIUS.pill },
+  compactPicture: { width: 88, height: 88, marginBottom: 0 },
   actions: { marginTop: SPACING.sm, gap: SPACING.sm },
 });
